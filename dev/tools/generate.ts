@@ -1,0 +1,20 @@
+// Writes the generated source files. With --check, fails if one is stale instead.
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+
+import { generateParameterHeader } from './generators/parameterHeader';
+import { generateProtocolHeader } from './generators/protocolHeader';
+
+const { values: options } = parseArgs({ options: { check: { type: 'boolean' } } });
+
+const files = [generateParameterHeader(), generateProtocolHeader()];
+
+for (const { path, text } of files) {
+  if (existsSync(path) && readFileSync(path, 'utf8') === text) continue;
+  if (options.check) {
+    console.error(`${path} is stale; run \`npm run generate\``);
+    process.exitCode = 1;
+  } else {
+    writeFileSync(path, text);
+  }
+}

@@ -1,0 +1,10 @@
+export function clamp(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.min(max, Math.max(min, value));
+}
+
+/** Modulo whose result has the sign of `divisor`. */
+export function computeFlooredModulo(dividend: number, divisor: number): number {
+  'worklet';
+  return dividend - divisor * Math.floor(dividend / divisor);
+}
