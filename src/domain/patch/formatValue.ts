@@ -1,5 +1,4 @@
-import type { Unit } from './parameterDefinition';
-import type { Parameter } from './parameters';
+import type { ParameterRange, Unit } from './parameterDefinition';
 
 const MINUS_SIGN = '−';
 
@@ -41,7 +40,7 @@ export function formatDecibels(decibels: number): string {
 
 /** "42%" for 0.42, or "+42%" if `isSigned`. */
 export function formatPercent(fraction: number, isSigned = false): string {
-  return `${formatTrimmed(fraction * 100, Math.abs(fraction) < 0.1 ? 1 : 0, isSigned)}%`;
+  return `${formatNumber(fraction * 100, 0, isSigned)}%`;
 }
 
 function formatPan(pan: number): string {
@@ -52,7 +51,7 @@ function formatPan(pan: number): string {
 
 const FORMATTER_BY_UNIT: Record<Unit, (value: number, isSigned: boolean) => string> = {
   none: (value) => formatTrimmed(value, 2),
-  percent: formatPercent,
+  percent: (fraction, isSigned) => `${formatTrimmed(fraction * 100, 1, isSigned)}%`,
   level: (gain) => formatDecibels(20 * Math.log10(gain)),
   pan: formatPan,
   hertz: formatFrequency,
@@ -66,7 +65,7 @@ const FORMATTER_BY_UNIT: Record<Unit, (value: number, isSigned: boolean) => stri
 };
 
 /** Returns `value` in a musician's units, such as "1.20 kHz", "420 ms", "−2.0 dB" or "+14¢". */
-export function formatValue(parameter: Parameter, value: number): string {
+export function formatValue(parameter: ParameterRange, value: number): string {
   if (parameter.kind === 'toggle') return value === 0 ? 'Off' : 'On';
   if (parameter.kind === 'choice') return parameter.options[value].label;
   return FORMATTER_BY_UNIT[parameter.unit](value, parameter.min < 0);

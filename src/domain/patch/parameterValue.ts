@@ -1,14 +1,15 @@
 import { clamp } from '../math';
-import { PARAMETER_BY_ID, type Parameter, type ParameterId } from './parameters';
+import type { ParameterRange } from './parameterDefinition';
+import { PARAMETER_BY_ID, type ParameterId } from './parameters';
 
 /** Clamps `value` to the parameter's range, and rounds it unless the parameter is continuous. */
-export function constrainValue(parameter: Parameter, value: number): number {
+export function constrainValue(parameter: ParameterRange, value: number): number {
   'worklet';
   return clamp(parameter.kind === 'continuous' ? value : Math.round(value), parameter.min, parameter.max);
 }
 
 /** Maps a value in the parameter's unit to 0..1. */
-export function normalizeValue(parameter: Parameter, value: number): number {
+export function normalizeValue(parameter: ParameterRange, value: number): number {
   'worklet';
   const { min, max, logarithmicOffset: offset } = parameter;
   if (offset === null) return (value - min) / (max - min);
@@ -16,7 +17,7 @@ export function normalizeValue(parameter: Parameter, value: number): number {
 }
 
 /** Maps 0..1 to a constrained value in the parameter's unit. */
-export function denormalizeValue(parameter: Parameter, normalizedValue: number): number {
+export function denormalizeValue(parameter: ParameterRange, normalizedValue: number): number {
   'worklet';
   const { min, max, logarithmicOffset: offset } = parameter;
   const value =

@@ -1,5 +1,4 @@
-import type { Unit } from './parameterDefinition';
-import type { Parameter } from './parameters';
+import type { ParameterRange, Unit } from './parameterDefinition';
 import { constrainValue } from './parameterValue';
 
 export type ParsedValue = { value: number } | { error: 'notANumber' | 'unknownUnit' | 'outOfRange' };
@@ -52,7 +51,7 @@ const ZERO_WORD_BY_UNIT: Partial<Record<Unit, RegExp>> = {
 const NUMBER_WITH_SUFFIX = /^([+-]?(?:\d+\.?\d*|\.\d+))(\D.*)?$/;
 
 /** Parses a typed value: a number with a decimal point or comma, optionally followed by a unit. */
-export function parseValue(parameter: Parameter, text: string): ParsedValue {
+export function parseValue(parameter: ParameterRange, text: string): ParsedValue {
   const compactText = text.toLowerCase().replace(/\s/g, '').replace(/[−–]/g, '-').replace(',', '.');
   if (ZERO_WORD_BY_UNIT[parameter.unit]?.test(compactText)) return { value: 0 };
 

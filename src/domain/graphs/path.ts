@@ -1,0 +1,70 @@
+// SVG path data. The origin is at the top left, and y increases downward.
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/** Returns `segmentCount` + 1 points for a fraction that runs from 0 to 1. */
+export function samplePoints(segmentCount: number, getPoint: (fraction: number) => Point): Point[] {
+  return Array.from({ length: segmentCount + 1 }, (_, index) => getPoint(index / segmentCount));
+}
+
+function formatPoint({ x, y }: Point): string {
+  return `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
+}
+
+export function createLinePath(points: readonly Point[]): string {
+  return `M${points.map(formatPoint).join('L')}`;
+}
+
+/** Closes `linePath`, which runs from the left edge to the right edge, along the bottom edge. */
+export function createAreaPath(linePath: string, { height }: Size): string {
+  return `${linePath}V${height}H0Z`;
+}
+
+/** Returns the distance that a graph keeps from its edges, which shrinks for a thumbnail. */
+export function getInset({ width, height }: Size): number {
+  'worklet';
+  return Math.min(14, 0.14 * Math.min(width, height));
+}
+
+/** Maps a level in [-1, 1] to a y coordinate. */
+export function getBipolarY(level: number, size: Size): number {
+  'worklet';
+  return size.height / 2 - level * (size.height / 2 - getInset(size));
+}
+
+/** Plots `getLevel`, which maps [0, 1] to [-1, 1], across the whole width. */
+export function createSignalPath(getLevel: (fraction: number) => number, size: Size): string {
+  return createLinePath(
+    samplePoints(Math.ceil(size.width), (fraction) => ({
+      x: fraction * size.width,
+      y: getBipolarY(getLevel(fraction), size),
+    })),
+  );
+}
+
+/** Returns the point at `angleDegrees`, measured clockwise from the top, on a circle around (center, center). */
+export function getCirclePoint(center: number, radius: number, angleDegrees: number): Point {
+  const angleRadians = (angleDegrees * Math.PI) / 180;
+  return { x: center + radius * Math.sin(angleRadians), y: center - radius * Math.cos(angleRadians) };
+}
+
+/** Returns the arc between two angles, given in either order. */
+export function createArcPath(
+  center: number,
+  radius: number,
+  firstDegrees: number,
+  secondDegrees: number,
+): string {
+  const start = getCirclePoint(center, radius, Math.min(firstDegrees, secondDegrees));
+  const end = getCirclePoint(center, radius, Math.max(firstDegrees, secondDegrees));
+  const largeArcFlag = Math.abs(secondDegrees - firstDegrees) > 180 ? 1 : 0;
+  return `M${start.x} ${start.y}A${radius} ${radius} 0 ${largeArcFlag} 1 ${end.x} ${end.y}`;
+}
