@@ -1,0 +1,33 @@
+import { BUILT_IN_SCALES, type BuiltInTuningId } from './builtInScales';
+import { formatScale } from './scala/formatScale';
+import { parseScale } from './scala/parseScale';
+import type { Tuning } from './tuningType';
+
+function createBuiltInTuning(id: BuiltInTuningId): Tuning {
+  const { name, description, pitches, labels } = BUILT_IN_SCALES[id];
+  const sclText = formatScale(description, pitches);
+  const scaleFile = parseScale(sclText);
+  if ('code' in scaleFile) throw new Error(`Built-in tuning id=${id} is invalid: code=${scaleFile.code}`);
+  return {
+    id,
+    name,
+    description,
+    isBuiltIn: true,
+    sclText,
+    kbmText: null,
+    sourceFile: null,
+    degreeCents: scaleFile.pitches.map(({ cents }) => cents),
+    mapping: null,
+    labels: labels.split(' '),
+  };
+}
+
+export const BUILT_IN_TUNINGS: readonly Tuning[] = (Object.keys(BUILT_IN_SCALES) as BuiltInTuningId[]).map(
+  createBuiltInTuning,
+);
+
+export const DEFAULT_TUNING = createBuiltInTuning('12-tet');
+
+export function findBuiltInTuning(id: string): Tuning | undefined {
+  return BUILT_IN_TUNINGS.find((tuning) => tuning.id === id);
+}

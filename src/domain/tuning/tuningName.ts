@@ -1,0 +1,13 @@
+export const MAX_TUNING_NAME_LENGTH = 60;
+
+const UNTITLED_NAME = 'Untitled tuning';
+
+/** The file name without its Scala extension. Mail and chat apps often append `.txt` to it. */
+export function getFileStem(fileName: string): string {
+  return fileName.replace(/(\.(scl|kbm))?(\.txt)?$/i, '');
+}
+
+export function deriveTuningName(fileName: string): string {
+  const characters = [...getFileStem(fileName).trim()];
+  return characters.slice(0, MAX_TUNING_NAME_LENGTH).join('') || UNTITLED_NAME;
+}
