@@ -4,10 +4,11 @@ import { parseArgs } from 'node:util';
 
 import { generateParameterHeader } from './generators/parameterHeader';
 import { generateProtocolHeader } from './generators/protocolHeader';
+import { generateWavetableHeader } from './generators/wavetableHeader';
 
 const { values: options } = parseArgs({ options: { check: { type: 'boolean' } } });
 
-const files = [generateParameterHeader(), generateProtocolHeader()];
+const files = [generateParameterHeader(), generateProtocolHeader(), generateWavetableHeader()];
 
 for (const { path, text } of files) {
   if (existsSync(path) && readFileSync(path, 'utf8') === text) continue;
