@@ -1,11 +1,20 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { decodeText } from '@/domain/text';
+import { MAX_FILE_BYTE_COUNT } from '@/domain/tuning/scala/lines';
 import { createTuning, type TuningResult } from '@/domain/tuning/tuning';
 import { deriveTuningName } from '@/domain/tuning/tuningName';
 
 export type TsvRow = Partial<Record<string, string>>;
+
+function readScalaText(filePath: string): string {
+  const { size } = statSync(filePath);
+  if (size > MAX_FILE_BYTE_COUNT) {
+    throw new RangeError(`file=${filePath} has byteCount=${size}, above the limit of ${MAX_FILE_BYTE_COUNT}`);
+  }
+  return decodeText(readFileSync(filePath));
+}
 
 /** Reads a .scl file, and optionally its .kbm file, as the app's import does. */
 export function readTuningFiles(sclPath: string, kbmPath?: string): TuningResult {
@@ -13,8 +22,8 @@ export function readTuningFiles(sclPath: string, kbmPath?: string): TuningResult
   return createTuning({
     id: `file:${sourceFile}`,
     name: deriveTuningName(sourceFile),
-    sclText: decodeText(readFileSync(sclPath)),
-    kbmText: kbmPath === undefined ? null : decodeText(readFileSync(kbmPath)),
+    sclText: readScalaText(sclPath),
+    kbmText: kbmPath === undefined ? null : readScalaText(kbmPath),
     sourceFile,
   });
 }

@@ -1,7 +1,10 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
-import { detect } from 'chardet';
+import { normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
+import { analyse } from 'chardet';
 
-/** Decodes a text file of unknown encoding. */
+/** Decodes a text file in its most likely encoding among those that TextDecoder supports. Never throws. */
 export function decodeText(bytes: Uint8Array): string {
-  return new TextDecoder(detect(bytes) ?? 'utf-8').decode(bytes);
+  const encoding = analyse(bytes)
+    .map(({ name }) => normalizeEncoding(name))
+    .find((name) => name !== null && name !== 'replacement');
+  return new TextDecoder(encoding ?? 'utf-8').decode(bytes);
 }

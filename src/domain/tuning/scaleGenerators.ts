@@ -7,9 +7,13 @@ export const OCTAVE: Pitch = { cents: OCTAVE_CENTS, notation: '2/1' };
 
 const CENTS_DECIMAL_COUNT = 6;
 
+export function formatCentsNotation(cents: number): string {
+  return cents.toFixed(CENTS_DECIMAL_COUNT);
+}
+
 export function generateEqualDivision(stepCount: number, period: Pitch): string[] {
   const innerDegrees = Array.from({ length: stepCount - 1 }, (_, index) =>
-    (((index + 1) * period.cents) / stepCount).toFixed(CENTS_DECIMAL_COUNT),
+    formatCentsNotation(((index + 1) * period.cents) / stepCount),
   );
   return [...innerDegrees, period.notation];
 }

@@ -40,3 +40,15 @@ export function createTuning({ id, name, sclText, kbmText, sourceFile }: TuningS
     },
   };
 }
+
+/** Parses a source that is known to be valid, such as a variant of an existing tuning. */
+export function createValidTuning(source: TuningSource): Tuning {
+  const { tuning, error } = createTuning(source);
+  if (error) throw new Error(`Tuning id=${source.id} is invalid: code=${error.code}, line=${error.lineNumber}`);
+  return tuning;
+}
+
+/** Equal for two tunings whose files differ only in name, comments, spacing, line ends or encoding. */
+export function computeContentKey({ description, degreeCents, mapping }: Tuning): string {
+  return JSON.stringify([description, degreeCents, mapping]);
+}

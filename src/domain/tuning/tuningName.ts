@@ -11,3 +11,10 @@ export function deriveTuningName(fileName: string): string {
   const characters = [...getFileStem(fileName).trim()];
   return characters.slice(0, MAX_TUNING_NAME_LENGTH).join('') || UNTITLED_NAME;
 }
+
+/** The error to show beside a name field, or null if `name` is valid. */
+export function validateTuningName(name: string): string | null {
+  const characterCount = [...name.trim()].length;
+  if (characterCount === 0) return 'Give the tuning a name.';
+  return characterCount > MAX_TUNING_NAME_LENGTH ? `Use at most ${MAX_TUNING_NAME_LENGTH} characters.` : null;
+}

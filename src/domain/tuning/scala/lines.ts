@@ -12,6 +12,9 @@ export interface ScalaLines {
   lastLineNumber: number;
 }
 
+/** A larger file is refused before it is read. */
+export const MAX_FILE_BYTE_COUNT = 1024 * 1024;
+
 const END_OF_FILE = '\x1a';
 /** CR CR LF is a CRLF that a text-mode transfer converted a second time. */
 const LINE_END = /\r{0,2}\n|\r/;
