@@ -8,3 +8,7 @@ export function computeFlooredModulo(dividend: number, divisor: number): number 
   'worklet';
   return dividend - divisor * Math.floor(dividend / divisor);
 }
+
+export function computeGreatestCommonDivisor(first: number, second: number): number {
+  return second === 0 ? first : computeGreatestCommonDivisor(second, first % second);
+}

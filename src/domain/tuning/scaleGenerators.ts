@@ -1,6 +1,7 @@
 // Each generator returns the notations of degrees 1..N as a .scl file holds them.
 
 import { OCTAVE_CENTS } from './cents';
+import { computeGreatestCommonDivisor } from '../math';
 import type { Pitch } from './scala/parsePitch';
 
 export const OCTAVE: Pitch = { cents: OCTAVE_CENTS, notation: '2/1' };
@@ -16,10 +17,6 @@ export function generateEqualDivision(stepCount: number, period: Pitch): string[
     formatCentsNotation(((index + 1) * period.cents) / stepCount),
   );
   return [...innerDegrees, period.notation];
-}
-
-function computeGreatestCommonDivisor(first: number, second: number): number {
-  return second === 0 ? first : computeGreatestCommonDivisor(second, first % second);
 }
 
 /** The harmonics above `firstHarmonic` up to `lastHarmonic`, as reduced ratios to the first. */

@@ -1,0 +1,124 @@
+// Fits a hexagonal lattice into the keyboard, as one horizontal band or as a stack of bands.
+import {
+  computeScrollIndex,
+  createRange,
+  findBest,
+  listDivisors,
+  type Key,
+  type KeyboardGeometry,
+  type LayoutRequest,
+} from './geometry';
+import { createColumnLattice, createLetterLattice, listHexagonCorners, type HexLattice } from './hexLattice';
+
+const MIN_KEY_WIDTH = 30;
+const SCROLLED_KEY_WIDTH = 38;
+const IDEAL_KEY_WIDTH = 50;
+const MAX_ROW_COUNT = 16;
+
+/** One band of a lattice, with its bounding box in key widths. */
+interface Band {
+  lattice: HexLattice;
+  bandCount: number;
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+function measureBand(lattice: HexLattice, bandCount: number, octaveCount: number): Band {
+  const corners = listHexagonCorners(lattice.rotationRadians);
+  const halfWidth = Math.max(...corners.map(({ x }) => x));
+  const halfHeight = Math.max(...corners.map(({ y }) => y));
+  const xValues = lattice.centers.map(({ x }) => x);
+  const yValues = lattice.centers.map(({ y }) => y);
+  const left = Math.min(...xValues) - halfWidth;
+  const top = Math.min(...yValues) - halfHeight;
+  const right = Math.max(...xValues) + halfWidth + (octaveCount / bandCount - 1) * lattice.octaveWidth;
+  return {
+    lattice,
+    bandCount,
+    left,
+    top,
+    width: right - left,
+    height: Math.max(...yValues) + halfHeight - top,
+  };
+}
+
+function arrangeKeys(request: LayoutRequest, band: Band, keyWidth: number): KeyboardGeometry {
+  const { scale, octaveCount, width, height, scrollFraction } = request;
+  const { lattice, bandCount } = band;
+  const tolerance = 1e-6;
+  const overflow = band.width * keyWidth - width;
+  const scrollPositionCount = overflow > tolerance ? Math.ceil(overflow / keyWidth) + 1 : 1;
+  const scrollX =
+    scrollPositionCount > 1
+      ? (overflow * computeScrollIndex(scrollFraction, scrollPositionCount)) / (scrollPositionCount - 1)
+      : overflow / 2;
+  const bandHeight = height / bandCount;
+  const bandMargin = (bandHeight - band.height * keyWidth) / 2;
+  const octavesPerBand = octaveCount / bandCount;
+
+  const keys = createRange(scale.stepCount * octaveCount).map((step): Key => {
+    const octave = Math.floor(step / scale.stepCount);
+    const center = lattice.centers[step % scale.stepCount];
+    const bandY = height - (Math.floor(octave / octavesPerBand) + 1) * bandHeight + bandMargin;
+    return {
+      step,
+      shape: 'hexagon',
+      x: (center.x + (octave % octavesPerBand) * lattice.octaveWidth - band.left - 0.5) * keyWidth - scrollX,
+      y: (center.y - band.top - 0.5) * keyWidth + bandY,
+      width: keyWidth,
+      height: keyWidth,
+    };
+  });
+
+  return {
+    layout: 'hex',
+    keys: keys.filter(({ x }) => x >= -tolerance && x + keyWidth <= width + tolerance),
+    hexagonRotationRadians: lattice.rotationRadians,
+    glideAxis: {
+      originX: 0,
+      anchorSpacing: lattice.octaveWidth * keyWidth,
+      anchorSteps: [0, scale.stepCount],
+    },
+    scrollPositionCount,
+    keySizeRatio: keyWidth / IDEAL_KEY_WIDTH,
+  };
+}
+
+/** Null if `request.height` is too low for one row of keys. */
+export function createHexGeometry(request: LayoutRequest): KeyboardGeometry | null {
+  const { scale, octaveCount, width, height } = request;
+  const listBands = (lattice: HexLattice): Band[] =>
+    listDivisors(octaveCount).map((bandCount) => measureBand(lattice, bandCount, octaveCount));
+  const letterLattice = createLetterLattice(scale);
+  const letterBands = letterLattice ? listBands(letterLattice) : [];
+  const maxRowCount = Math.min(MAX_ROW_COUNT, Math.ceil(scale.stepCount / 2));
+  const columnBands = createRange(maxRowCount).flatMap((index) =>
+    listBands(createColumnLattice(scale.stepCount, index + 1)),
+  );
+
+  const computeKeyWidth = (band: Band): number =>
+    Math.min(width / band.width, height / band.bandCount / band.height);
+  for (const bands of [letterBands, columnBands]) {
+    const fittingBands = bands.filter((band) => computeKeyWidth(band) >= MIN_KEY_WIDTH);
+    if (fittingBands.length > 0) {
+      const band = findBest(fittingBands, computeKeyWidth);
+      return arrangeKeys(request, band, computeKeyWidth(band));
+    }
+  }
+
+  for (const bands of [letterBands, columnBands]) {
+    const fittingBands = bands.filter(
+      (band) => band.bandCount === 1 && band.height * SCROLLED_KEY_WIDTH <= height,
+    );
+    if (fittingBands.length > 0) {
+      return arrangeKeys(
+        request,
+        findBest(fittingBands, (band) => -band.width),
+        SCROLLED_KEY_WIDTH,
+      );
+    }
+  }
+  return null;
+}
