@@ -1,11 +1,8 @@
+import type { MidiPort } from '@/domain/midi/midiDevices';
+
 import type { Unsubscribe } from './unsubscribe';
 
-export interface MidiPort {
-  /** Stable across reconnections and restarts. */
-  id: string;
-  name: string;
-  transport: 'usb' | 'bluetooth' | 'virtual' | 'other';
-}
+export type { MidiPort };
 
 export type BluetoothPermission = 'undetermined' | 'granted' | 'denied' | 'unsupported';
 

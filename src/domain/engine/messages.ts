@@ -76,6 +76,10 @@ export function encodeNoteOff(noteId: number): Message {
   return [MessageType.noteOff, noteId, 0, 0];
 }
 
+export function encodeMidiBytes(sourceIndex: number, bytes: Iterable<number>): Message {
+  return [MessageType.midiBytes, sourceIndex, ...bytes];
+}
+
 export function encodeParameter(id: ParameterId, value: number): Message {
   return [MessageType.setParameter, PARAMETER_BY_ID[id].address, value, 0];
 }
