@@ -1,0 +1,26 @@
+import { DarkTheme, useIsFocused, type Theme } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+
+import { colors } from '@/components/theme';
+import { useIsVisible, VisibilityContext } from '@/session/useTelemetry';
+
+export const NAVIGATION_THEME: Theme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    background: colors.background,
+    card: colors.background,
+    primary: colors.accent,
+  },
+};
+
+function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
+  const isFocused = useIsFocused();
+  const isParentVisible = useIsVisible();
+  return <VisibilityContext value={isFocused && isParentVisible}>{children}</VisibilityContext>;
+}
+
+/** A navigator's screenLayout: tells a mounted screen whether it is shown. */
+export function renderScreenFrame({ children }: { children: ReactNode }): ReactElement {
+  return <ScreenFrame>{children}</ScreenFrame>;
+}

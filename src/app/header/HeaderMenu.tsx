@@ -1,0 +1,76 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import Save from 'lucide-react-native/icons/save';
+import SaveAll from 'lucide-react-native/icons/save-all';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/common/IconButton';
+import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
+import { Text } from '@/components/common/Text';
+import { useToast } from '@/components/common/Toast';
+import { spacing } from '@/components/theme';
+import { MessageType } from '@/domain/engine/protocol';
+import { useSaveSound } from '@/screens/library/useSaveSound';
+import { useServices } from '@/session/instrument';
+import { selectSound } from '@/session/sessionState';
+import { useSession, useSessionActions } from '@/session/useSession';
+
+import { AdjacentPresetButton } from './AdjacentPresetButton';
+import { RedoButton, UndoButton } from './HistoryButtons';
+
+export function HeaderMenu({ extraItems }: { extraItems: readonly MenuItem[] }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const { engine } = useServices();
+  const actions = useSessionActions();
+  const name = useSession((state) => selectSound(state).name);
+  const activeSlot = useSession((state) => state.activeSlot);
+  const showToast = useToast();
+  const { save, saveAs, saveSheet } = useSaveSound();
+
+  const otherSlot = activeSlot === 'A' ? 'B' : 'A';
+  const copySlot = (): void => {
+    actions.copyToOtherSlot();
+    showToast({ icon: Copy, message: `Copied ${activeSlot} to ${otherSlot}` });
+  };
+  const items: MenuItem[] = [
+    {
+      id: 'stop-all-sound',
+      label: 'Stop all sound',
+      icon: VolumeX,
+      onPress: () => engine.sendCommand(MessageType.stopAllSound, 0, 0, 0),
+    },
+    { id: 'save', label: 'Save', icon: Save, onPress: save },
+    { id: 'save-as', label: 'Save as…', icon: SaveAll, onPress: saveAs },
+    { id: 'new-sound', label: 'New sound', icon: FilePlus, onPress: actions.startNewSound },
+    { id: 'copy-slot', label: `Copy ${activeSlot} → ${otherSlot}`, icon: Copy, onPress: copySlot },
+    ...extraItems,
+  ];
+
+  return (
+    <>
+      <IconButton label="More" icon={Ellipsis} testID="header-menu" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <MenuSheet title={name} items={items} testID="header-menu-sheet" onClose={() => setIsOpen(false)}>
+          <View style={styles.toolbar}>
+            <AdjacentPresetButton offset={-1} hasBackground />
+            <AdjacentPresetButton offset={1} hasBackground />
+            <Text variant="secondary" color="textSecondary" style={styles.caption}>
+              Browse sounds
+            </Text>
+            <UndoButton testID="menu-undo" />
+            <RedoButton testID="menu-redo" />
+          </View>
+        </MenuSheet>
+      )}
+      {saveSheet}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  caption: { flex: 1, marginLeft: spacing.xs },
+});

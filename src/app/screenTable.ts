@@ -1,0 +1,19 @@
+import type { ComponentType } from 'react';
+
+import type { TabName } from '@/screens/navigation';
+
+// Register each screen on its own line, when it works.
+export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
+  // Play
+
+  // Edit
+
+  // Library
+
+  // Tuning
+
+  // Anatomy
+};
+
+/** Shown below every tab but Play. */
+export const MINI_KEYBOARD: ComponentType | null = null;

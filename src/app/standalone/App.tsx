@@ -1,0 +1,37 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement } from 'react';
+
+import type { PageName, RootParams, TabName } from '@/screens/navigation';
+import type { AppServices } from '@/services/services';
+
+import { Navigator } from './Navigator';
+import { Shell } from './Shell';
+import { startInstrument } from './startInstrument';
+import { InstrumentRoot } from '../InstrumentRoot';
+import { NAVIGATION_THEME } from '../ScreenFrame';
+import { TAB_NAMES } from '../tabs';
+
+export function App({ services }: { services: AppServices }): ReactElement {
+  const [instrument] = useState(() => startInstrument(services));
+  const navigation = useNavigationContainerRef<RootParams>();
+  const [activeScreen, setActiveScreen] = useState<TabName | PageName>(TAB_NAMES[0]);
+  const handleStateChange = (): void =>
+    setActiveScreen(navigation.getCurrentRoute()?.name as TabName | PageName);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={NAVIGATION_THEME}
+      documentTitle={{ enabled: false }}
+      onStateChange={handleStateChange}
+    >
+      <StatusBar style="light" />
+      <InstrumentRoot instrument={instrument}>
+        <Shell activeScreen={activeScreen} navigation={navigation}>
+          <Navigator />
+        </Shell>
+      </InstrumentRoot>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLayoutClass } from '@/components/common/LayoutRoot';
+import type { MenuItem } from '@/components/common/MenuSheet';
+import { spacing } from '@/components/theme';
+
+import { AdjacentPresetButton } from '../header/AdjacentPresetButton';
+import { HeaderMenu } from '../header/HeaderMenu';
+import { RedoButton, UndoButton } from '../header/HistoryButtons';
+import { SaveButton } from '../header/SaveButton';
+import { SlotToggle } from '../header/SlotToggle';
+import { SoundNameButton } from '../header/SoundNameButton';
+import { TuningButton } from '../header/TuningButton';
+
+const MIN_WIDTH_FOR_ALL_BUTTONS = 1000;
+
+interface HeaderProps {
+  isSingleRow: boolean;
+  menuItems: readonly MenuItem[];
+  onPressName: () => void;
+  onPressTuning: () => void;
+}
+
+export function Header({ isSingleRow, menuItems, onPressName, onPressTuning }: HeaderProps): ReactElement {
+  const { width, isShort } = useLayoutClass();
+  const name = <SoundNameButton onPress={onPressName} />;
+  const tuning = <TuningButton onPress={onPressTuning} />;
+  const spacer = <View style={styles.spacer} />;
+  const menu = <HeaderMenu extraItems={menuItems} />;
+
+  if (isSingleRow) {
+    const hasAllButtons = width >= MIN_WIDTH_FOR_ALL_BUTTONS;
+    return (
+      <View style={[styles.header, styles.row, !isShort && styles.spacious]}>
+        {name}
+        {tuning}
+        {spacer}
+        {hasAllButtons && <AdjacentPresetButton offset={-1} />}
+        {hasAllButtons && <AdjacentPresetButton offset={1} />}
+        <UndoButton />
+        {hasAllButtons && <RedoButton />}
+        <SlotToggle />
+        <SaveButton />
+        {menu}
+      </View>
+    );
+  }
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        {name}
+        {spacer}
+        <SlotToggle />
+        {menu}
+      </View>
+      <View style={styles.row}>
+        {tuning}
+        {spacer}
+        <UndoButton />
+        <RedoButton />
+        <SaveButton />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.xs },
+  spacious: { paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  spacer: { flexGrow: 1 },
+});

@@ -1,0 +1,118 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radius, spacing } from '../theme';
+import { IconButton } from './IconButton';
+import { useLayoutClass } from './LayoutRoot';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+import { useBackButton } from './useBackButton';
+
+const MAX_SHEET_WIDTH = 520;
+const ENTRY_DISTANCE = 48;
+const ENTRY_SPRING = { duration: 220, dampingRatio: 1 };
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** While true, a tap outside the sheet does not close it. */
+  hasUnsavedInput?: boolean;
+  /** Buttons that stay visible below the scrolling content. */
+  footer?: ReactNode;
+  testID?: string;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open while it is mounted. Its content scrolls and avoids the software keyboard. */
+export function Sheet(props: SheetProps): ReactElement {
+  return (
+    <Overlay>
+      <SheetLayer {...props} />
+    </Overlay>
+  );
+}
+
+function SheetLayer({
+  title,
+  onClose,
+  hasUnsavedInput = false,
+  footer,
+  testID,
+  children,
+}: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { isTablet, isShort } = useLayoutClass();
+  const progress = useSharedValue(0);
+  useEffect(() => progress.set(withSpring(1, ENTRY_SPRING)), [progress]);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const panelStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - progress.get()) * ENTRY_DISTANCE }],
+  }));
+  useBackButton(onClose);
+
+  const paddingBottom = isTablet ? spacing.lg : Math.max(insets.bottom, isShort ? spacing.sm : spacing.lg);
+  return (
+    <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          disabled={hasUnsavedInput}
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+        />
+      </Animated.View>
+      <View style={[styles.frame, isTablet && styles.centeredFrame, { paddingTop: insets.top + spacing.sm }]}>
+        <Animated.View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          testID={testID}
+          style={[styles.panel, isTablet && styles.floatingPanel, { paddingBottom }, panelStyle]}
+        >
+          <View style={[styles.titleRow, isShort && styles.shortTitleRow]}>
+            <Text
+              role="heading"
+              variant={isShort ? 'heading' : 'title'}
+              numberOfLines={2}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            <IconButton label="Close" icon={X} testID="sheet-close" onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+        </Animated.View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const PANEL_RADIUS = radius.card + spacing.sm;
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: colors.scrim },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  centeredFrame: { justifyContent: 'center', paddingBottom: spacing.xl },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_SHEET_WIDTH,
+    borderTopLeftRadius: PANEL_RADIUS,
+    borderTopRightRadius: PANEL_RADIUS,
+    backgroundColor: colors.card,
+  },
+  floatingPanel: { borderRadius: PANEL_RADIUS },
+  titleRow: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.lg },
+  shortTitleRow: { paddingVertical: 0 },
+  title: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  footer: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+});

@@ -1,0 +1,112 @@
+import { DEFAULT_ENGINE_SETTINGS, type EngineSettings } from '@/domain/engine/messages';
+import { createPatch, type Patch } from '@/domain/patch/patch';
+import type { Preset } from '@/domain/presets/preset';
+import { DEFAULT_TUNING } from '@/domain/tuning/builtInTunings';
+import { DEFAULT_REFERENCE_PITCH_HZ } from '@/domain/tuning/pitch';
+import type { Tuning } from '@/domain/tuning/tuning';
+import type { MidiPort } from '@/services/midiInputs';
+
+export type SlotId = 'A' | 'B';
+
+/** The content of an A/B slot. */
+export interface Sound {
+  patch: Patch;
+  name: string;
+  presetId: string | null;
+  /** Whether the preset stores a tuning, which makes a tuning change a modification. */
+  hasTuning: boolean;
+  isModified: boolean;
+}
+
+/** The part of the session that undo restores. */
+export interface Snapshot {
+  slots: Record<SlotId, Sound>;
+  activeSlot: SlotId;
+  tuning: Tuning;
+  referencePitchHz: number;
+}
+
+export interface KeyboardPreferences {
+  /** null selects what suits the tuning. A tuning change resets both. */
+  layout: 'piano' | 'hex' | 'steps' | null;
+  periodCount: 2 | 3 | 4 | null;
+  touchMode: 'glide' | 'retrigger';
+  periodShift: number;
+  isMiniKeyboardCollapsed: boolean;
+  hasSeenGestureHints: boolean;
+}
+
+export interface KnownMidiDevice extends MidiPort {
+  isEnabled: boolean;
+}
+
+export interface Preferences {
+  isTuningKept: boolean;
+  isHoldEnabled: boolean;
+  settings: EngineSettings;
+  keyboard: KeyboardPreferences;
+  midiDevices: KnownMidiDevice[];
+}
+
+export interface SessionState extends Snapshot, Preferences {
+  /** Replaces `tuning` in the engine and on the keyboards while a new tuning is edited. */
+  previewTuning: Tuning | null;
+  /** What last changed the active patch: a control, a replacement of the whole patch, or the host. */
+  patchOrigin: 'edit' | 'load' | 'host';
+  /** `changed`: the current gesture already has its undo step. */
+  gesture: 'none' | 'started' | 'changed';
+  undoStack: Snapshot[];
+  redoStack: Snapshot[];
+}
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  isTuningKept: false,
+  isHoldEnabled: false,
+  settings: DEFAULT_ENGINE_SETTINGS,
+  keyboard: {
+    layout: null,
+    periodCount: null,
+    touchMode: 'glide',
+    periodShift: 0,
+    isMiniKeyboardCollapsed: false,
+    hasSeenGestureHints: false,
+  },
+  midiDevices: [],
+};
+
+export function createNewSound(): Sound {
+  return { patch: createPatch(), name: 'New sound', presetId: null, hasTuning: false, isModified: false };
+}
+
+export function createSoundFromPreset({ id, name, patch, tuning }: Preset): Sound {
+  return { patch, name, presetId: id, hasTuning: tuning !== null, isModified: false };
+}
+
+/** Returns a session with `sound` in both slots, in 12-TET at A440. */
+export function createSessionState(sound: Sound = createNewSound()): SessionState {
+  return {
+    ...DEFAULT_PREFERENCES,
+    slots: { A: sound, B: sound },
+    activeSlot: 'A',
+    tuning: DEFAULT_TUNING,
+    referencePitchHz: DEFAULT_REFERENCE_PITCH_HZ,
+    previewTuning: null,
+    patchOrigin: 'load',
+    gesture: 'none',
+    undoStack: [],
+    redoStack: [],
+  };
+}
+
+export function selectSound(state: Snapshot): Sound {
+  return state.slots[state.activeSlot];
+}
+
+export function selectPatch(state: Snapshot): Patch {
+  return selectSound(state).patch;
+}
+
+/** The tuning that is heard. */
+export function selectAudibleTuning(state: SessionState): Tuning {
+  return state.previewTuning ?? state.tuning;
+}

@@ -1,0 +1,116 @@
+// Pure state transitions. sessionStore.ts decides which of them are undo steps.
+import { produce } from 'immer';
+
+import { PARAMETER_BY_ID, type ParameterId } from '@/domain/patch/parameters';
+import { constrainValue } from '@/domain/patch/parameterValue';
+import type { ParameterValues, Patch } from '@/domain/patch/patch';
+import type { Preset } from '@/domain/presets/preset';
+import { restoreTuning } from '@/domain/presets/storedTuning';
+import { clampReferencePitchHz } from '@/domain/tuning/pitch';
+import type { Tuning } from '@/domain/tuning/tuning';
+
+import { updateAllSnapshots } from './history';
+import {
+  createSoundFromPreset,
+  selectPatch,
+  selectSound,
+  type SessionState,
+  type SlotId,
+  type Snapshot,
+  type Sound,
+} from './sessionState';
+
+function replaceSound(state: SessionState, sound: Sound): SessionState {
+  return { ...state, slots: { ...state.slots, [state.activeSlot]: sound } };
+}
+
+function mapSounds(snapshot: Snapshot, update: (sound: Sound) => Sound): Snapshot {
+  return { ...snapshot, slots: { A: update(snapshot.slots.A), B: update(snapshot.slots.B) } };
+}
+
+export function editPatch(
+  state: SessionState,
+  recipe: (patch: Patch) => void,
+  patchOrigin: 'edit' | 'host' = 'edit',
+): SessionState {
+  const patch = produce(selectPatch(state), (draft) => void recipe(draft));
+  if (patch === selectPatch(state)) return state;
+  return { ...replaceSound(state, { ...selectSound(state), patch, isModified: true }), patchOrigin };
+}
+
+/** Ignores values that are not finite, and constrains the others. */
+export function setParameters(
+  state: SessionState,
+  values: Partial<ParameterValues>,
+  patchOrigin: 'edit' | 'host' = 'edit',
+): SessionState {
+  const entries = Object.entries(values) as [ParameterId, number][];
+  const assignValues = (patch: Patch): void => {
+    for (const [id, value] of entries) {
+      if (Number.isFinite(value)) patch.params[id] = constrainValue(PARAMETER_BY_ID[id], value);
+    }
+  };
+  return editPatch(state, assignValues, patchOrigin);
+}
+
+export function loadSound(state: SessionState, sound: Sound): SessionState {
+  return { ...replaceSound(state, sound), patchOrigin: 'load' };
+}
+
+function replaceTuning(state: SessionState, tuning: Tuning, referencePitchHz: number): SessionState {
+  const keyboard =
+    tuning.id === state.tuning.id ? state.keyboard : { ...state.keyboard, layout: null, periodCount: null };
+  return { ...state, tuning, referencePitchHz: clampReferencePitchHz(referencePitchHz), keyboard };
+}
+
+export function loadPreset(state: SessionState, preset: Preset): SessionState {
+  const loadedState = loadSound(state, createSoundFromPreset(preset));
+  if (preset.tuning === null || state.isTuningKept) return loadedState;
+  return replaceTuning(
+    loadedState,
+    restoreTuning(preset.tuning) ?? state.tuning,
+    preset.tuning.referencePitchHz,
+  );
+}
+
+export function setTuning(state: SessionState, tuning: Tuning, referencePitchHz: number): SessionState {
+  const nextState = replaceTuning(state, tuning, referencePitchHz);
+  const isSameTuning =
+    tuning.id === state.tuning.id &&
+    tuning.sclText === state.tuning.sclText &&
+    tuning.kbmText === state.tuning.kbmText;
+  if (isSameTuning && nextState.referencePitchHz === state.referencePitchHz) return state;
+  const sound = selectSound(state);
+  return sound.hasTuning ? replaceSound(nextState, { ...sound, isModified: true }) : nextState;
+}
+
+export function copyToOtherSlot(state: SessionState): SessionState {
+  const sound = selectSound(state);
+  return state.slots.A === state.slots.B ? state : { ...state, slots: { A: sound, B: sound } };
+}
+
+export function selectSlot(state: SessionState, activeSlot: SlotId): SessionState {
+  return { ...state, activeSlot, patchOrigin: 'load' };
+}
+
+/** Records that the active sound was saved as `preset`. Other versions of that preset now differ from it. */
+export function markSaved(state: SessionState, preset: Preset): SessionState {
+  const markOutdated = (sound: Sound): Sound =>
+    sound.presetId === preset.id ? { ...sound, isModified: true } : sound;
+  const savedSound = { ...createSoundFromPreset(preset), patch: selectPatch(state) };
+  return replaceSound(
+    updateAllSnapshots(state, (snapshot) => mapSounds(snapshot, markOutdated)),
+    savedSound,
+  );
+}
+
+export function renamePreset(state: SessionState, presetId: string, name: string): SessionState {
+  const rename = (sound: Sound): Sound => (sound.presetId === presetId ? { ...sound, name } : sound);
+  return updateAllSnapshots(state, (snapshot) => mapSounds(snapshot, rename));
+}
+
+export function renameTuning(state: SessionState, tuningId: string, name: string): SessionState {
+  return updateAllSnapshots(state, (snapshot) =>
+    snapshot.tuning.id === tuningId ? { ...snapshot, tuning: { ...snapshot.tuning, name } } : snapshot,
+  );
+}
