@@ -2,13 +2,19 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
+import { generateLicenseCatalog } from './generators/licenseCatalog';
 import { generateParameterHeader } from './generators/parameterHeader';
 import { generateProtocolHeader } from './generators/protocolHeader';
 import { generateWavetableHeader } from './generators/wavetableHeader';
 
 const { values: options } = parseArgs({ options: { check: { type: 'boolean' } } });
 
-const files = [generateParameterHeader(), generateProtocolHeader(), generateWavetableHeader()];
+const files = [
+  generateLicenseCatalog(),
+  generateParameterHeader(),
+  generateProtocolHeader(),
+  generateWavetableHeader(),
+];
 
 for (const { path, text } of files) {
   if (existsSync(path) && readFileSync(path, 'utf8') === text) continue;

@@ -1,10 +1,10 @@
 import { DEFAULT_ENGINE_SETTINGS, type EngineSettings } from '@/domain/engine/messages';
+import type { KnownMidiDevice } from '@/domain/midi/midiDevices';
 import { createPatch, type Patch } from '@/domain/patch/patch';
 import type { Preset } from '@/domain/presets/preset';
 import { DEFAULT_TUNING } from '@/domain/tuning/builtInTunings';
 import { DEFAULT_REFERENCE_PITCH_HZ } from '@/domain/tuning/pitch';
 import type { Tuning } from '@/domain/tuning/tuning';
-import type { MidiPort } from '@/services/midiInputs';
 
 export type SlotId = 'A' | 'B';
 
@@ -34,10 +34,6 @@ export interface KeyboardPreferences {
   periodShift: number;
   isMiniKeyboardCollapsed: boolean;
   hasSeenGestureHints: boolean;
-}
-
-export interface KnownMidiDevice extends MidiPort {
-  isEnabled: boolean;
 }
 
 export interface Preferences {

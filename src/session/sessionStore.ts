@@ -1,19 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { EngineSettings } from '@/domain/engine/messages';
+import type { KnownMidiDevice } from '@/domain/midi/midiDevices';
 import type { ParameterId } from '@/domain/patch/parameters';
 import type { ParameterValues, Patch } from '@/domain/patch/patch';
 import type { Preset } from '@/domain/presets/preset';
 import type { Tuning } from '@/domain/tuning/tuning';
 
 import { recordUndoStep, redo, undo } from './history';
-import {
-  createNewSound,
-  type KeyboardPreferences,
-  type KnownMidiDevice,
-  type SessionState,
-  type SlotId,
-} from './sessionState';
+import { createNewSound, type KeyboardPreferences, type SessionState, type SlotId } from './sessionState';
 import * as transitions from './transitions';
 
 export interface SessionActions {

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { PageName, RootParams, TabName } from '@/screens/navigation';
 import type { AppServices } from '@/services/services';
+import { MidiDevicesProvider } from '@/session/midiDevicesContext';
 
 import { Navigator } from './Navigator';
 import { Shell } from './Shell';
@@ -29,7 +30,9 @@ export function App({ services }: { services: AppServices }): ReactElement {
       <StatusBar style="light" />
       <InstrumentRoot instrument={instrument}>
         <Shell activeScreen={activeScreen} navigation={navigation}>
-          <Navigator />
+          <MidiDevicesProvider>
+            <Navigator />
+          </MidiDevicesProvider>
         </Shell>
       </InstrumentRoot>
     </NavigationContainer>

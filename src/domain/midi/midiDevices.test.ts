@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import {
-  getMidiInputSettings,
+  getKnownMidiDevices,
   MAX_REMEMBERED_DEVICE_COUNT,
   reduceMidiDevices,
   restoreMidiDevices,
@@ -12,13 +12,13 @@ const listPorts = (...ids) => ({
   type: 'portsChanged',
   ports: ids.map((id) => ({ id, name: id.toUpperCase(), transport: 'usb' })),
 });
-const toggleDevice = (deviceId, enabled) => ({ type: 'deviceToggled', deviceId, enabled });
+const toggleDevice = (deviceId, isEnabled) => ({ type: 'deviceToggled', deviceId, isEnabled });
 const forgetDevice = (deviceId) => ({ type: 'deviceForgotten', deviceId });
 const replayEvents = (...events) => events.reduce(reduceMidiDevices, []);
 
 test('a new device is enabled and gets a source', () => {
   expect(replayEvents(listPorts('a'))).toEqual([
-    { deviceId: 'a', name: 'A', transport: 'usb', enabled: true, isPresent: true, sourceIndex: 0 },
+    { id: 'a', name: 'A', transport: 'usb', isEnabled: true, isPresent: true, sourceIndex: 0 },
   ]);
 });
 
@@ -31,9 +31,9 @@ test('a device keeps its source when another one leaves', () => {
 });
 
 test('a disabled device stays disabled after a restart', () => {
-  const settings = getMidiInputSettings(replayEvents(listPorts('a'), toggleDevice('a', false)));
-  expect(reduceMidiDevices(restoreMidiDevices(settings), listPorts('a'))).toMatchObject([
-    { isPresent: true, enabled: false, sourceIndex: null },
+  const knownDevices = getKnownMidiDevices(replayEvents(listPorts('a'), toggleDevice('a', false)));
+  expect(reduceMidiDevices(restoreMidiDevices(knownDevices), listPorts('a'))).toMatchObject([
+    { isPresent: true, isEnabled: false, sourceIndex: null },
   ]);
 });
 
@@ -49,20 +49,20 @@ test('a 17th device waits until a source is free', () => {
 
 test('only an offline device can be forgotten', () => {
   const devices = replayEvents(listPorts('a', 'b'), listPorts('b'), forgetDevice('a'), forgetDevice('b'));
-  expect(devices).toMatchObject([{ deviceId: 'b' }]);
+  expect(devices).toMatchObject([{ id: 'b' }]);
 });
 
 test('a full list forgets its first offline device', () => {
   const [firstId, secondId, ...otherIds] = createIds(MAX_REMEMBERED_DEVICE_COUNT);
   const devices = replayEvents(listPorts(firstId, secondId, ...otherIds), listPorts(firstId, 'new'));
-  expect(devices.map((device) => device.deviceId)).toEqual([firstId, ...otherIds, 'new']);
+  expect(devices.map((device) => device.id)).toEqual([firstId, ...otherIds, 'new']);
 });
 
 test('no two devices share a source after any events', () => {
   const ids = createIds(20);
   const event = fc.oneof(
     fc.shuffledSubarray(ids).map((presentIds) => listPorts(...presentIds)),
-    fc.tuple(fc.constantFrom(...ids), fc.boolean()).map(([id, enabled]) => toggleDevice(id, enabled)),
+    fc.tuple(fc.constantFrom(...ids), fc.boolean()).map(([id, isEnabled]) => toggleDevice(id, isEnabled)),
     fc.constantFrom(...ids).map(forgetDevice),
   );
   fc.assert(

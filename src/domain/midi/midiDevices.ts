@@ -1,8 +1,7 @@
 // The list of MIDI devices: which are present, which are enabled, and the engine source that each uses.
 import { Limit } from '../engine/protocol';
 
-export const MIDI_TRANSPORTS = ['usb', 'bluetooth', 'virtual', 'other'] as const;
-export type MidiTransport = (typeof MIDI_TRANSPORTS)[number];
+export type MidiTransport = 'usb' | 'bluetooth' | 'virtual' | 'other';
 
 export interface MidiPort {
   /** Stable across reconnections and restarts. */
@@ -12,14 +11,11 @@ export interface MidiPort {
 }
 
 /** The part of a device that persists. */
-export interface MidiInputSetting {
-  deviceId: string;
-  name: string;
-  transport: MidiTransport;
-  enabled: boolean;
+export interface KnownMidiDevice extends MidiPort {
+  isEnabled: boolean;
 }
 
-export interface MidiDevice extends MidiInputSetting {
+export interface MidiDevice extends KnownMidiDevice {
   isPresent: boolean;
   /** Null while the device is offline or disabled, or while other devices use every source. */
   sourceIndex: number | null;
@@ -27,7 +23,7 @@ export interface MidiDevice extends MidiInputSetting {
 
 export type MidiDeviceEvent =
   | { type: 'portsChanged'; ports: readonly MidiPort[] }
-  | { type: 'deviceToggled'; deviceId: string; enabled: boolean }
+  | { type: 'deviceToggled'; deviceId: string; isEnabled: boolean }
   | { type: 'deviceForgotten'; deviceId: string };
 
 export interface MidiConnection {
@@ -38,19 +34,19 @@ export interface MidiConnection {
 /** Beyond this count, the offline devices that were seen first are forgotten. */
 export const MAX_REMEMBERED_DEVICE_COUNT = 64;
 
-export function restoreMidiDevices(settings: readonly MidiInputSetting[]): MidiDevice[] {
-  return settings.map((setting) => ({ ...setting, isPresent: false, sourceIndex: null }));
+export function restoreMidiDevices(knownDevices: readonly KnownMidiDevice[]): MidiDevice[] {
+  return knownDevices.map((device) => ({ ...device, isPresent: false, sourceIndex: null }));
 }
 
-export function getMidiInputSettings(devices: readonly MidiDevice[]): MidiInputSetting[] {
-  return devices.map(({ deviceId, name, transport, enabled }) => ({ deviceId, name, transport, enabled }));
+export function getKnownMidiDevices(devices: readonly MidiDevice[]): KnownMidiDevice[] {
+  return devices.map(({ id, name, transport, isEnabled }) => ({ id, name, transport, isEnabled }));
 }
 
 /** Known devices keep their order and their toggle. A new device is appended, enabled. */
 function mergePorts(devices: readonly MidiDevice[], ports: readonly MidiPort[]): MidiDevice[] {
-  const deviceById = new Map(devices.map((device) => [device.deviceId, { ...device, isPresent: false }]));
+  const deviceById = new Map(devices.map((device) => [device.id, { ...device, isPresent: false }]));
   for (const { id, name, transport } of ports) {
-    const device = deviceById.get(id) ?? { deviceId: id, enabled: true, sourceIndex: null };
+    const device = deviceById.get(id) ?? { id, isEnabled: true, sourceIndex: null };
     deviceById.set(id, { ...device, name, transport, isPresent: true });
   }
   return [...deviceById.values()];
@@ -64,7 +60,7 @@ function limitDeviceCount(devices: MidiDevice[]): MidiDevice[] {
 
 /** A connected device keeps its source index, because its held notes belong to that source. */
 function assignSourceIndices(devices: readonly MidiDevice[]): MidiDevice[] {
-  const needsSource = (device: MidiDevice) => device.isPresent && device.enabled;
+  const needsSource = (device: MidiDevice) => device.isPresent && device.isEnabled;
   const usedIndices = new Set(devices.filter(needsSource).map((device) => device.sourceIndex));
   const freeIndices = Array.from({ length: Limit.midiSourceCount }, (_, index) => index).filter(
     (index) => !usedIndices.has(index),
@@ -82,11 +78,11 @@ export function reduceMidiDevices(devices: readonly MidiDevice[], event: MidiDev
     case 'deviceToggled':
       return assignSourceIndices(
         devices.map((device) =>
-          device.deviceId === event.deviceId ? { ...device, enabled: event.enabled } : device,
+          device.id === event.deviceId ? { ...device, isEnabled: event.isEnabled } : device,
         ),
       );
     case 'deviceForgotten':
-      return devices.filter((device) => device.deviceId !== event.deviceId || device.isPresent);
+      return devices.filter((device) => device.id !== event.deviceId || device.isPresent);
   }
 }
 
@@ -95,10 +91,8 @@ export function subtractConnections(
   devices: readonly MidiDevice[],
   otherDevices: readonly MidiDevice[],
 ): MidiConnection[] {
-  return devices.flatMap(({ deviceId, sourceIndex }) => {
-    const isShared = otherDevices.some(
-      (other) => other.deviceId === deviceId && other.sourceIndex === sourceIndex,
-    );
-    return sourceIndex === null || isShared ? [] : [{ deviceId, sourceIndex }];
+  return devices.flatMap(({ id, sourceIndex }) => {
+    const isShared = otherDevices.some((other) => other.id === id && other.sourceIndex === sourceIndex);
+    return sourceIndex === null || isShared ? [] : [{ deviceId: id, sourceIndex }];
   });
 }
