@@ -1,12 +1,13 @@
-import { moveDrag, startDrag } from './dragTracker';
+import { DragTracker } from './dragTracker';
 
 const TRAVEL = 200;
 
 function dragThrough(translations) {
-  return translations.reduce(
-    (drag, [translationX, translationY]) => moveDrag(drag, { translationX, translationY }, TRAVEL),
-    startDrag(0.5, { translationX: 0, translationY: 0 }),
-  );
+  const tracker = new DragTracker();
+  tracker.start(0.5, { translationX: 0, translationY: 0 });
+  for (const [translationX, translationY] of translations)
+    tracker.move({ translationX, translationY }, TRAVEL);
+  return tracker;
 }
 
 test.each([

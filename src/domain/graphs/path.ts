@@ -23,20 +23,19 @@ export function createLinePath(points: readonly Point[]): string {
   return `M${points.map(formatPoint).join('L')}`;
 }
 
-/** Closes `linePath`, which runs from the left edge to the right edge, along the bottom edge. */
+/** Closes `linePath` along the bottom edge, between the x coordinates of its first and last points. */
 export function createAreaPath(linePath: string, { height }: Size): string {
-  return `${linePath}V${height}H0Z`;
+  const startX = Number.parseFloat(linePath.slice(1));
+  return `${linePath}V${height}H${startX}Z`;
 }
 
 /** Returns the distance that a graph keeps from its edges, which shrinks for a thumbnail. */
 export function getInset({ width, height }: Size): number {
-  'worklet';
   return Math.min(14, 0.14 * Math.min(width, height));
 }
 
 /** Maps a level in [-1, 1] to a y coordinate. */
 export function getBipolarY(level: number, size: Size): number {
-  'worklet';
   return size.height / 2 - level * (size.height / 2 - getInset(size));
 }
 

@@ -1,7 +1,8 @@
 import type { ParameterRange, Unit } from './parameterDefinition';
 import { constrainValue } from './parameterValue';
 
-export type ParsedValue = { value: number } | { error: 'notANumber' | 'unknownUnit' | 'outOfRange' };
+export type ParseError = 'notANumber' | 'unknownUnit' | 'outOfRange';
+export type ParsedValue = { value: number } | { error: ParseError };
 
 type Conversion = (typedNumber: number) => number;
 
