@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import { MiniKeyboard } from '@/components/keyboard/MiniKeyboard';
 import type { TabName } from '@/screens/navigation';
 
 // Register each screen on its own line, when it works.
@@ -16,4 +17,4 @@ export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
 };
 
 /** Shown below every tab but Play. */
-export const MINI_KEYBOARD: ComponentType | null = null;
+export const MINI_KEYBOARD: ComponentType | null = MiniKeyboard;

@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 
+import { createNoteIdBlockAllocator } from '@/domain/keyboard/noteIds';
 import type { Services } from '@/services/services';
 
 import type { Library } from './library';
@@ -13,6 +14,8 @@ export interface Instrument {
   library: Library;
   session: Session;
   telemetryPoller: TelemetryPoller;
+  /** Returns the first of NOTE_ID_BLOCK_LENGTH note ids that no other keyboard of this instance uses. */
+  allocateNoteIdBlock: () => number;
 }
 
 export function createInstrument(
@@ -25,6 +28,7 @@ export function createInstrument(
     library,
     session: createSession(initialState),
     telemetryPoller: createTelemetryPoller(services.engine),
+    allocateNoteIdBlock: createNoteIdBlockAllocator(),
   };
 }
 

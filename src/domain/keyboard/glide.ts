@@ -53,13 +53,18 @@ export function moveGlide(glide: Glide, axis: GlideAxis, distance: number): Glid
   return { keyX: glide.keyX, distance, offsetSteps, restMs: 0 };
 }
 
+export function isGlideSettled({ offsetSteps }: Glide): boolean {
+  'worklet';
+  return Number.isInteger(offsetSteps);
+}
+
 /** Advances time. A resting finger's offset approaches the nearest whole step and then equals it. */
 export function settleGlide(glide: Glide, elapsedMs: number): Glide {
   'worklet';
-  const targetSteps = Math.round(glide.offsetSteps);
-  if (glide.restMs === null || glide.offsetSteps === targetSteps) return glide;
-  const restMs = glide.restMs + elapsedMs;
+  if (isGlideSettled(glide)) return glide;
+  const restMs = (glide.restMs ?? 0) + elapsedMs;
   if (restMs < SETTLE_DELAY_MS) return { ...glide, restMs };
+  const targetSteps = Math.round(glide.offsetSteps);
   const errorSteps = (glide.offsetSteps - targetSteps) * Math.exp(-elapsedMs / SETTLE_TIME_CONSTANT_MS);
   const isSettled = Math.abs(errorSteps) < SETTLED_TOLERANCE_STEPS;
   return { ...glide, restMs, offsetSteps: isSettled ? targetSteps : targetSteps + errorSteps };

@@ -131,6 +131,15 @@ export function releasePointers(
   return touches.filter((touch) => !pointerIds.includes(touch.pointerId));
 }
 
+export function releaseAllPointers(context: TouchContext, touches: readonly Touch[]): Touch[] {
+  'worklet';
+  return releasePointers(
+    context,
+    touches,
+    touches.map(({ pointerId }) => pointerId),
+  );
+}
+
 export function pressPointers(
   context: TouchContext,
   touches: readonly Touch[],

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TELEMETRY_OFFSETS } from '@/domain/engine/telemetry';
+import { useSession } from '@/session/useSession';
+import { useTelemetryState } from '@/session/useTelemetry';
+
+import { Text } from './common/Text';
+import { colors, radius, spacing } from './theme';
+
+/** Shows the voices in use, or the voice limit while Live Safe reduces it. */
+export function VoiceBadge(): ReactElement {
+  const maxVoices = useSession((state) => state.settings.maxVoices);
+  const isLiveSafe = useSession((state) => state.settings.qualityMode === 'liveSafe');
+  const voiceCount = useTelemetryState<number>((telemetry) => telemetry[TELEMETRY_OFFSETS.voiceCount], 0);
+  const voiceLimit = useTelemetryState<number>((telemetry) => telemetry[TELEMETRY_OFFSETS.voiceLimit], 0);
+  // The limit is 0 until the engine has reported.
+  const isReduced = isLiveSafe && voiceLimit > 0 && voiceLimit < maxVoices;
+  const label = isReduced
+    ? `Live Safe allows ${voiceLimit} of ${maxVoices} voices`
+    : `${voiceCount} of ${maxVoices} voices in use`;
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      testID="voice-badge"
+      style={[styles.badge, isReduced && styles.reduced]}
+    >
+      <Text variant="label" color={isReduced ? 'accent' : 'textSecondary'} isNumeric numberOfLines={1}>
+        {isReduced ? `Live Safe: ${voiceLimit}/${maxVoices}` : `${voiceCount}/${maxVoices}`}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.control,
+  },
+  reduced: { backgroundColor: colors.accentSurface },
+});

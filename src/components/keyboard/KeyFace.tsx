@@ -1,0 +1,136 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Polygon } from 'react-native-svg';
+
+import type { Key } from '@/domain/keyboard/geometry';
+import { listHexagonCorners } from '@/domain/keyboard/hexLattice';
+
+import { Text } from '../common/Text';
+import { colors, fonts } from '../theme';
+import type { KeyAppearance } from './keyAppearance';
+
+const KIND_COLORS = { natural: colors.keyNatural, accidental: colors.keyAccidental, other: colors.keyOther };
+const KEY_GAP = 2;
+const HEXAGON_CORNER_RADIUS = 3;
+/** From this height, a long key has its label at the bottom, and from the next, a pitch mark below it. */
+const BOTTOM_LABEL_HEIGHT = 56;
+const PITCH_MARK_HEIGHT = 84;
+/** Average advance of a label's characters, as a fraction of the font size. */
+const CHARACTER_WIDTH = 0.72;
+const MIN_FONT_SIZE = 11;
+
+interface KeyFaceProps {
+  keyGeometry: Key;
+  appearance: KeyAppearance;
+  rotationRadians: number;
+  isLit: boolean;
+}
+
+function Hexagon({
+  width,
+  rotationRadians,
+  color,
+}: {
+  width: number;
+  rotationRadians: number;
+  color: string;
+}): ReactElement {
+  // The stroke rounds the corners and widens the polygon to the key's width, less the gap.
+  const polygonWidth = width - KEY_GAP - 2 * HEXAGON_CORNER_RADIUS;
+  const points = listHexagonCorners(rotationRadians).map(
+    ({ x, y }) => `${x * polygonWidth},${y * polygonWidth}`,
+  );
+  const side = Math.ceil(width * 1.16);
+  const offset = (width - side) / 2;
+  return (
+    <Svg
+      width={side}
+      height={side}
+      viewBox={`${-side / 2} ${-side / 2} ${side} ${side}`}
+      style={[styles.hexagon, { left: offset, top: offset }]}
+    >
+      <Polygon
+        points={points.join(' ')}
+        fill={color}
+        stroke={color}
+        strokeWidth={2 * HEXAGON_CORNER_RADIUS}
+        strokeLinejoin="round"
+      />
+    </Svg>
+  );
+}
+
+function KeyLabel({ keyGeometry: { width, height, shape }, appearance, isLit }: KeyFaceProps): ReactElement {
+  const { label, kind, pitchColor, isRoot } = appearance;
+  const maxFontSize =
+    shape === 'long' && height >= PITCH_MARK_HEIGHT ? 15 : Math.min(13, Math.floor(height * 0.4));
+  const fittingFontSize = Math.floor((width - 2 * KEY_GAP) / (label.length * CHARACTER_WIDTH));
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.min(maxFontSize, fittingFontSize));
+  const isWrapped = fittingFontSize < MIN_FONT_SIZE && shape !== 'raised';
+  const isDark = isLit || kind === 'natural';
+  const style = {
+    width,
+    fontSize,
+    lineHeight: fontSize + (isWrapped ? 0 : 3),
+    fontFamily: isRoot ? fonts.bold : isDark ? fonts.medium : fonts.semibold,
+    color: isDark ? colors.background : pitchColor,
+  };
+  return (
+    <Text
+      allowFontScaling={false}
+      numberOfLines={isWrapped ? 2 : 1}
+      ellipsizeMode="clip"
+      style={[styles.label, style]}
+    >
+      {isWrapped ? label.replace(/[↑↓]+/, '\n$&') : label}
+    </Text>
+  );
+}
+
+/** One key, drawn either at rest or lit. It fills its parent. */
+export function KeyFace(props: KeyFaceProps): ReactElement {
+  const { keyGeometry, appearance, rotationRadians, isLit } = props;
+  const { shape, width, height } = keyGeometry;
+  const color = isLit ? appearance.pitchColor : KIND_COLORS[appearance.kind];
+  if (shape === 'hexagon') {
+    return (
+      <View style={styles.face}>
+        {isLit && <View style={[styles.glow, { boxShadow: `0 0 14px 2px ${color}99` }]} />}
+        <Hexagon width={width} rotationRadians={rotationRadians} color={color} />
+        <KeyLabel {...props} />
+      </View>
+    );
+  }
+  const isTall = shape === 'long' && height >= BOTTOM_LABEL_HEIGHT;
+  const hasPitchMark = isTall && height >= PITCH_MARK_HEIGHT;
+  return (
+    <View
+      style={[
+        styles.face,
+        styles[shape],
+        isTall && styles.tall,
+        hasPitchMark && styles.spacedRow,
+        { backgroundColor: color },
+      ]}
+    >
+      <KeyLabel {...props} />
+      {hasPitchMark && (
+        <View
+          style={[styles.pitchMark, { backgroundColor: isLit ? colors.background : appearance.pitchColor }]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  long: { margin: KEY_GAP / 2, borderRadius: 7 },
+  raised: { marginVertical: -0.5, borderRadius: 6, borderWidth: 1.5, borderColor: colors.background },
+  tall: { justifyContent: 'flex-end', paddingBottom: 6 },
+  spacedRow: { marginBottom: 4 },
+  hexagon: { position: 'absolute' },
+  glow: { position: 'absolute', inset: KEY_GAP, borderRadius: 999 },
+  label: { textAlign: 'center' },
+  pitchMark: { width: 16, height: 3, marginTop: 4, borderRadius: 2 },
+});

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import type { Key } from '@/domain/keyboard/geometry';
+
+import type { KeyAppearance } from './keyAppearance';
+import { KeyFace } from './KeyFace';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
+
+interface KeyViewProps {
+  keyGeometry: Key;
+  step: number;
+  appearance: KeyAppearance;
+  rotationRadians: number;
+  litSteps: SharedValue<number[]>;
+  /** Undefined outside selection mode. */
+  isSelected: boolean | undefined;
+  /** A screen reader's double tap. Touches go to the keyboard's gesture instead. */
+  onActivate: () => void;
+  testID: string;
+}
+
+/** The lit face is always mounted, so lighting a key changes one opacity on the UI thread. */
+export function KeyView({
+  step,
+  litSteps,
+  isSelected,
+  onActivate,
+  testID,
+  ...faceProps
+}: KeyViewProps): ReactElement {
+  const { x, y, width, height } = faceProps.keyGeometry;
+  const lightStyle = useAnimatedStyle(() => ({
+    opacity: (isSelected ?? litSteps.get().includes(step)) ? 1 : 0,
+  }));
+  return (
+    <View
+      accessible
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-label={faceProps.appearance.spokenName}
+      aria-checked={isSelected}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={onActivate}
+      onAccessibilityTap={onActivate}
+      testID={testID}
+      style={[styles.key, { left: x, top: y, width, height }]}
+    >
+      <KeyFace {...faceProps} isLit={false} />
+      <Animated.View aria-hidden testID={`${testID}-light`} style={[StyleSheet.absoluteFill, lightStyle]}>
+        <KeyFace {...faceProps} isLit />
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ key: { position: 'absolute' } });
