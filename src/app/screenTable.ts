@@ -2,10 +2,11 @@ import type { ComponentType } from 'react';
 
 import { MiniKeyboard } from '@/components/keyboard/MiniKeyboard';
 import type { TabName } from '@/screens/navigation';
+import { PlayScreen } from '@/screens/play/PlayScreen';
 
 // Register each screen on its own line, when it works.
 export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
-  // Play
+  Play: PlayScreen,
 
   // Edit
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLayoutClass } from '@/components/common/LayoutRoot';
 import type { MenuItem } from '@/components/common/MenuSheet';
 import { spacing } from '@/components/theme';
+import { VoiceBadge } from '@/components/VoiceBadge';
 
 import { AdjacentPresetButton } from '../header/AdjacentPresetButton';
 import { HeaderMenu } from '../header/HeaderMenu';
@@ -35,6 +36,7 @@ export function Header({ isSingleRow, menuItems, onPressName, onPressTuning }: H
       <View style={[styles.header, styles.row, !isShort && styles.spacious]}>
         {name}
         {tuning}
+        {isShort && <VoiceBadge />}
         {spacer}
         {hasAllButtons && <AdjacentPresetButton offset={-1} />}
         {hasAllButtons && <AdjacentPresetButton offset={1} />}
