@@ -3,6 +3,8 @@ import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
 import { generateLicenseCatalog } from './generators/licenseCatalog';
+import { generateDisplayStringHeader } from './generators/displayStringHeader';
+import { generateFactoryPresetHeader } from './generators/factoryPresetHeader';
 import { generateParameterHeader } from './generators/parameterHeader';
 import { generateProtocolHeader } from './generators/protocolHeader';
 import { generateWavetableHeader } from './generators/wavetableHeader';
@@ -13,6 +15,8 @@ const files = [
   generateLicenseCatalog(),
   generateParameterHeader(),
   generateProtocolHeader(),
+  generateFactoryPresetHeader(),
+  generateDisplayStringHeader(),
   generateWavetableHeader(),
 ];
 

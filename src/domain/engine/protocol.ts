@@ -25,8 +25,10 @@ export const MessageType = {
   stopAllSound: 9,
   /** MIDI source index. Releases that source's notes, sustained ones included. */
   releaseMidiSource: 10,
-  /** 1 starts a recording, 0 stops it. */
+  /** 1 starts a recording, 0 stops it. A recorded script starts with the former and ends with the latter. */
   setRecording: 11,
+  /** Releases every note, latched and sustained ones included. */
+  releaseAllNotes: 12,
   /** Source index, MIDI 1.0 bytes. */
   midiBytes: 32,
   /** Source index, Universal MIDI Packet words. */
@@ -42,6 +44,16 @@ export const MessageType = {
    * pairs. Changes only what is heard: stored values, saved state and the host see none of it.
    */
   setOverrides: 37,
+  /**
+   * Scripts only. Initial bend in cents, pressure, slide, and absolute frequency in Hz (0 to follow the
+   * tuning) of the next noteOn.
+   */
+  prepareNote: 38,
+  /**
+   * Scripts only. The arpeggiator's random state, 1 if it is running, its pattern index, its step index
+   * and the beats until that step, then the sound generator's state as unsigned 32-bit words.
+   */
+  setFreeRunningState: 39,
 } as const;
 
 export const SettingId = {
