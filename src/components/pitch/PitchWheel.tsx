@@ -7,8 +7,7 @@ import { getStepKind, getStepLabel, hasNoteNames, type LabeledScale } from '@/do
 import { computeStepCents, getPeriodCents, getStepCount, getStepDegree } from '@/domain/tuning/scale';
 
 import { computePeriodFraction, computeStepColor } from './pitchColor';
-
-const colors = { line: '#2B3141', text: '#F2F4F8', textSecondary: '#A9B1C3', textTertiary: '#8590A6' };
+import { colors, fonts } from '../theme';
 
 interface PitchWheelProps {
   tuning: LabeledScale;
@@ -139,7 +138,8 @@ function DegreeLabels({ tuning, radius, activeDegrees }: Ring & { activeDegrees:
             x={x}
             y={y + LABEL_FONT_SIZE * 0.36}
             textAnchor="middle"
-            fontSize={LABEL_FONT_SIZE}
+            fontFamily={fonts.semibold}
+fontSize={LABEL_FONT_SIZE}
             fill={activeDegrees.includes(degree) ? colors.text : colors.textSecondary}
           >
             {getStepLabel(tuning, degree)}

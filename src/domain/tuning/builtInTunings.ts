@@ -22,12 +22,16 @@ function createBuiltInTuning(id: BuiltInTuningId): Tuning {
   };
 }
 
-export const BUILT_IN_TUNINGS: readonly Tuning[] = (Object.keys(BUILT_IN_SCALES) as BuiltInTuningId[]).map(
-  createBuiltInTuning,
-);
+const BUILT_IN_IDS = Object.keys(BUILT_IN_SCALES) as BuiltInTuningId[];
 
-export const DEFAULT_TUNING = createBuiltInTuning('12-tet');
+export const BUILT_IN_TUNINGS: readonly Tuning[] = BUILT_IN_IDS.map(createBuiltInTuning);
+
+export function getBuiltInTuning(id: BuiltInTuningId): Tuning {
+  return BUILT_IN_TUNINGS[BUILT_IN_IDS.indexOf(id)];
+}
 
 export function findBuiltInTuning(id: string): Tuning | undefined {
   return BUILT_IN_TUNINGS.find((tuning) => tuning.id === id);
 }
+
+export const DEFAULT_TUNING = getBuiltInTuning('12-tet');

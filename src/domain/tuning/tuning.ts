@@ -52,3 +52,8 @@ export function createValidTuning(source: TuningSource): Tuning {
 export function computeContentKey({ description, degreeCents, mapping }: Tuning): string {
   return JSON.stringify([description, degreeCents, mapping]);
 }
+
+/** A preset keeps its own copy of a tuning, which may predate a change to the library's row. */
+export function isSameVersion(first: TuningSource, second: TuningSource): boolean {
+  return first.id === second.id && first.sclText === second.sclText && first.kbmText === second.kbmText;
+}

@@ -15,19 +15,19 @@ export const DIVISION_INTRODUCTION =
 export const DIVISION_CHOICES: readonly DivisionChoice[] = [
   {
     tuningId: '19-edo',
-    headline: 'for the easiest start',
+    headline: 'For the easiest start',
     advice: 'Your chords and scales work as they are, and sound mellower. Each black key splits in two, so the keys stay large. Fifths are noticeably soft.',
     triadSteps: [0, 6, 11],
   },
   {
     tuningId: '24-edo',
-    headline: 'for new melodies',
+    headline: 'For new melodies',
     advice: 'It keeps all twelve piano notes, so you can play with anyone, and adds a quarter tone between each pair. Major and minor chords get no smoother.',
     triadSteps: [0, 8, 14],
   },
   {
     tuningId: '31-edo',
-    headline: 'for the smoothest chords',
+    headline: 'For the smoothest chords',
     advice: 'Thirds and sevenths are almost pure, and there are many shades between them. The price is more keys to learn: an octave takes 31.',
     triadSteps: [0, 10, 18],
   },

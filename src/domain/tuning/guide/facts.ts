@@ -1,8 +1,11 @@
 // What the guide card says about any tuning, computed from its pitches and its mapping.
 
-import { formatCents } from '../cents';
+import { roundToSemitone } from './intervals';
+import { formatCents, formatCentsOffset } from '../cents';
+import { listPitchNotations } from '../exportTuning';
+import type { Tuning } from '../tuningType';
 import type { KeyboardMapping } from '../keyboardMapping';
-import { formatKeyName } from '../labels';
+import { formatKeyName, getStepLabel, hasNoteNames } from '../labels';
 import {
   computeRootFrequencyHz,
   computeTuningTable,
@@ -18,6 +21,18 @@ export interface TuningFact {
   label: string;
   value: string;
 }
+
+export interface StepFacts {
+  step: number;
+  label: string;
+  /** Present if the .scl text gives the step as a short ratio. */
+  ratio?: string;
+  centsText: string;
+  /** Distance from the nearest 12-TET interval. */
+  offsetText: string;
+}
+
+const MAX_RATIO_LENGTH = 15;
 
 export function formatStepCount(stepCount: number): string {
   return stepCount === 1 ? '1 step' : `${stepCount} steps`;
@@ -43,6 +58,22 @@ export function listTuningFacts(tuning: MappedScale, referencePitchHz: number): 
       value: formatFrequencyHz(computeRootFrequencyHz(tuning, referencePitchHz)),
     },
   ];
+}
+
+/** Steps 1..N. */
+export function listStepFacts(tuning: Tuning): StepFacts[] {
+  return listPitchNotations(tuning).map((notation, index) => {
+    const step = index + 1;
+    const cents = computeStepCents(tuning, step);
+    const isPeriod = step === getStepCount(tuning);
+    return {
+      step,
+      label: isPeriod && !hasNoteNames(tuning) ? 'Period' : getStepLabel(tuning, step),
+      ratio: notation.includes('/') && notation.length <= MAX_RATIO_LENGTH ? notation : undefined,
+      centsText: `${cents.toFixed(1)}¢`.replace('-', '−'),
+      offsetText: formatCentsOffset(cents - roundToSemitone(cents)),
+    };
+  });
 }
 
 function describeMapping(tuning: Scale, mapping: KeyboardMapping): string {

@@ -60,7 +60,7 @@ export function compareInterval(scale: Scale, ratio: PureRatio): IntervalCompari
   };
 }
 
-function computeErrorCents({ tunedCents, pureCents }: IntervalComparison): number {
+export function computeErrorCents({ tunedCents, pureCents }: IntervalComparison): number {
   return Math.abs(tunedCents - pureCents);
 }
 

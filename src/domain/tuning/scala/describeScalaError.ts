@@ -1,5 +1,6 @@
 // The user's wording of each parser error.
 
+import { replaceControlCharacters } from './lines';
 import { MAPPING_HEADER_FIELD_COUNT } from './parseMapping';
 import type { MappingError, MappingField, PitchError, PitchErrorCause, ScaleError } from './scalaError';
 import { Limit } from '../../engine/protocol';
@@ -27,7 +28,7 @@ const MAPPING_FIELD_TEXTS: Record<MappingField, string> = {
 /** Shortens `text` and replaces control characters, since a binary file may have been picked. */
 export function quoteText(text: string): string {
   const excerpt = text.length > MAX_QUOTE_LENGTH ? `${text.slice(0, MAX_QUOTE_LENGTH)}…` : text;
-  return `“${excerpt.replace(/[\x00-\x1f\x7f-\x9f]/g, ' ')}”`;
+  return `“${replaceControlCharacters(excerpt)}”`;
 }
 
 export function describePitchError(error: PitchError): string {

@@ -34,6 +34,10 @@ export function splitScalaLines(fileText: string): ScalaLines {
   };
 }
 
+export function replaceControlCharacters(text: string): string {
+  return text.replace(/[\x00-\x1f\x7f-\x9f]/g, ' ');
+}
+
 function parseLeadingNumber(text: string, pattern: RegExp): number | null {
   const [digits] = pattern.exec(text) ?? [];
   if (digits === undefined || NUMBER_CONTINUATION.test(text.slice(digits.length))) return null;

@@ -1,6 +1,6 @@
 // Reads the Scala scale format: a description, a count N, then N pitches.
 
-import { parseLeadingInteger, splitScalaLines, type Line } from './lines';
+import { parseLeadingInteger, replaceControlCharacters, splitScalaLines, type Line } from './lines';
 import { parsePitch, type Pitch } from './parsePitch';
 import type { ScaleError } from './scalaError';
 import { Limit } from '../../engine/protocol';
@@ -41,5 +41,5 @@ export function parseScale(sclText: string): ScaleFile | ScaleError {
   if (pitchCount !== declaredCount) {
     return { code: 'count_mismatch', lineNumber: countLine.lineNumber, declaredCount, pitchCount };
   }
-  return { description: lines[0]?.text ?? '', pitches };
+  return { description: replaceControlCharacters(lines[0].text).trim(), pitches };
 }
