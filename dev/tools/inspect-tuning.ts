@@ -6,7 +6,11 @@ import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { computeKeyFrequenciesHz, computeTuningTable, DEFAULT_REFERENCE_PITCH_HZ } from '@/domain/tuning/pitch';
+import {
+  computeKeyFrequenciesHz,
+  computeTuningTable,
+  DEFAULT_REFERENCE_PITCH_HZ,
+} from '@/domain/tuning/pitch';
 import { describeScalaError } from '@/domain/tuning/scala/describeScalaError';
 
 import { readTuningFiles } from './tuningFiles';
@@ -25,7 +29,10 @@ function inspectTuning(file: string, kbmPath: string | undefined): object {
   try {
     const { tuning, error } = readTuningFiles(file, kbmPath);
     if (error) {
-      return { file, error: { code: error.code, lineNumber: error.lineNumber, message: describeScalaError(error) } };
+      return {
+        file,
+        error: { code: error.code, lineNumber: error.lineNumber, message: describeScalaError(error) },
+      };
     }
     const { name, description, degreeCents } = tuning;
     const keyFrequenciesHz = computeKeyFrequenciesHz(computeTuningTable(tuning, DEFAULT_REFERENCE_PITCH_HZ));

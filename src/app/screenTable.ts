@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import { MiniKeyboard } from '@/components/keyboard/MiniKeyboard';
 import type { TabName } from '@/screens/navigation';
 import { PlayScreen } from '@/screens/play/PlayScreen';
+import { TuningScreen } from '@/screens/tuning/TuningScreen';
 
 // Register each screen on its own line, when it works.
 export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
@@ -12,7 +13,7 @@ export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
 
   // Library
 
-  // Tuning
+  Tuning: TuningScreen,
 
   // Anatomy
 };

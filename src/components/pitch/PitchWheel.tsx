@@ -139,7 +139,7 @@ function DegreeLabels({ tuning, radius, activeDegrees }: Ring & { activeDegrees:
             y={y + LABEL_FONT_SIZE * 0.36}
             textAnchor="middle"
             fontFamily={fonts.semibold}
-fontSize={LABEL_FONT_SIZE}
+            fontSize={LABEL_FONT_SIZE}
             fill={activeDegrees.includes(degree) ? colors.text : colors.textSecondary}
           >
             {getStepLabel(tuning, degree)}

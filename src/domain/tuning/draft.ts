@@ -45,7 +45,10 @@ function parseWholeNumber(text: string, min: number, max: number): number | null
 
 /** Joins a value that was typed with spaces: `3 / 2`, `700 cents`. */
 function joinValueParts(text: string): string {
-  return text.replace(/[ \t]+/g, ' ').replace(/ ?([/\\]) ?/g, '$1').replace(/ (?=¢|c\b|cents?\b)/gi, '');
+  return text
+    .replace(/[ \t]+/g, ' ')
+    .replace(/ ?([/\\]) ?/g, '$1')
+    .replace(/ (?=¢|c\b|cents?\b)/gi, '');
 }
 
 /** Rewrites the typed forms that Scala lacks: `701,955`, `700¢` and `7\12` (steps of an octave). */
@@ -65,7 +68,9 @@ function parseTypedPitch(word: string): Pitch | string {
   const notation = convertToScalaNotation(word);
   const pitch = parsePitch(notation);
   if ('code' in pitch) return describePitchError({ ...pitch, text: word });
-  return pitch.notation === notation ? pitch : describePitchError({ code: 'invalid_pitch', cause: 'notANumber', text: word });
+  return pitch.notation === notation
+    ? pitch
+    : describePitchError({ code: 'invalid_pitch', cause: 'notANumber', text: word });
 }
 
 function buildEqualDivision(draft: TuningDraft): DraftScale | DraftError {
@@ -74,7 +79,8 @@ function buildEqualDivision(draft: TuningDraft): DraftScale | DraftError {
     return { field: 'stepCount', message: `Enter a whole number from 1 to ${Limit.maxStepCount}.` };
   }
   const periodText = joinValueParts(draft.period.trim());
-  if (periodText === '') return { field: 'period', message: 'Enter a ratio such as 2/1, or cents such as 1200.0.' };
+  if (periodText === '')
+    return { field: 'period', message: 'Enter a ratio such as 2/1, or cents such as 1200.0.' };
   const period = parseTypedPitch(periodText);
   if (typeof period === 'string') return { field: 'period', message: period };
   if (period.cents <= 0) return { field: 'period', message: 'The period must be above 1/1, or 0 cents.' };
@@ -91,10 +97,12 @@ function buildEqualDivision(draft: TuningDraft): DraftScale | DraftError {
 
 function buildHarmonicSegment(draft: TuningDraft): DraftScale | DraftError {
   const first = parseWholeNumber(draft.firstHarmonic, 1, MAX_HARMONIC);
-  if (first === null) return { field: 'firstHarmonic', message: `Enter a whole number from 1 to ${MAX_HARMONIC}.` };
+  if (first === null)
+    return { field: 'firstHarmonic', message: `Enter a whole number from 1 to ${MAX_HARMONIC}.` };
   const maxLast = first + Limit.maxStepCount;
   const last = parseWholeNumber(draft.lastHarmonic, first + 1, maxLast);
-  if (last === null) return { field: 'lastHarmonic', message: `Enter a whole number from ${first + 1} to ${maxLast}.` };
+  if (last === null)
+    return { field: 'lastHarmonic', message: `Enter a whole number from ${first + 1} to ${maxLast}.` };
   return {
     sclText: formatScale(`Harmonics ${first} to ${last}`, generateHarmonicSegment(first, last)),
     suggestedName: `Harmonics ${first}–${last}`,
@@ -105,9 +113,12 @@ function buildTypedScale(draft: TuningDraft): DraftScale | DraftError {
   const pitches: Pitch[] = [];
   for (const [lineIndex, line] of draft.pitches.split(/\r\n?|\n/).entries()) {
     const [values] = line.split('!', 1);
-    for (const word of joinValueParts(values).split(/,?[\s;]+|,$/).filter(Boolean)) {
+    for (const word of joinValueParts(values)
+      .split(/,?[\s;]+|,$/)
+      .filter(Boolean)) {
       const pitch = parseTypedPitch(word);
-      if (typeof pitch === 'string') return { field: 'pitches', message: `On line ${lineIndex + 1}, ${pitch}` };
+      if (typeof pitch === 'string')
+        return { field: 'pitches', message: `On line ${lineIndex + 1}, ${pitch}` };
       // Degree 0 is implicit in a scale, so a typed 1/1 at the start would double it.
       if (pitches.length > 0 || pitch.cents !== 0) pitches.push(pitch);
       if (pitches.length > Limit.maxStepCount) {
@@ -117,7 +128,10 @@ function buildTypedScale(draft: TuningDraft): DraftScale | DraftError {
   }
   if (pitches.length === 0) return { field: 'pitches', message: 'Enter at least one pitch above 1/1.' };
   return {
-    sclText: formatScale('', pitches.map(({ notation }) => notation)),
+    sclText: formatScale(
+      '',
+      pitches.map(({ notation }) => notation),
+    ),
     suggestedName: `My ${pitches.length}-note scale`,
   };
 }
@@ -135,5 +149,7 @@ export function buildDraftScale(draft: TuningDraft): DraftScale | DraftError {
 
 /** Whether any field differs from its initial text. Choosing another kind is not an edit. */
 export function isDraftEdited(draft: TuningDraft): boolean {
-  return Object.entries(INITIAL_DRAFT).some(([key, text]) => key !== 'kind' && draft[key as DraftField] !== text);
+  return Object.entries(INITIAL_DRAFT).some(
+    ([key, text]) => key !== 'kind' && draft[key as DraftField] !== text,
+  );
 }

@@ -22,7 +22,10 @@ function createFileName(tuningName: string, extension: string): string {
 /** Writes the scale in the strict form that any Scala reader accepts, whatever its source looked like. */
 export function exportScale(tuning: Tuning): ExportedFile {
   const fileName = createFileName(tuning.name, 'scl');
-  return { fileName, text: `! ${fileName}\n!\n${formatScale(tuning.description, listPitchNotations(tuning))}` };
+  return {
+    fileName,
+    text: `! ${fileName}\n!\n${formatScale(tuning.description, listPitchNotations(tuning))}`,
+  };
 }
 
 /** Named like the scale's file, so that an import pairs them. Null if the tuning has no mapping. */

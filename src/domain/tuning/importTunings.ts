@@ -50,9 +50,14 @@ function pairFiles(files: readonly ImportFile[]): { pairs: FilePair[]; unpairedM
   const mappingFiles = files.filter((file) => hasExtension(file, 'kbm'));
   const pairs = files
     .filter((file) => !mappingFiles.includes(file))
-    .map((scaleFile) => ({ scaleFile, mappingFile: mappingFiles.find((file) => haveSameStem(file, scaleFile)) }));
+    .map((scaleFile) => ({
+      scaleFile,
+      mappingFile: mappingFiles.find((file) => haveSameStem(file, scaleFile)),
+    }));
 
-  const unpairedMappingFiles = mappingFiles.filter((file) => !pairs.some((pair) => pair.mappingFile === file));
+  const unpairedMappingFiles = mappingFiles.filter(
+    (file) => !pairs.some((pair) => pair.mappingFile === file),
+  );
   const unmappedPairs = pairs.filter((pair) => !pair.mappingFile);
   if (unmappedPairs.length === 1 && unpairedMappingFiles.length === 1) {
     unmappedPairs[0].mappingFile = unpairedMappingFiles.pop();
@@ -70,7 +75,10 @@ async function readText(file: ImportFile): Promise<string | ImportFailure> {
 }
 
 /** Parses `source` with the mapping in `mappingFile`, or with none. */
-async function completeTuning(source: Omit<TuningSource, 'kbmText'>, mappingFile?: ImportFile): Promise<Tuning | ImportFailure> {
+async function completeTuning(
+  source: Omit<TuningSource, 'kbmText'>,
+  mappingFile?: ImportFile,
+): Promise<Tuning | ImportFailure> {
   const kbmText = mappingFile ? await readText(mappingFile) : null;
   if (kbmText !== null && typeof kbmText !== 'string') return kbmText;
 
@@ -86,11 +94,17 @@ async function completeTuning(source: Omit<TuningSource, 'kbmText'>, mappingFile
 async function readPair({ scaleFile, mappingFile }: FilePair, id: string): Promise<Tuning | ImportFailure> {
   const sclText = await readText(scaleFile);
   if (typeof sclText !== 'string') return sclText;
-  return completeTuning({ id, name: deriveTuningName(scaleFile.name), sclText, sourceFile: scaleFile.name }, mappingFile);
+  return completeTuning(
+    { id, name: deriveTuningName(scaleFile.name), sclText, sourceFile: scaleFile.name },
+    mappingFile,
+  );
 }
 
 /** Reads each scale with its mapping. A faulty file fails its own pair and no other. */
-export async function readTunings(files: readonly ImportFile[], createId: () => string): Promise<ImportOutcome> {
+export async function readTunings(
+  files: readonly ImportFile[],
+  createId: () => string,
+): Promise<ImportOutcome> {
   const { pairs, unpairedMappingFiles } = pairFiles(files);
   const outcome: ImportOutcome = { tunings: [], failures: [] };
   for (const pair of pairs) {
@@ -104,7 +118,10 @@ export async function readTunings(files: readonly ImportFile[], createId: () => 
 }
 
 /** `source` with the mapping in `mappingFile` in place of its own. */
-export async function readMapping(source: TuningSource, mappingFile: ImportFile): Promise<Tuning | ImportFailure> {
+export async function readMapping(
+  source: TuningSource,
+  mappingFile: ImportFile,
+): Promise<Tuning | ImportFailure> {
   if (hasExtension(mappingFile, 'scl')) return { fileName: mappingFile.name, message: NOT_A_MAPPING_MESSAGE };
   return completeTuning(source, mappingFile);
 }

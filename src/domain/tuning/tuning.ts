@@ -44,7 +44,8 @@ export function createTuning({ id, name, sclText, kbmText, sourceFile }: TuningS
 /** Parses a source that is known to be valid, such as a variant of an existing tuning. */
 export function createValidTuning(source: TuningSource): Tuning {
   const { tuning, error } = createTuning(source);
-  if (error) throw new Error(`Tuning id=${source.id} is invalid: code=${error.code}, line=${error.lineNumber}`);
+  if (error)
+    throw new Error(`Tuning id=${source.id} is invalid: code=${error.code}, line=${error.lineNumber}`);
   return tuning;
 }
 

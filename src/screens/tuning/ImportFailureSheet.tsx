@@ -18,7 +18,9 @@ export function ImportFailureSheet({ failures, onClose }: ImportFailureSheetProp
   const unlistedCount = failures.length - MAX_LISTED_FAILURE_COUNT;
   return (
     <Sheet
-      title={failures.length === 1 ? 'This file wasn’t imported' : `${failures.length} files weren’t imported`}
+      title={
+        failures.length === 1 ? 'This file wasn’t imported' : `${failures.length} files weren’t imported`
+      }
       testID="import-failures"
       footer={<Button label="OK" testID="import-failures-close" style={styles.button} onPress={onClose} />}
       onClose={onClose}

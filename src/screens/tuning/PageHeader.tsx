@@ -37,6 +37,11 @@ export function PageHeader({ title, onBack, children }: PageHeaderProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.lg },
+  row: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.lg,
+  },
   title: { flex: 1 },
 });

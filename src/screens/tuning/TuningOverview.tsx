@@ -24,7 +24,12 @@ export function TuningOverview({ tuning, wheelSize, activeSteps }: TuningOvervie
   const isCompact = wheelSize < MIN_SINGLE_COLUMN_SIZE;
   return (
     <View style={styles.overview}>
-      <PitchWheel tuning={tuning} size={wheelSize} activeSteps={activeSteps} isDetailed={wheelSize >= MIN_DETAILED_WHEEL_SIZE} />
+      <PitchWheel
+        tuning={tuning}
+        size={wheelSize}
+        activeSteps={activeSteps}
+        isDetailed={wheelSize >= MIN_DETAILED_WHEEL_SIZE}
+      />
       <View style={[styles.facts, isCompact && styles.compactFacts]}>
         {listTuningFacts(tuning, referencePitchHz).map(({ id, label, value }) => (
           <View key={id} accessible style={isCompact && styles.compactFact}>

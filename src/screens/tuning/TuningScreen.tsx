@@ -34,7 +34,8 @@ export function TuningScreen(): ReactElement {
   const isListCovered = page !== null && !isSplit;
   const closePage = (): void => setPage(null);
   const openGuide = ({ id }: Tuning): void => setPage({ kind: 'guide', tuningId: id });
-  const findTuning = (id: string): Tuning | undefined => findBuiltInTuning(id) ?? userTunings.find((tuning) => tuning.id === id);
+  const findTuning = (id: string): Tuning | undefined =>
+    findBuiltInTuning(id) ?? userTunings.find((tuning) => tuning.id === id);
 
   const selectTuning = (tuning: Tuning): void => {
     setTuning(tuning);
@@ -60,7 +61,10 @@ export function TuningScreen(): ReactElement {
   return (
     <View testID="tuning-screen" style={styles.screen} onLayout={handleLayout}>
       {/* The covered list stays mounted to keep its scroll position and search. */}
-      <View aria-hidden={isListCovered} style={[isSplit ? styles.listPane : styles.fill, isListCovered && styles.covered]}>
+      <View
+        aria-hidden={isListCovered}
+        style={[isSplit ? styles.listPane : styles.fill, isListCovered && styles.covered]}
+      >
         <TuningList
           userTunings={userTunings}
           isActiveTuningListed={findTuning(activeTuning.id) !== undefined}
@@ -70,7 +74,9 @@ export function TuningScreen(): ReactElement {
           onCreate={() => setPage({ kind: 'new' })}
         />
       </View>
-      {(isSplit || page !== null) && <View style={isSplit ? styles.fill : StyleSheet.absoluteFill}>{renderPage()}</View>}
+      {(isSplit || page !== null) && (
+        <View style={isSplit ? styles.fill : StyleSheet.absoluteFill}>{renderPage()}</View>
+      )}
     </View>
   );
 }

@@ -33,6 +33,14 @@ export function UseTuningButton({ tuning }: { tuning: Tuning }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  pill: { minWidth: 66, minHeight: 32, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.md, borderRadius: radius.pill, backgroundColor: colors.control },
+  pill: {
+    minWidth: 66,
+    minHeight: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.pill,
+    backgroundColor: colors.control,
+  },
   action: { backgroundColor: colors.accent },
 });

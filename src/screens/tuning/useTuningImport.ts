@@ -10,7 +10,10 @@ import { insertTuning, listUserTunings } from '@/storage/tunings';
 type ImportFiles = (files: readonly PickedFile[]) => Promise<void>;
 
 /** Separates the tunings to insert from those that the library has, and finds the row of the first. */
-function matchLibrary(tunings: Tuning[], userTunings: Tuning[]): { newTunings: Tuning[]; firstTuning: Tuning } {
+function matchLibrary(
+  tunings: Tuning[],
+  userTunings: Tuning[],
+): { newTunings: Tuning[]; firstTuning: Tuning } {
   const tuningsByContent = new Map(userTunings.map((tuning) => [computeContentKey(tuning), tuning]));
   const newTunings: Tuning[] = [];
   for (const tuning of tunings) {
@@ -23,7 +26,8 @@ function matchLibrary(tunings: Tuning[], userTunings: Tuning[]): { newTunings: T
 }
 
 function describeImport(tuningCount: number, newCount: number, firstName: string): string {
-  if (tuningCount === 1) return newCount === 1 ? `Imported “${firstName}”` : `Already in your list as “${firstName}”`;
+  if (tuningCount === 1)
+    return newCount === 1 ? `Imported “${firstName}”` : `Already in your list as “${firstName}”`;
   if (newCount === 0) return `All ${tuningCount} tunings are already in your list`;
   if (newCount === tuningCount) return `Imported ${newCount} tunings`;
   return `Imported ${newCount} of ${tuningCount} tunings. You already had the rest.`;
@@ -41,7 +45,9 @@ export function useTuningImport(onFailures?: (failures: ImportFailure[]) => void
 
   const saveTunings = (tunings: Tuning[]): void => {
     const { newTunings, firstTuning } = matchLibrary(tunings, library.read(listUserTunings, []));
-    const isSaved = library.write((database) => newTunings.forEach((tuning) => insertTuning(database, tuning)));
+    const isSaved = library.write((database) =>
+      newTunings.forEach((tuning) => insertTuning(database, tuning)),
+    );
     // The shell reports a failed write. The tuning is still selected, so that it can be played.
     setTuning(firstTuning);
     if (isSaved) showToast({ message: describeImport(tunings.length, newTunings.length, firstTuning.name) });

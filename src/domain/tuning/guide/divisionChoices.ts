@@ -16,19 +16,22 @@ export const DIVISION_CHOICES: readonly DivisionChoice[] = [
   {
     tuningId: '19-edo',
     headline: 'For the easiest start',
-    advice: 'Your chords and scales work as they are, and sound mellower. Each black key splits in two, so the keys stay large. Fifths are noticeably soft.',
+    advice:
+      'Your chords and scales work as they are, and sound mellower. Each black key splits in two, so the keys stay large. Fifths are noticeably soft.',
     triadSteps: [0, 6, 11],
   },
   {
     tuningId: '24-edo',
     headline: 'For new melodies',
-    advice: 'It keeps all twelve piano notes, so you can play with anyone, and adds a quarter tone between each pair. Major and minor chords get no smoother.',
+    advice:
+      'It keeps all twelve piano notes, so you can play with anyone, and adds a quarter tone between each pair. Major and minor chords get no smoother.',
     triadSteps: [0, 8, 14],
   },
   {
     tuningId: '31-edo',
     headline: 'For the smoothest chords',
-    advice: 'Thirds and sevenths are almost pure, and there are many shades between them. The price is more keys to learn: an octave takes 31.',
+    advice:
+      'Thirds and sevenths are almost pure, and there are many shades between them. The price is more keys to learn: an octave takes 31.',
     triadSteps: [0, 10, 18],
   },
 ];

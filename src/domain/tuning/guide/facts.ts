@@ -14,7 +14,14 @@ import {
   hasReferenceDegree,
   type MappedScale,
 } from '../pitch';
-import { computeStepCents, getPeriodCents, getStepCount, isEqualDivision, isOctaveScale, type Scale } from '../scale';
+import {
+  computeStepCents,
+  getPeriodCents,
+  getStepCount,
+  isEqualDivision,
+  isOctaveScale,
+  type Scale,
+} from '../scale';
 
 export interface TuningFact {
   id: 'steps' | 'step-size' | 'period' | 'root';
@@ -44,7 +51,9 @@ function formatStepSize(scale: Scale): string {
   const smallest = Math.min(...sizes);
   const largest = Math.max(...sizes);
   if (smallest === largest) return `about ${formatCents(largest)}`;
-  return smallest < 0 ? `${formatCents(smallest)} to ${formatCents(largest)}` : `${smallest}–${formatCents(largest)}`;
+  return smallest < 0
+    ? `${formatCents(smallest)} to ${formatCents(largest)}`
+    : `${smallest}–${formatCents(largest)}`;
 }
 
 export function listTuningFacts(tuning: MappedScale, referencePitchHz: number): TuningFact[] {
@@ -78,11 +87,16 @@ export function listStepFacts(tuning: Tuning): StepFacts[] {
 
 function describeMapping(tuning: Scale, mapping: KeyboardMapping): string {
   const { referenceKey, referenceFrequencyHz, size } = mapping;
-  const { keySteps } = computeTuningTable({ degreeCents: tuning.degreeCents, mapping }, DEFAULT_REFERENCE_PITCH_HZ);
+  const { keySteps } = computeTuningTable(
+    { degreeCents: tuning.degreeCents, mapping },
+    DEFAULT_REFERENCE_PITCH_HZ,
+  );
   const silentKeyCount = keySteps.filter((step) => step === null).length;
   return [
     `The .kbm file tunes MIDI key ${referenceKey} (${formatKeyName(referenceKey)}) to ${formatFrequencyHz(referenceFrequencyHz)}, so the reference pitch has no effect.`,
-    size === 0 ? 'Each MIDI key moves one step.' : `Its pattern repeats every ${size === 1 ? 'key' : `${size} keys`}.`,
+    size === 0
+      ? 'Each MIDI key moves one step.'
+      : `Its pattern repeats every ${size === 1 ? 'key' : `${size} keys`}.`,
     ...(silentKeyCount > 0 ? [`It leaves ${silentKeyCount} of the ${keySteps.length} keys silent.`] : []),
     'The keys on screen play every step.',
   ].join(' ');

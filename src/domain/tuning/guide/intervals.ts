@@ -66,11 +66,17 @@ export function computeErrorCents({ tunedCents, pureCents }: IntervalComparison)
 
 /** The most important ratios that `scale` comes near, or else its closest three, in ascending size. */
 export function chooseRatios(scale: Scale): PureRatio[] {
-  const intervals = (Object.keys(INTERVAL_NAMES) as PureRatio[]).map((ratio) => compareInterval(scale, ratio));
+  const intervals = (Object.keys(INTERVAL_NAMES) as PureRatio[]).map((ratio) =>
+    compareInterval(scale, ratio),
+  );
   const nearIntervals = intervals.filter((interval) => computeErrorCents(interval) <= NEAR_CENTS);
   const chosenIntervals =
     nearIntervals.length >= MIN_INTERVAL_COUNT
       ? nearIntervals.slice(0, MAX_INTERVAL_COUNT)
-      : intervals.sort((first, second) => computeErrorCents(first) - computeErrorCents(second)).slice(0, MIN_INTERVAL_COUNT);
-  return chosenIntervals.sort((first, second) => first.pureCents - second.pureCents).map(({ ratio }) => ratio);
+      : intervals
+          .sort((first, second) => computeErrorCents(first) - computeErrorCents(second))
+          .slice(0, MIN_INTERVAL_COUNT);
+  return chosenIntervals
+    .sort((first, second) => first.pureCents - second.pureCents)
+    .map(({ ratio }) => ratio);
 }

@@ -10,7 +10,13 @@ import { PitchWheel } from '@/components/pitch/PitchWheel';
 import { colors, radius, spacing } from '@/components/theme';
 import { getBuiltInTuning } from '@/domain/tuning/builtInTunings';
 import { formatCentsOffset } from '@/domain/tuning/cents';
-import { DIVISION_CHOICES, DIVISION_INTRODUCTION, DIVISION_KEYBOARD_NOTE, DIVISION_RATIOS, type DivisionChoice } from '@/domain/tuning/guide/divisionChoices';
+import {
+  DIVISION_CHOICES,
+  DIVISION_INTRODUCTION,
+  DIVISION_KEYBOARD_NOTE,
+  DIVISION_RATIOS,
+  type DivisionChoice,
+} from '@/domain/tuning/guide/divisionChoices';
 import { compareInterval, computeErrorCents, type PureRatio } from '@/domain/tuning/guide/intervals';
 
 import { GuideSection } from './GuideSection';
@@ -41,7 +47,12 @@ function ChoiceCard({ tuningId, headline, advice, triadSteps }: DivisionChoice):
         <UseTuningButton tuning={tuning} />
       </View>
       <Text>{advice}</Text>
-      <Button label="Hear C major" icon={Play} testID={`play-triad-${tuningId}`} onPress={() => playPhrase(tuning, [triadSteps])} />
+      <Button
+        label="Hear C major"
+        icon={Play}
+        testID={`play-triad-${tuningId}`}
+        onPress={() => playPhrase(tuning, [triadSteps])}
+      />
     </Card>
   );
 }
@@ -60,8 +71,18 @@ function ComparisonRow({ ratio }: { ratio: PureRatio }): ReactElement {
         const offsetText = formatCentsOffset(interval.tunedCents - interval.pureCents);
         const isPurest = computeErrorCents(interval) === smallestErrorCents;
         return (
-          <Touchable key={tuning.id} label={`Play ${interval.name} in ${tuning.name}, ${offsetText} from pure`} testID={`compare-${tuning.id}-${ratio}`} style={styles.cell} onPress={() => playInterval(tuning, interval.tunedCents)}>
-            <Text variant={isPurest ? 'button' : 'secondary'} color={isPurest ? 'accent' : 'textSecondary'} isNumeric>
+          <Touchable
+            key={tuning.id}
+            label={`Play ${interval.name} in ${tuning.name}, ${offsetText} from pure`}
+            testID={`compare-${tuning.id}-${ratio}`}
+            style={styles.cell}
+            onPress={() => playInterval(tuning, interval.tunedCents)}
+          >
+            <Text
+              variant={isPurest ? 'button' : 'secondary'}
+              color={isPurest ? 'accent' : 'textSecondary'}
+              isNumeric
+            >
               {offsetText}
             </Text>
           </Touchable>
@@ -99,5 +120,10 @@ export function DivisionsPage({ onBack }: { onBack: () => void }): ReactElement 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   cardTitle: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  cell: { minWidth: VALUE_COLUMN_WIDTH, alignItems: 'center', borderRadius: radius.inset, backgroundColor: colors.control },
+  cell: {
+    minWidth: VALUE_COLUMN_WIDTH,
+    alignItems: 'center',
+    borderRadius: radius.inset,
+    backgroundColor: colors.control,
+  },
 });

@@ -50,7 +50,11 @@ export function GuidePage({ tuning, isEditable, onOpenGuide, onBack }: GuidePage
     playPhrase(tuning, [[0, step]]);
   };
 
-  const wheelSize = clamp(Math.min(width - FACTS_WIDTH, height - TOUCH_TARGET_SIZE), WHEEL_SIZE_RANGE.min, WHEEL_SIZE_RANGE.max);
+  const wheelSize = clamp(
+    Math.min(width - FACTS_WIDTH, height - TOUCH_TARGET_SIZE),
+    WHEEL_SIZE_RANGE.min,
+    WHEEL_SIZE_RANGE.max,
+  );
   const introduction = guide?.character ?? tuning.description;
   const header = (
     <View style={[pageStyles.column, styles.header]}>
@@ -74,11 +78,21 @@ export function GuidePage({ tuning, isEditable, onOpenGuide, onBack }: GuidePage
       {guide && <GuideSection title="Good for" text={guide.suitableMusic} />}
       {guide && (
         <GuideSection title="Try this" text={guide.exercise}>
-          <Button label="Hear it" icon={Play} testID="guide-play-example" onPress={() => playPhrase(tuning, guide.examplePhrase)} />
+          <Button
+            label="Hear it"
+            icon={Play}
+            testID="guide-play-example"
+            onPress={() => playPhrase(tuning, guide.examplePhrase)}
+          />
         </GuideSection>
       )}
       <GuideSection title="On a MIDI keyboard" text={describeKeyboard(tuning)} testID="guide-keyboard">
-        <Button label="Hear the scale" icon={Play} testID="guide-play-scale" onPress={() => playPhrase(tuning, createScaleRun(tuning))} />
+        <Button
+          label="Hear the scale"
+          icon={Play}
+          testID="guide-play-scale"
+          onPress={() => playPhrase(tuning, createScaleRun(tuning))}
+        />
         <MappingButtons tuning={tuning} isEditable={isEditable} onCopy={onOpenGuide} />
       </GuideSection>
       <TableHeader title={`Every step above ${tuning.labels[0]}`} columnTitles={['Cents', '± 12-TET']} />

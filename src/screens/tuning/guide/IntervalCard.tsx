@@ -30,7 +30,10 @@ interface IntervalCardProps {
 /** Each interval's distance from pure, playable as tuned, pure or in 12-TET. */
 export function IntervalCard({ tuning, ratios, onPlay }: IntervalCardProps): ReactElement {
   const { playInterval } = useAudition();
-  const [selection, setSelection] = useState<{ ratio: PureRatio | null; version: Version }>({ ratio: null, version: 'tunedCents' });
+  const [selection, setSelection] = useState<{ ratio: PureRatio | null; version: Version }>({
+    ratio: null,
+    version: 'tunedCents',
+  });
 
   const playVersion = (ratio: PureRatio, version: Version): void => {
     const interval = compareInterval(tuning, ratio);
@@ -39,8 +42,17 @@ export function IntervalCard({ tuning, ratios, onPlay }: IntervalCardProps): Rea
     onPlay([0, interval.step]);
   };
 
-  const renderRow = ({ ratio, name, pureCents, tunedCents, equalTemperedCents }: IntervalComparison): ReactElement => {
-    const values = [formatCentsOffset(tunedCents - pureCents), formatCentsOffset(equalTemperedCents - pureCents)] as const;
+  const renderRow = ({
+    ratio,
+    name,
+    pureCents,
+    tunedCents,
+    equalTemperedCents,
+  }: IntervalComparison): ReactElement => {
+    const values = [
+      formatCentsOffset(tunedCents - pureCents),
+      formatCentsOffset(equalTemperedCents - pureCents),
+    ] as const;
     return (
       <PlayableRow
         key={ratio}
@@ -60,9 +72,16 @@ export function IntervalCard({ tuning, ratios, onPlay }: IntervalCardProps): Rea
     <Card testID="interval-card">
       <TableHeader title="Distance from pure" columnTitles={[isNameShort ? tuning.name : 'Here', '12-TET']} />
       {ratios.map((ratio) => renderRow(compareInterval(tuning, ratio)))}
-      <Segmented label="Version to hear" options={VERSIONS} value={selection.version} testID="interval-version" onChange={(version) => playVersion(selection.ratio ?? ratios[0], version)} />
+      <Segmented
+        label="Version to hear"
+        options={VERSIONS}
+        value={selection.version}
+        testID="interval-version"
+        onChange={(version) => playVersion(selection.ratio ?? ratios[0], version)}
+      />
       <Text variant="secondary" color="textTertiary" style={styles.note}>
-        Tap an interval, then compare the three. The further from pure, the faster it beats. A half step is 100¢.
+        Tap an interval, then compare the three. The further from pure, the faster it beats. A half step is
+        100¢.
       </Text>
     </Card>
   );

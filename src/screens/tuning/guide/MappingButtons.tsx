@@ -47,7 +47,9 @@ export function MappingButtons({ tuning, isEditable, onCopy }: MappingButtonsPro
 
   const addMapping = async ([file]: PickedFile[]): Promise<void> => {
     const { readMapping } = await import('@/domain/tuning/importTunings');
-    const source = isEditable ? tuning : { ...tuning, id: createUuid(), name: deriveTuningName(`${tuning.name} + ${file.name}`) };
+    const source = isEditable
+      ? tuning
+      : { ...tuning, id: createUuid(), name: deriveTuningName(`${tuning.name} + ${file.name}`) };
     const result = await readMapping(source, file);
     if ('message' in result) setFailure(result);
     else if (!isEditable) saveCopy(result);
@@ -62,8 +64,16 @@ export function MappingButtons({ tuning, isEditable, onCopy }: MappingButtonsPro
 
   return (
     <>
-      <Button label={tuning.mapping ? 'Replace .kbm' : 'Add a .kbm mapping'} icon={FileDown} disabled={isReading} testID="add-mapping" onPress={openPicker} />
-      {tuning.mapping && isEditable && <Button label="Remove mapping" testID="remove-mapping" onPress={removeMapping} />}
+      <Button
+        label={tuning.mapping ? 'Replace .kbm' : 'Add a .kbm mapping'}
+        icon={FileDown}
+        disabled={isReading}
+        testID="add-mapping"
+        onPress={openPicker}
+      />
+      {tuning.mapping && isEditable && (
+        <Button label="Remove mapping" testID="remove-mapping" onPress={removeMapping} />
+      )}
       {failure && <ImportFailureSheet failures={[failure]} onClose={() => setFailure(null)} />}
     </>
   );

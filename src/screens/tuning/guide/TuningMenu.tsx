@@ -35,7 +35,8 @@ export function TuningMenu({ tuning, onDeleted }: TuningMenuProps): ReactElement
     const name = text.trim();
     const error = validateTuningName(name);
     if (error !== null) return error;
-    if (!library.write((database) => updateTuning(database, { ...tuning, name }))) return 'The name couldn’t be saved. Try again.';
+    if (!library.write((database) => updateTuning(database, { ...tuning, name })))
+      return 'The name couldn’t be saved. Try again.';
     renameTuning(tuning.id, name);
     return null;
   };
@@ -58,17 +59,46 @@ export function TuningMenu({ tuning, onDeleted }: TuningMenuProps): ReactElement
   const items: MenuItem[] = [
     { id: 'rename', label: 'Rename', icon: Pencil, onPress: () => setSheet('rename') },
     { id: 'share-scl', label: 'Share as .scl', icon: Share, onPress: () => shareFile(exportScale(tuning)) },
-    ...(mappingFile ? [{ id: 'share-kbm', label: 'Share its .kbm mapping', icon: Share, onPress: () => shareFile(mappingFile) }] : []),
+    ...(mappingFile
+      ? [
+          {
+            id: 'share-kbm',
+            label: 'Share its .kbm mapping',
+            icon: Share,
+            onPress: () => shareFile(mappingFile),
+          },
+        ]
+      : []),
     { id: 'delete', label: 'Delete', icon: Trash, isDestructive: true, onPress: () => setSheet('delete') },
   ];
 
   return (
     <>
-      <IconButton label={`Actions for ${tuning.name}`} icon={Ellipsis} testID="tuning-menu" onPress={() => setSheet('menu')} />
+      <IconButton
+        label={`Actions for ${tuning.name}`}
+        icon={Ellipsis}
+        testID="tuning-menu"
+        onPress={() => setSheet('menu')}
+      />
       {sheet === 'menu' && <MenuSheet title={tuning.name} items={items} onClose={closeSheet} />}
-      {sheet === 'rename' && <PromptSheet title="Rename tuning" label="Name" initialValue={tuning.name} confirmLabel="Rename" onSubmit={submitName} onClose={closeSheet} />}
+      {sheet === 'rename' && (
+        <PromptSheet
+          title="Rename tuning"
+          label="Name"
+          initialValue={tuning.name}
+          confirmLabel="Rename"
+          onSubmit={submitName}
+          onClose={closeSheet}
+        />
+      )}
       {sheet === 'delete' && (
-        <ConfirmSheet title={`Delete “${tuning.name}”?`} message="It leaves your list. Sounds that were saved with it keep their tuning." confirmLabel="Delete" onConfirm={confirmDeletion} onClose={closeSheet} />
+        <ConfirmSheet
+          title={`Delete “${tuning.name}”?`}
+          message="It leaves your list. Sounds that were saved with it keep their tuning."
+          confirmLabel="Delete"
+          onConfirm={confirmDeletion}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

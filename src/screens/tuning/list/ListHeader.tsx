@@ -34,7 +34,11 @@ function KeepTuningToggle(): ReactElement {
   const showToast = useToast();
   const handleChange = (isKept: boolean): void => {
     setTuningKept(isKept);
-    showToast({ message: isKept ? 'This tuning now stays when you load a sound' : 'Sounds now load with their own tuning' });
+    showToast({
+      message: isKept
+        ? 'This tuning now stays when you load a sound'
+        : 'Sounds now load with their own tuning',
+    });
   };
   return (
     <View style={[pageStyles.row, styles.keepTuning]}>
@@ -55,12 +59,22 @@ function UnlistedTuningCard(): ReactElement {
       <Text variant="secondary" color="textSecondary" style={pageStyles.fill}>
         The tuning in use isn’t in your list.
       </Text>
-      <Button label="Add it" variant="link" testID="unlisted-tuning-add" onPress={() => library.write((database) => insertTuning(database, tuning))} />
+      <Button
+        label="Add it"
+        variant="link"
+        testID="unlisted-tuning-add"
+        onPress={() => library.write((database) => insertTuning(database, tuning))}
+      />
     </Card>
   );
 }
 
-export function ListHeader({ query, isActiveTuningListed, onChangeQuery, onCreate }: ListHeaderProps): ReactElement {
+export function ListHeader({
+  query,
+  isActiveTuningListed,
+  onChangeQuery,
+  onCreate,
+}: ListHeaderProps): ReactElement {
   const [failures, setFailures] = useState<ImportFailure[]>([]);
   const { openPicker, isReading } = useFilePicker(useTuningImport(setFailures));
   // A search takes the space of the other controls, so that its results clear the software keyboard.
@@ -72,13 +86,32 @@ export function ListHeader({ query, isActiveTuningListed, onChangeQuery, onCreat
         <>
           <ReferencePitchCard />
           <View style={pageStyles.row}>
-            <Button label={isReading ? 'Importing…' : 'Import .scl/.kbm'} icon={FileDown} disabled={isReading} testID="import-tuning" style={styles.button} onPress={openPicker} />
-            <Button label="New tuning" icon={Plus} testID="new-tuning" style={styles.button} onPress={onCreate} />
+            <Button
+              label={isReading ? 'Importing…' : 'Import .scl/.kbm'}
+              icon={FileDown}
+              disabled={isReading}
+              testID="import-tuning"
+              style={styles.button}
+              onPress={openPicker}
+            />
+            <Button
+              label="New tuning"
+              icon={Plus}
+              testID="new-tuning"
+              style={styles.button}
+              onPress={onCreate}
+            />
           </View>
         </>
       )}
       <View style={pageStyles.row}>
-        <SearchField label="Search" value={query} testID="tuning-search" style={pageStyles.fill} onChange={onChangeQuery} />
+        <SearchField
+          label="Search"
+          value={query}
+          testID="tuning-search"
+          style={pageStyles.fill}
+          onChange={onChangeQuery}
+        />
         {!isSearching && <KeepTuningToggle />}
       </View>
       {!isSearching && !isActiveTuningListed && <UnlistedTuningCard />}

@@ -48,7 +48,12 @@ export function ReferencePitchCard(): ReactElement {
         {mapping ? (
           <View style={pageStyles.fill}>{readout}</View>
         ) : (
-          <Touchable label={`Reference pitch, ${valueText}`} testID="reference-pitch" style={pageStyles.fill} onPress={() => setIsSheetOpen(true)}>
+          <Touchable
+            label={`Reference pitch, ${valueText}`}
+            testID="reference-pitch"
+            style={pageStyles.fill}
+            onPress={() => setIsSheetOpen(true)}
+          >
             {readout}
           </Touchable>
         )}

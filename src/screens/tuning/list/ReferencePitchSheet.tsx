@@ -21,7 +21,9 @@ export function ReferencePitchSheet({ onClose }: { onClose: () => void }): React
     if (typedHz === null) return 'Enter a frequency, such as 440 or 415.3.';
     setReferencePitch(typedHz);
     if (typedHz < min || typedHz > max) {
-      showToast({ message: `Set to ${clampReferencePitchHz(typedHz)} Hz. The range is ${min} to ${max} Hz.` });
+      showToast({
+        message: `Set to ${clampReferencePitchHz(typedHz)} Hz. The range is ${min} to ${max} Hz.`,
+      });
     }
     return null;
   };
@@ -68,5 +70,13 @@ export function ReferencePitchSheet({ onClose }: { onClose: () => void }): React
 
 const styles = StyleSheet.create({
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  preset: { minWidth: 58, flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.xs, paddingVertical: spacing.sm, borderRadius: radius.button, backgroundColor: colors.control },
+  preset: {
+    minWidth: 58,
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.button,
+    backgroundColor: colors.control,
+  },
 });

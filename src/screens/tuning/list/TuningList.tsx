@@ -45,7 +45,13 @@ function NoResults({ onClear }: { onClear: () => void }): ReactElement {
   );
 }
 
-export function TuningList({ userTunings, onSelect, onOpenGuide, onOpenDivisions, ...headerProps }: TuningListProps): ReactElement {
+export function TuningList({
+  userTunings,
+  onSelect,
+  onOpenGuide,
+  onOpenDivisions,
+  ...headerProps
+}: TuningListProps): ReactElement {
   const [query, setQuery] = useState('');
   const items = useMemo(
     () => groupTunings(userTunings, query).flatMap((group): ListItem[] => [group, ...group.tunings]),
@@ -53,13 +59,16 @@ export function TuningList({ userTunings, onSelect, onOpenGuide, onOpenDivisions
   );
 
   const renderItem = ({ item }: { item: ListItem }): ReactElement => {
-    if (!('tunings' in item)) return <TuningRow tuning={item} onSelect={onSelect} onOpenGuide={onOpenGuide} />;
+    if (!('tunings' in item))
+      return <TuningRow tuning={item} onSelect={onSelect} onOpenGuide={onOpenGuide} />;
     return (
       <View style={styles.groupTitle}>
         <Text role="heading" variant="overline" color="textTertiary" style={pageStyles.fill}>
           {item.title}
         </Text>
-        {item.id === EQUAL_DIVISIONS_GROUP_ID && <Button label="19, 24 or 31?" variant="link" testID="open-divisions" onPress={onOpenDivisions} />}
+        {item.id === EQUAL_DIVISIONS_GROUP_ID && (
+          <Button label="19, 24 or 31?" variant="link" testID="open-divisions" onPress={onOpenDivisions} />
+        )}
       </View>
     );
   };
@@ -85,7 +94,13 @@ export function TuningList({ userTunings, onSelect, onOpenGuide, onOpenDivisions
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.sm },
-  groupTitle: { minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingRight: spacing.md },
+  groupTitle: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+  },
   noResults: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl },
   noResultsMessage: { marginBottom: spacing.sm, textAlign: 'center' },
 });

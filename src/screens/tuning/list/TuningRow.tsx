@@ -47,13 +47,23 @@ export function TuningRow({ tuning, onSelect, onOpenGuide }: TuningRowProps): Re
         </View>
         {isInUse && <Icon glyph={Check} color="accent" />}
       </Touchable>
-      <IconButton label={`Guide to ${tuning.name}`} icon={ChevronRight} testID={`tuning-guide-${tuning.id}`} onPress={() => onOpenGuide(tuning)} />
+      <IconButton
+        label={`Guide to ${tuning.name}`}
+        icon={ChevronRight}
+        testID={`tuning-guide-${tuning.id}`}
+        onPress={() => onOpenGuide(tuning)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TUNING_ROW_HEIGHT, flexDirection: 'row', marginHorizontal: spacing.sm, borderRadius: radius.card },
+  row: {
+    minHeight: TUNING_ROW_HEIGHT,
+    flexDirection: 'row',
+    marginHorizontal: spacing.sm,
+    borderRadius: radius.card,
+  },
   selectedRow: { backgroundColor: colors.card },
   choice: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingLeft: spacing.sm },
   text: { flex: 1, paddingVertical: spacing.xs },

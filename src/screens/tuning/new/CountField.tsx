@@ -20,18 +20,41 @@ interface CountFieldProps {
 
 /** A whole number from 1 to `max` that can be typed or stepped. */
 export function CountField({ label, value, max, error, testID, onChange }: CountFieldProps): ReactElement {
-  const changeBy = (delta: number): void => onChange(String(clamp((Number.parseInt(value, 10) || 0) + delta, 1, max)));
+  const changeBy = (delta: number): void =>
+    onChange(String(clamp((Number.parseInt(value, 10) || 0) + delta, 1, max)));
   return (
     <View style={styles.row}>
       <View style={styles.field}>
-        <TextField label={label} value={value} error={error} inputMode="numeric" selectTextOnFocus testID={testID} onChangeText={onChange} />
+        <TextField
+          label={label}
+          value={value}
+          error={error}
+          inputMode="numeric"
+          selectTextOnFocus
+          testID={testID}
+          onChangeText={onChange}
+        />
       </View>
       <View>
         {/* An empty label aligns the buttons with the input at any text size. */}
-        <Text variant="label" aria-hidden>{' '}</Text>
+        <Text variant="label" aria-hidden>
+          {' '}
+        </Text>
         <View style={[styles.row, styles.buttons]}>
-          <RepeatButton label={`Decrease ${label}`} icon={Minus} hasBackground testID={`${testID}-decrease`} onStep={() => changeBy(-1)} />
-          <RepeatButton label={`Increase ${label}`} icon={Plus} hasBackground testID={`${testID}-increase`} onStep={() => changeBy(1)} />
+          <RepeatButton
+            label={`Decrease ${label}`}
+            icon={Minus}
+            hasBackground
+            testID={`${testID}-decrease`}
+            onStep={() => changeBy(-1)}
+          />
+          <RepeatButton
+            label={`Increase ${label}`}
+            icon={Plus}
+            hasBackground
+            testID={`${testID}-increase`}
+            onStep={() => changeBy(1)}
+          />
         </View>
       </View>
     </View>
@@ -39,4 +62,7 @@ export function CountField({ label, value, max, error, testID, onChange }: Count
 }
 
 const styles = StyleSheet.create({
-row: { flexDirection: 'row', gap: spacing.sm }, field: { flex: 1 }, buttons: { marginTop: spacing.xs } });
+  row: { flexDirection: 'row', gap: spacing.sm },
+  field: { flex: 1 },
+  buttons: { marginTop: spacing.xs },
+});

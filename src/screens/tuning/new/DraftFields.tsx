@@ -36,12 +36,28 @@ export function DraftFields({ draft, error, onChange }: DraftFieldsProps): React
     case 'equal':
       return (
         <>
-          <CountField label="Number of steps" max={Limit.maxStepCount} onChange={(text) => onChange('stepCount', text)} {...getFieldProps('stepCount')} />
+          <CountField
+            label="Number of steps"
+            max={Limit.maxStepCount}
+            onChange={(text) => onChange('stepCount', text)}
+            {...getFieldProps('stepCount')}
+          />
           <View>
-            <TextField label="Period to divide, as a ratio or in cents" onChangeText={(text) => onChange('period', text)} {...PITCH_INPUT_PROPS} {...getFieldProps('period')} />
+            <TextField
+              label="Period to divide, as a ratio or in cents"
+              onChangeText={(text) => onChange('period', text)}
+              {...PITCH_INPUT_PROPS}
+              {...getFieldProps('period')}
+            />
             <View role="radiogroup" aria-label="Common periods" style={styles.periods}>
               {COMMON_PERIODS.map(({ label, notation }) => (
-                <Chip key={notation} label={label} isSelected={draft.period === notation} testID={`draft-period-${notation}`} onPress={() => onChange('period', notation)} />
+                <Chip
+                  key={notation}
+                  label={label}
+                  isSelected={draft.period === notation}
+                  testID={`draft-period-${notation}`}
+                  onPress={() => onChange('period', notation)}
+                />
               ))}
             </View>
           </View>
@@ -50,8 +66,18 @@ export function DraftFields({ draft, error, onChange }: DraftFieldsProps): React
     case 'harmonics':
       return (
         <>
-          <CountField label="First harmonic" max={MAX_HARMONIC} onChange={(text) => onChange('firstHarmonic', text)} {...getFieldProps('firstHarmonic')} />
-          <CountField label="Last harmonic" max={MAX_HARMONIC + Limit.maxStepCount} onChange={(text) => onChange('lastHarmonic', text)} {...getFieldProps('lastHarmonic')} />
+          <CountField
+            label="First harmonic"
+            max={MAX_HARMONIC}
+            onChange={(text) => onChange('firstHarmonic', text)}
+            {...getFieldProps('firstHarmonic')}
+          />
+          <CountField
+            label="Last harmonic"
+            max={MAX_HARMONIC + Limit.maxStepCount}
+            onChange={(text) => onChange('lastHarmonic', text)}
+            {...getFieldProps('lastHarmonic')}
+          />
         </>
       );
     case 'typed':

@@ -57,7 +57,8 @@ export function NewTuningPage({ form, onChange, onClose }: NewTuningPageProps): 
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const nameError = name.trim() === '' ? null : validateTuningName(name);
 
-  const changeDraft = (changes: Partial<TuningDraft>): void => onChange({ name, draft: { ...draft, ...changes } });
+  const changeDraft = (changes: Partial<TuningDraft>): void =>
+    onChange({ name, draft: { ...draft, ...changes } });
   const closeForm = (): void => {
     onChange(INITIAL_FORM);
     onClose();
@@ -79,26 +80,65 @@ export function NewTuningPage({ form, onChange, onClose }: NewTuningPageProps): 
   return (
     <View testID="new-tuning-page" style={pageStyles.fill}>
       <PageHeader title="New tuning" onBack={handleBack}>
-        <Button label="Add to list" variant="link" disabled={error !== null || nameError !== null} testID="draft-save" onPress={saveTuning} />
+        <Button
+          label="Add to list"
+          variant="link"
+          disabled={error !== null || nameError !== null}
+          testID="draft-save"
+          onPress={saveTuning}
+        />
       </PageHeader>
-      <ScrollView automaticallyAdjustKeyboardInsets keyboardShouldPersistTaps="handled" contentContainerStyle={[pageStyles.column, pageStyles.stack]}>
-        <Segmented label="Kind of tuning" options={KINDS} value={draft.kind} testID="draft-kind" onChange={(kind) => changeDraft({ kind })} />
+      <ScrollView
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[pageStyles.column, pageStyles.stack]}
+      >
+        <Segmented
+          label="Kind of tuning"
+          options={KINDS}
+          value={draft.kind}
+          testID="draft-kind"
+          onChange={(kind) => changeDraft({ kind })}
+        />
         <DraftFields draft={draft} error={error} onChange={(field, text) => changeDraft({ [field]: text })} />
         {tuning && (
           <Card testID="draft-preview" style={styles.preview}>
             <TuningOverview tuning={tuning} wheelSize={WHEEL_SIZE} />
             <View style={pageStyles.row}>
               <Text variant="secondary" color="textSecondary" style={pageStyles.fill}>
-                {error ? 'The keys play your last valid version.' : 'The keys play this tuning as you edit it.'}
+                {error
+                  ? 'The keys play your last valid version.'
+                  : 'The keys play this tuning as you edit it.'}
               </Text>
-              <Button label="Hear the scale" icon={Play} testID="draft-play" onPress={() => playPhrase(tuning, createScaleRun(tuning))} />
+              <Button
+                label="Hear the scale"
+                icon={Play}
+                testID="draft-play"
+                onPress={() => playPhrase(tuning, createScaleRun(tuning))}
+              />
             </View>
           </Card>
         )}
-        <TextField label="Name" placeholder={tuning?.name} value={name} error={nameError} enterKeyHint="done" testID="draft-name" onChangeText={(text) => onChange({ name: text, draft })} />
+        <TextField
+          label="Name"
+          placeholder={tuning?.name}
+          value={name}
+          error={nameError}
+          enterKeyHint="done"
+          testID="draft-name"
+          onChangeText={(text) => onChange({ name: text, draft })}
+        />
       </ScrollView>
       {isConfirmingDiscard && (
-        <ConfirmSheet title="Discard this tuning?" message="You haven’t added it to your list yet." confirmLabel="Discard" cancelLabel="Keep editing" testID="draft-discard" onConfirm={closeForm} onClose={() => setIsConfirmingDiscard(false)} />
+        <ConfirmSheet
+          title="Discard this tuning?"
+          message="You haven’t added it to your list yet."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          testID="draft-discard"
+          onConfirm={closeForm}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
       )}
     </View>
   );

@@ -18,7 +18,13 @@ export function useDraftPreview(draft: TuningDraft): DraftPreview {
   const result = useMemo((): DraftPreview => {
     const scale = buildDraftScale(draft);
     if ('message' in scale) return { tuning: null, error: scale };
-    const source = { id: 'draft', name: scale.suggestedName, sclText: scale.sclText, kbmText: null, sourceFile: null };
+    const source = {
+      id: 'draft',
+      name: scale.suggestedName,
+      sclText: scale.sclText,
+      kbmText: null,
+      sourceFile: null,
+    };
     return { tuning: createValidTuning(source), error: null };
   }, [draft]);
 
