@@ -1,11 +1,11 @@
 // Scripts that let the user hear a tuning without selecting it.
 
+import type { TuningTable } from '../../engine/messages';
 import { createChordEvents, createSetupEvents, encodeScript, type Script } from '../../engine/script';
 import { createPatch } from '../../patch/patch';
 import { OCTAVE_CENTS } from '../cents';
 import { computeTuningTable, type MappedScale } from '../pitch';
 import { getStepCount, type Scale } from '../scale';
-import type { TuningTable } from '../../engine/messages';
 
 /** Chords that follow each other, each a list of steps. */
 export type Phrase = readonly (readonly number[])[];

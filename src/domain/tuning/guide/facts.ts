@@ -3,7 +3,6 @@
 import { roundToSemitone } from './intervals';
 import { formatCents, formatCentsOffset } from '../cents';
 import { listPitchNotations } from '../exportTuning';
-import type { Tuning } from '../tuningType';
 import type { KeyboardMapping } from '../keyboardMapping';
 import { formatKeyName, getStepLabel, hasNoteNames } from '../labels';
 import {
@@ -22,6 +21,7 @@ import {
   isOctaveScale,
   type Scale,
 } from '../scale';
+import type { Tuning } from '../tuningType';
 
 export interface TuningFact {
   id: 'steps' | 'step-size' | 'period' | 'root';

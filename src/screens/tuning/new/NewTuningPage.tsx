@@ -1,6 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
@@ -19,6 +19,7 @@ import { useSessionActions } from '@/session/useSession';
 import { insertTuning } from '@/storage/tunings';
 
 import { DraftFields } from './DraftFields';
+import { FormScrollView } from './FormScrollView';
 import { useDraftPreview } from './useDraftPreview';
 import { PageHeader } from '../PageHeader';
 import { pageStyles } from '../pageStyles';
@@ -88,11 +89,7 @@ export function NewTuningPage({ form, onChange, onClose }: NewTuningPageProps): 
           onPress={saveTuning}
         />
       </PageHeader>
-      <ScrollView
-        automaticallyAdjustKeyboardInsets
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[pageStyles.column, pageStyles.stack]}
-      >
+      <FormScrollView>
         <Segmented
           label="Kind of tuning"
           options={KINDS}
@@ -128,7 +125,7 @@ export function NewTuningPage({ form, onChange, onClose }: NewTuningPageProps): 
           testID="draft-name"
           onChangeText={(text) => onChange({ name: text, draft })}
         />
-      </ScrollView>
+      </FormScrollView>
       {isConfirmingDiscard && (
         <ConfirmSheet
           title="Discard this tuning?"

@@ -1,0 +1,33 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+
+import { pageStyles } from '../pageStyles';
+
+/** A scrolling column whose fields stay clear of the software keyboard. */
+export function FormScrollView({ children }: { children: ReactNode }): ReactElement {
+  const frame = useRef<View>(null);
+  const [pageY, setPageY] = useState(0);
+  // KeyboardAvoidingView knows its position only within its parent.
+  const measurePageY = (): void =>
+    frame.current?.measure((_x, _y, _width, _height, _pageX, y) => setPageY(y));
+
+  return (
+    <View ref={frame} style={pageStyles.fill} onLayout={measurePageY}>
+      {/* An edge-to-edge Android window does not resize. iOS adjusts the scroll view's insets instead. */}
+      <KeyboardAvoidingView
+        enabled={Platform.OS === 'android'}
+        behavior="padding"
+        keyboardVerticalOffset={pageY}
+        style={pageStyles.fill}
+      >
+        <ScrollView
+          automaticallyAdjustKeyboardInsets
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[pageStyles.column, pageStyles.stack]}
+        >
+          {children}
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
