@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { MiniKeyboard } from '@/components/keyboard/MiniKeyboard';
+import { EditScreen } from '@/screens/edit/EditScreen';
 import type { TabName } from '@/screens/navigation';
 import { PlayScreen } from '@/screens/play/PlayScreen';
 import { TuningScreen } from '@/screens/tuning/TuningScreen';
@@ -9,7 +10,7 @@ import { TuningScreen } from '@/screens/tuning/TuningScreen';
 export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
   Play: PlayScreen,
 
-  // Edit
+  Edit: EditScreen,
 
   // Library
 

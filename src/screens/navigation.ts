@@ -7,7 +7,7 @@ export type EditTarget = { parameterId: ParameterId } | { slotIndex: number };
 export type TabParams = {
   Play: undefined;
   /** With `target`, Edit scrolls to that control, highlights it, and offers a way back to Anatomy. */
-  Edit: { target: EditTarget } | undefined;
+  Edit: { target?: EditTarget } | undefined;
   /** In picker mode, choosing a sound returns to the previous tab. */
   Library: { isPicker: boolean } | undefined;
   Tuning: undefined;

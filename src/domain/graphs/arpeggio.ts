@@ -1,0 +1,52 @@
+// The arpeggio of an example chord as a piano roll.
+import { computeFlooredModulo } from '../math';
+import { getRandomLevel } from './oscillator';
+import { createLinePath, getBipolarY, getInset, type Size } from './path';
+import { ARP_MODE_OPTIONS } from '../patch/parameterOptions';
+import type { ParameterValues } from '../patch/patch';
+
+/** The notes of a triad, numbered upward, in the order in which the example plays them. */
+const PLAYED_ORDER = [1, 0, 2];
+/** Full swing delays every second step by this fraction of a step. */
+const MAX_SWING_FRACTION = 0.5;
+const MIN_STEP_WIDTH = 9;
+const MAX_STEP_COUNT = 16;
+
+export const ARPEGGIO_IDS = ['arpMode', 'arpOctaveCount', 'arpGate', 'arpSwing'] as const;
+export type ArpeggioValues = Pick<ParameterValues, (typeof ARPEGGIO_IDS)[number]>;
+
+/** Returns the note of step `stepIndex`, numbered upward through all octaves. */
+export function getArpeggioNote({ arpMode, arpOctaveCount }: ArpeggioValues, stepIndex: number): number {
+  const noteCount = PLAYED_ORDER.length * arpOctaveCount;
+  const position = stepIndex % noteCount;
+  switch (ARP_MODE_OPTIONS[arpMode].id) {
+    case 'up':
+      return position;
+    case 'down':
+      return noteCount - 1 - position;
+    case 'upDown':
+      return noteCount - 1 - Math.abs((stepIndex % (2 * noteCount - 2)) - (noteCount - 1));
+    case 'asPlayed':
+      return position - (position % PLAYED_ORDER.length) + PLAYED_ORDER[position % PLAYED_ORDER.length];
+    case 'random':
+      return computeFlooredModulo(Math.floor(getRandomLevel(stepIndex) * noteCount), noteCount);
+  }
+}
+
+export function createArpeggioPath(values: ArpeggioValues, size: Size): string {
+  const inset = getInset(size);
+  const stepCount = Math.min(MAX_STEP_COUNT, Math.floor((size.width - 2 * inset) / MIN_STEP_WIDTH));
+  const highestNote = PLAYED_ORDER.length * values.arpOctaveCount - 1;
+  const getOnsetX = (stepIndex: number): number =>
+    inset +
+    ((size.width - 2 * inset) * (stepIndex + (stepIndex % 2) * MAX_SWING_FRACTION * values.arpSwing)) /
+      stepCount;
+  return Array.from({ length: stepCount }, (_, stepIndex) => {
+    const x = getOnsetX(stepIndex);
+    const y = getBipolarY(0.8 * ((2 * getArpeggioNote(values, stepIndex)) / highestNote - 1), size);
+    return createLinePath([
+      { x, y },
+      { x: x + values.arpGate * (getOnsetX(stepIndex + 1) - x), y },
+    ]);
+  }).join('');
+}

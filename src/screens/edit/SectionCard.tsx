@@ -1,0 +1,90 @@
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { Text } from '@/components/common/Text';
+import { useSize } from '@/components/common/useSize';
+import { colors, radius, spacing, TOUCH_TARGET_SIZE, type ColorName } from '@/components/theme';
+import type { Size } from '@/domain/graphs/path';
+
+import type { CardLayout } from './cardLayout';
+
+export const CARD_PADDING = spacing.md;
+
+export const CardSizeContext = createContext<Pick<CardLayout, 'cardWidth' | 'graphHeight'>>({
+  cardWidth: 0,
+  graphHeight: 0,
+});
+
+export function ColorDot({ color }: { color: ColorName }): ReactElement {
+  return <View style={[styles.dot, { backgroundColor: colors[color] }]} />;
+}
+
+interface SectionCardProps {
+  title: string;
+  /** The color of a modulation source, shown before the title. */
+  sourceColor?: ColorName;
+  headerControls?: ReactNode;
+  children: ReactNode;
+}
+
+export function SectionCard({
+  title,
+  sourceColor,
+  headerControls,
+  children,
+}: SectionCardProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        {sourceColor && <ColorDot color={sourceColor} />}
+        <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+        {headerControls}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+interface GraphFrameProps {
+  /** What the graph shows, for a screen reader. */
+  label: string;
+  /** A short fact in the corner. */
+  caption?: string;
+  testID: string;
+  children: (size: Size) => ReactNode;
+}
+
+/** The background of a card's graph. It takes any height that a taller card in the same row leaves free. */
+export function GraphFrame({ label, caption, testID, children }: GraphFrameProps): ReactElement {
+  const { graphHeight } = use(CardSizeContext);
+  const [size, handleLayout] = useSize();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={caption ? `${label}. ${caption}` : label}
+      testID={testID}
+      style={[styles.graph, { minHeight: graphHeight }]}
+      onLayout={handleLayout}
+    >
+      <View style={StyleSheet.absoluteFill}>{size.width > 0 && children(size)}</View>
+      {caption !== undefined && (
+        <Text variant="caption" color="textTertiary" isNumeric numberOfLines={1} style={styles.caption}>
+          {caption}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: CARD_PADDING },
+  header: { minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+  dot: { width: 8, height: 8, borderRadius: radius.pill },
+  graph: { flexGrow: 1, borderRadius: radius.button, backgroundColor: colors.background },
+  caption: { position: 'absolute', top: 6, right: 10, pointerEvents: 'none' },
+});

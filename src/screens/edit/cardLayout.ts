@@ -1,0 +1,136 @@
+// Which cards the Edit screen has, and how they are arranged for a size.
+import type { Size } from '@/domain/graphs/path';
+import { clamp } from '@/domain/math';
+import type { Section } from '@/domain/patch/parameterDefinition';
+import { PARAMETER_BY_ID } from '@/domain/patch/parameters';
+
+import type { EditTarget } from '../navigation';
+
+/** The chip of each card, in the order of one or two columns. */
+export const CHIP_BY_CARD = {
+  osc1: 'Osc',
+  osc2: 'Osc',
+  unison: 'Unison',
+  fm: 'FM',
+  filter: 'Filter',
+  envelope: 'Env',
+  lfo: 'LFO',
+  matrix: 'Matrix',
+  drive: 'FX',
+  phaser: 'FX',
+  chorus: 'FX',
+  delay: 'FX',
+  reverb: 'FX',
+  compressor: 'FX',
+  arp: 'Arp',
+  voice: 'Voice',
+  output: 'Output',
+  macros: 'Macros',
+} as const;
+
+export type CardId = keyof typeof CHIP_BY_CARD;
+export type ChipLabel = (typeof CHIP_BY_CARD)[CardId];
+
+/** Cards of similar height share a row, and the filter and the envelope are visible without scrolling. */
+const THREE_COLUMN_ROWS: CardId[][] = [
+  ['osc1', 'osc2', 'filter'],
+  ['envelope', 'unison', 'fm'],
+  ['lfo', 'matrix', 'macros'],
+  ['drive', 'phaser', 'chorus'],
+  ['delay', 'reverb', 'compressor'],
+  ['arp', 'voice', 'output'],
+];
+
+const CARD_BY_SECTION: Record<Section, CardId> = {
+  osc1: 'osc1',
+  osc2: 'osc2',
+  noise: 'fm',
+  unison: 'unison',
+  fm: 'fm',
+  filter: 'filter',
+  env1: 'envelope',
+  env2: 'envelope',
+  env3: 'envelope',
+  lfo1: 'lfo',
+  lfo2: 'lfo',
+  drive: 'drive',
+  phaser: 'phaser',
+  chorus: 'chorus',
+  delay: 'delay',
+  reverb: 'reverb',
+  compressor: 'compressor',
+  limiter: 'output',
+  arp: 'arp',
+  macros: 'macros',
+  output: 'voice',
+};
+
+export const CARD_GAP = 10;
+export const PAGE_MARGIN = 16;
+export const CHIP_COLUMN_WIDTH = 92;
+const CHIP_ROW_HEIGHT = 48;
+const MIN_CARD_WIDTH = 320;
+/** In a short view a card is wide enough to have all its knobs in one row. */
+const MIN_SHORT_CARD_WIDTH = 424;
+const MIN_WIDTH_FOR_CHIP_COLUMN = 540;
+/** Height of a card with one row of knobs, without its graph. */
+const CARD_HEIGHT_WITHOUT_GRAPH = 168;
+const MIN_GRAPH_HEIGHT = 60;
+const MAX_GRAPH_HEIGHT = 104;
+
+export interface CardLayout {
+  rows: CardId[][];
+  cardWidth: number;
+  graphHeight: number;
+  viewportHeight: number;
+  /** The chips are in a column beside the cards, where a row would cost too much height. */
+  hasChipColumn: boolean;
+}
+
+function createRows(columnCount: number): CardId[][] {
+  if (columnCount === 3) return THREE_COLUMN_ROWS;
+  const cardIds = Object.keys(CHIP_BY_CARD) as CardId[];
+  return Array.from({ length: cardIds.length / columnCount }, (_, rowIndex) =>
+    cardIds.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+}
+
+export function computeCardLayout({ width, height }: Size, isShort: boolean): CardLayout {
+  const hasChipColumn = isShort && width >= MIN_WIDTH_FOR_CHIP_COLUMN;
+  const contentWidth = width - 2 * PAGE_MARGIN - (hasChipColumn ? CHIP_COLUMN_WIDTH : 0);
+  const viewportHeight = height - (hasChipColumn ? 0 : CHIP_ROW_HEIGHT);
+  const minCardWidth = isShort ? MIN_SHORT_CARD_WIDTH : MIN_CARD_WIDTH;
+  const columnCount = clamp(Math.floor((contentWidth + CARD_GAP) / (minCardWidth + CARD_GAP)), 1, 3);
+  return {
+    rows: createRows(columnCount),
+    cardWidth: (contentWidth + CARD_GAP) / columnCount - CARD_GAP,
+    graphHeight: clamp(viewportHeight - CARD_HEIGHT_WITHOUT_GRAPH, MIN_GRAPH_HEIGHT, MAX_GRAPH_HEIGHT),
+    viewportHeight,
+    hasChipColumn,
+  };
+}
+
+export function getTargetCard(target: EditTarget): CardId {
+  if ('slotIndex' in target) return 'matrix';
+  if (target.parameterId === 'tempoBpm') return 'arp';
+  if (target.parameterId === 'masterGainDb') return 'output';
+  return CARD_BY_SECTION[PARAMETER_BY_ID[target.parameterId].section];
+}
+
+/** Returns the chips in the order in which their first cards appear. */
+export function getChips(rows: readonly CardId[][]): ChipLabel[] {
+  return [...new Set(rows.flat().map((cardId) => CHIP_BY_CARD[cardId]))];
+}
+
+/** Returns the chip for a row at the top of the view: `currentChip` if the row has it, otherwise its first. */
+export function getRowChip(row: readonly CardId[], currentChip: ChipLabel): ChipLabel {
+  return getChips([[...row]]).includes(currentChip) ? currentChip : CHIP_BY_CARD[row[0]];
+}
+
+/** Returns the index of the row that contains `y`, or of the nearest row. */
+export function findRowIndex(rowHeights: readonly number[], y: number): number {
+  let rowIndex = 0;
+  let rowBottom = rowHeights[0];
+  while (rowIndex < rowHeights.length - 1 && rowBottom <= y) rowBottom += rowHeights[++rowIndex];
+  return rowIndex;
+}

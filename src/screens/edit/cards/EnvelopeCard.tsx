@@ -1,0 +1,119 @@
+import type { ReactElement } from 'react';
+
+import { Segmented } from '@/components/common/Segmented';
+import { EnvelopeGraph } from '@/components/graphs/EnvelopeGraph';
+import {
+  computeEnvelopeLayout,
+  getEnvelopeValues,
+  type EnvelopeId,
+  type EnvelopeValues,
+} from '@/domain/graphs/envelope';
+import type { Size } from '@/domain/graphs/path';
+import { SECTION_LABELS, SOURCE_DESCRIPTIONS } from '@/domain/patch/labels';
+
+import { ControlGrid, KnobCell } from '../controls/ControlGrid';
+import { GraphHandle } from '../controls/GraphHandle';
+import { useSectionTab } from '../Highlight';
+import { GraphFrame, SectionCard } from '../SectionCard';
+import { usePatchValues } from '../usePatchValues';
+
+const TABS = [
+  { value: 'env1', label: 'Amp' },
+  { value: 'env2', label: 'Filter' },
+  { value: 'env3', label: 'Mod' },
+] as const;
+
+function EnvelopeHandles({
+  envelope,
+  values,
+  size,
+}: {
+  envelope: EnvelopeId;
+  values: EnvelopeValues;
+  size: Size;
+}): ReactElement {
+  const { start, peak, sustainStart, releaseStart, maxStageWidth } = computeEnvelopeLayout(values, size);
+  const sustainAxis = {
+    axis: 'y',
+    id: `${envelope}SustainLevel`,
+    value: values.sustainLevel,
+    travel: peak.y - start.y,
+  } as const;
+  return (
+    <>
+      <GraphHandle
+        point={peak}
+        axes={[
+          { axis: 'x', id: `${envelope}AttackSeconds`, value: values.attackSeconds, travel: maxStageWidth },
+        ]}
+        testID="handle-attack"
+      />
+      <GraphHandle
+        point={sustainStart}
+        axes={[
+          { axis: 'x', id: `${envelope}DecaySeconds`, value: values.decaySeconds, travel: maxStageWidth },
+          sustainAxis,
+        ]}
+        testID="handle-decay"
+      />
+      <GraphHandle
+        point={releaseStart}
+        axes={[
+          {
+            axis: 'x',
+            id: `${envelope}ReleaseSeconds`,
+            value: values.releaseSeconds,
+            travel: -maxStageWidth,
+          },
+          sustainAxis,
+        ]}
+        testID="handle-release"
+      />
+    </>
+  );
+}
+
+function EnvelopeEditor({ envelope }: { envelope: EnvelopeId }): ReactElement {
+  const values = usePatchValues((params) => getEnvelopeValues(params, envelope));
+  return (
+    <GraphFrame
+      label={SECTION_LABELS[envelope]}
+      caption={SOURCE_DESCRIPTIONS[envelope].label}
+      testID="graph-envelope"
+    >
+      {(size) => (
+        <>
+          <EnvelopeGraph values={values} {...size} />
+          <EnvelopeHandles envelope={envelope} values={values} size={size} />
+        </>
+      )}
+    </GraphFrame>
+  );
+}
+
+export function EnvelopeCard(): ReactElement {
+  const [envelope, setEnvelope] = useSectionTab(TABS.map(({ value }) => value));
+  return (
+    <SectionCard
+      title="Envelope"
+      sourceColor="envelope"
+      headerControls={
+        <Segmented
+          label="Envelope"
+          options={TABS}
+          value={envelope}
+          testID="envelope-tab"
+          onChange={setEnvelope}
+        />
+      }
+    >
+      <EnvelopeEditor envelope={envelope} />
+      <ControlGrid key={envelope}>
+        <KnobCell id={`${envelope}AttackSeconds`} color="envelope" />
+        <KnobCell id={`${envelope}DecaySeconds`} color="envelope" />
+        <KnobCell id={`${envelope}SustainLevel`} color="envelope" />
+        <KnobCell id={`${envelope}ReleaseSeconds`} color="envelope" />
+      </ControlGrid>
+    </SectionCard>
+  );
+}

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { Segmented } from '@/components/common/Segmented';
+import { LfoGraph } from '@/components/graphs/LfoGraph';
+import { useNoteTelemetry } from '@/components/knob/useNoteTelemetry';
+import { colors, radius } from '@/components/theme';
+import { TELEMETRY_OFFSETS } from '@/domain/engine/telemetry';
+import { getDisplayedCycleCount } from '@/domain/graphs/lfo';
+import { getBipolarY, type Size } from '@/domain/graphs/path';
+import { SECTION_LABELS } from '@/domain/patch/labels';
+import { MODULATION_SOURCES } from '@/domain/patch/patch';
+import { useParameter } from '@/session/useSession';
+
+import { ControlGrid, FreeTimeCell, KnobCell, ToggleCell } from '../controls/ControlGrid';
+import { ParameterPicker } from '../controls/ParameterPicker';
+import { useSectionTab } from '../Highlight';
+import { GraphFrame, SectionCard } from '../SectionCard';
+
+const TABS = [
+  { value: 'lfo1', label: '1' },
+  { value: 'lfo2', label: '2' },
+] as const;
+const LFO_IDS = TABS.map(({ value }) => value);
+const DOT_SIZE = 8;
+
+type LfoId = (typeof LFO_IDS)[number];
+
+/** Marks the phase and the output of the newest note's LFO within the graph's first cycle. */
+function LfoDot({ lfo, cycleWidth, size }: { lfo: LfoId; cycleWidth: number; size: Size }): ReactElement {
+  const x = useNoteTelemetry(
+    (telemetry) => cycleWidth * telemetry[TELEMETRY_OFFSETS.lfoPhases + LFO_IDS.indexOf(lfo)],
+  );
+  const y = useNoteTelemetry((telemetry) =>
+    getBipolarY(telemetry[TELEMETRY_OFFSETS.sourceValues + MODULATION_SOURCES.indexOf(lfo)], size),
+  );
+  const positionStyle = useAnimatedStyle(() => ({
+    opacity: x.get() === null ? 0 : 1,
+    transform: [{ translateX: x.get() ?? 0 }, { translateY: y.get() ?? 0 }],
+  }));
+  return <Animated.View testID="lfo-dot" style={[styles.dot, positionStyle]} />;
+}
+
+function LiveLfoGraph({ lfo }: { lfo: LfoId }): ReactElement {
+  const waveform = useParameter(`${lfo}Waveform`);
+  const depth = useParameter(`${lfo}Depth`);
+  return (
+    <GraphFrame label={`${SECTION_LABELS[lfo]} shape`} testID="graph-lfo">
+      {(size) => (
+        <>
+          <LfoGraph values={{ waveform, depth }} {...size} />
+          <LfoDot lfo={lfo} cycleWidth={size.width / getDisplayedCycleCount(waveform)} size={size} />
+        </>
+      )}
+    </GraphFrame>
+  );
+}
+
+export function LfoCard(): ReactElement {
+  const [lfo, setLfo] = useSectionTab(LFO_IDS);
+  const headerControls = (
+    <>
+      <ParameterPicker
+        id={`${lfo}Waveform`}
+        color="lfo"
+        renderPreview={(waveform, graphProps) => <LfoGraph values={{ waveform, depth: 1 }} {...graphProps} />}
+      />
+      <Segmented label="LFO" options={TABS} value={lfo} testID="lfo-tab" onChange={setLfo} />
+    </>
+  );
+  return (
+    <SectionCard title="LFO" sourceColor="lfo" headerControls={headerControls}>
+      <LiveLfoGraph lfo={lfo} />
+      <ControlGrid key={lfo}>
+        <FreeTimeCell id={`${lfo}RateHz`} divisionId={`${lfo}Division`} color="lfo" />
+        <KnobCell id={`${lfo}Division`} label="Sync" color="lfo" />
+        <KnobCell id={`${lfo}Depth`} color="lfo" />
+        <KnobCell id={`${lfo}FadeInSeconds`} color="lfo" />
+        <ToggleCell id={`${lfo}Retrigger`} />
+      </ControlGrid>
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: {
+    position: 'absolute',
+    top: -DOT_SIZE / 2,
+    left: -DOT_SIZE / 2,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: radius.pill,
+    backgroundColor: colors.text,
+  },
+});

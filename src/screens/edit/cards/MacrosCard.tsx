@@ -1,0 +1,184 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { PromptSheet } from '@/components/common/PromptSheet';
+import { Segmented } from '@/components/common/Segmented';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { MacroAssignmentSheet } from '@/components/knob/MacroAssignmentSheet';
+import { colors, radius, spacing } from '@/components/theme';
+import { formatPercent } from '@/domain/patch/formatValue';
+import { addMacroTarget, isMacroFull, removeMacroTarget } from '@/domain/patch/macroTargets';
+import { PARAMETER_BY_ID, type ParameterId } from '@/domain/patch/parameters';
+import { MACRO_IDS, MAX_MACRO_NAME_LENGTH, type MacroTarget } from '@/domain/patch/patch';
+import { selectPatch } from '@/session/sessionState';
+import { useSession, useSessionActions } from '@/session/useSession';
+
+import { ControlGrid, KnobCell } from '../controls/ControlGrid';
+import { DestinationSheet } from '../controls/DestinationSheet';
+import { SectionCard } from '../SectionCard';
+
+const TABS = MACRO_IDS.map((_, macroIndex) => ({ value: macroIndex, label: `${macroIndex + 1}` }));
+
+type OpenSheet = { kind: 'name' } | { kind: 'destination' } | { kind: 'range'; id: ParameterId };
+
+function findNameError(name: string): string | null {
+  if (name === '') return 'Enter a name.';
+  return [...name].length > MAX_MACRO_NAME_LENGTH ? `Use at most ${MAX_MACRO_NAME_LENGTH} characters.` : null;
+}
+
+interface TargetRowProps {
+  target: MacroTarget;
+  onEdit: () => void;
+  onRemove: () => void;
+}
+
+function TargetRow({ target: { paramId, min, max }, onEdit, onRemove }: TargetRowProps): ReactElement {
+  const { name } = PARAMETER_BY_ID[paramId];
+  const rangeText = `${formatPercent(min, true)} to ${formatPercent(max, true)}`;
+  return (
+    <View style={styles.row}>
+      <Touchable
+        label={`${name}, ${rangeText}`}
+        testID={`macro-target-${paramId}`}
+        style={styles.target}
+        onPress={onEdit}
+      >
+        <Text variant="secondary" numberOfLines={2} style={styles.name}>
+          {name}
+        </Text>
+        <Text variant="label" color="macro" isNumeric>
+          {rangeText}
+        </Text>
+      </Touchable>
+      <IconButton
+        label={`Remove ${name}`}
+        icon={X}
+        testID={`macro-target-${paramId}-remove`}
+        onPress={onRemove}
+      />
+    </View>
+  );
+}
+
+function MacroEditor({ macroIndex }: { macroIndex: number }): ReactElement {
+  const { editPatch } = useSessionActions();
+  const macro = useSession((state) => selectPatch(state).macros[macroIndex]);
+  const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
+
+  const closeSheet = (): void => setOpenSheet(null);
+  const submitName = (text: string): string | null => {
+    const name = text.trim();
+    const error = findNameError(name);
+    if (error === null) {
+      editPatch(({ macros }) => {
+        macros[macroIndex].name = name;
+      });
+    }
+    return error;
+  };
+  const addTarget = (id: ParameterId): void => {
+    editPatch(({ macros, params }) => addMacroTarget(macros[macroIndex], id, params[id]));
+    setOpenSheet({ kind: 'range', id });
+  };
+
+  return (
+    <View style={styles.editor}>
+      <View style={styles.row}>
+        <Text variant="heading" numberOfLines={1} style={styles.name}>
+          {macro.name}
+        </Text>
+        <IconButton
+          label={`Rename ${macro.name}`}
+          icon={Pencil}
+          testID="macro-rename"
+          onPress={() => setOpenSheet({ kind: 'name' })}
+        />
+      </View>
+      {macro.targets.map((target) => (
+        <TargetRow
+          key={target.paramId}
+          target={target}
+          onEdit={() => setOpenSheet({ kind: 'range', id: target.paramId })}
+          onRemove={() => editPatch(({ macros }) => removeMacroTarget(macros[macroIndex], target.paramId))}
+        />
+      ))}
+      {macro.targets.length === 0 && (
+        <Text variant="secondary" color="textSecondary" style={styles.hint}>
+          Add up to four controls here, or touch and hold any knob.
+        </Text>
+      )}
+      {!isMacroFull(macro) && (
+        <Button
+          label="Add a control"
+          icon={Plus}
+          variant="link"
+          testID="macro-add-target"
+          style={styles.add}
+          onPress={() => setOpenSheet({ kind: 'destination' })}
+        />
+      )}
+
+      {openSheet?.kind === 'name' && (
+        <PromptSheet
+          title={`Rename macro ${macroIndex + 1}`}
+          label="Name"
+          hint={`Up to ${MAX_MACRO_NAME_LENGTH} characters`}
+          initialValue={macro.name}
+          confirmLabel="Rename"
+          onSubmit={submitName}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet?.kind === 'destination' && (
+        <DestinationSheet
+          title={`Add to ${macro.name}`}
+          selectedIds={macro.targets.map(({ paramId }) => paramId)}
+          onSelect={addTarget}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet?.kind === 'range' && <MacroAssignmentSheet id={openSheet.id} onClose={closeSheet} />}
+    </View>
+  );
+}
+
+export function MacrosCard(): ReactElement {
+  const [macroIndex, setMacroIndex] = useState(0);
+  return (
+    <SectionCard title="Macros" sourceColor="macro">
+      <ControlGrid>
+        {MACRO_IDS.map((id) => (
+          <KnobCell key={id} id={id} color="macro" />
+        ))}
+      </ControlGrid>
+      <Segmented
+        label="Macro to edit"
+        options={TABS}
+        value={macroIndex}
+        testID="macro-tab"
+        onChange={setMacroIndex}
+      />
+      <MacroEditor macroIndex={macroIndex} />
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: {
+    flexGrow: 1,
+    paddingLeft: spacing.md,
+    borderRadius: radius.button,
+    backgroundColor: colors.background,
+  },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  name: { flex: 1 },
+  hint: { paddingRight: spacing.md },
+  add: { alignSelf: 'flex-start', marginLeft: -spacing.xs },
+});

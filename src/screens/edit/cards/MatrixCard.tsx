@@ -1,0 +1,220 @@
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { Icon } from '@/components/common/Icon';
+import { Text } from '@/components/common/Text';
+import { Touchable } from '@/components/common/Touchable';
+import { Slider } from '@/components/knob/Slider';
+import type { ValueControl } from '@/components/knob/valueControl';
+import { ValueSheet } from '@/components/knob/ValueSheet';
+import { colors, spacing } from '@/components/theme';
+import { formatValue } from '@/domain/patch/formatValue';
+import { getSourceLabel, SOURCE_DESCRIPTIONS } from '@/domain/patch/labels';
+import { defineContinuous } from '@/domain/patch/parameterDefinition';
+import { PARAMETER_BY_ID, type ParameterId } from '@/domain/patch/parameters';
+import { MODULATION_SLOT_COUNT, type ModSlot, type ModulationSource } from '@/domain/patch/patch';
+import { selectPatch } from '@/session/sessionState';
+import { useSession, useSessionActions } from '@/session/useSession';
+
+import { DestinationSheet } from '../controls/DestinationSheet';
+import { SourceSheet } from '../controls/SourceSheet';
+import { Highlight } from '../Highlight';
+import { ColorDot, SectionCard } from '../SectionCard';
+
+const AMOUNT_RANGE = defineContinuous('percent', -1, 1, 0);
+const NEW_SLOT_AMOUNT = 0.25;
+
+function useSlotUpdate(slotIndex: number): (changes: Partial<ModSlot>) => void {
+  const { editPatch } = useSessionActions();
+  return (changes) =>
+    editPatch(({ modSlots }) => {
+      Object.assign(modSlots[slotIndex], changes);
+    });
+}
+
+/** Asks for a source and then a destination, and changes nothing until both are chosen. */
+function EmptySlot({ slotIndex }: { slotIndex: number }): ReactElement {
+  const updateSlot = useSlotUpdate(slotIndex);
+  const isFirstEmpty = useSession(
+    (state) => selectPatch(state).modSlots.findIndex(({ destination }) => destination === null) === slotIndex,
+  );
+  const [draft, setDraft] = useState<{ source: ModulationSource | null } | null>(null);
+  const source = draft?.source ?? null;
+  const color = isFirstEmpty ? 'accent' : 'textTertiary';
+  return (
+    <>
+      <Touchable
+        label={`Add modulation in slot ${slotIndex + 1}`}
+        testID={`slot-${slotIndex}-add`}
+        style={styles.emptySlot}
+        onPress={() => setDraft({ source: null })}
+      >
+        <Icon glyph={Plus} size={14} color={color} />
+        <Text variant={isFirstEmpty ? 'button' : 'secondary'} color={color}>
+          {isFirstEmpty ? 'Add modulation' : `Slot ${slotIndex + 1}`}
+        </Text>
+      </Touchable>
+      {draft !== null && source === null && (
+        <SourceSheet
+          selectedSource={null}
+          onSelect={(newSource) => setDraft({ source: newSource })}
+          onClose={() => setDraft(null)}
+        />
+      )}
+      {source !== null && (
+        <DestinationSheet
+          title="Destination"
+          selectedIds={[]}
+          onSelect={(destination) => updateSlot({ source, destination, amount: NEW_SLOT_AMOUNT })}
+          onClose={() => setDraft(null)}
+        />
+      )}
+    </>
+  );
+}
+
+interface AssignedSlotProps extends ModSlot {
+  destination: ParameterId;
+  slotIndex: number;
+}
+
+function AssignedSlot({ slotIndex, source, destination, amount }: AssignedSlotProps): ReactElement {
+  const updateSlot = useSlotUpdate(slotIndex);
+  const sourceLabel = useSession((state) => getSourceLabel(source, selectPatch(state).macros));
+  const [openSheet, setOpenSheet] = useState<'source' | 'destination' | 'amount' | null>(null);
+
+  const closeSheet = (): void => setOpenSheet(null);
+  const updateAndClose = (changes: Partial<ModSlot>): void => {
+    updateSlot(changes);
+    closeSheet();
+  };
+  const color = SOURCE_DESCRIPTIONS[source].kind;
+  const destinationName = PARAMETER_BY_ID[destination].name;
+  const amountText = formatValue(AMOUNT_RANGE, amount);
+  const amountControl: ValueControl = {
+    name: `${sourceLabel} to ${destinationName}`,
+    range: AMOUNT_RANGE,
+    value: amount,
+    onChange: (value) => updateSlot({ amount: value }),
+  };
+  const removeProps = {
+    label: 'Remove this modulation',
+    testID: 'slot-remove',
+    onPress: () => updateSlot({ destination: null, amount: 0 }),
+  };
+  const testID = `slot-${slotIndex}`;
+
+  return (
+    <>
+      <Touchable
+        label={`Slot ${slotIndex + 1} source, ${sourceLabel}`}
+        testID={`${testID}-source`}
+        style={styles.source}
+        onPress={() => setOpenSheet('source')}
+      >
+        <ColorDot color={color} />
+        <Text variant="button" numberOfLines={2} style={styles.name}>
+          {sourceLabel}
+        </Text>
+      </Touchable>
+      <Touchable
+        label={`Slot ${slotIndex + 1} destination, ${destinationName}`}
+        testID={`${testID}-destination`}
+        style={styles.destination}
+        onPress={() => setOpenSheet('destination')}
+      >
+        <Icon glyph={ArrowRight} size={13} color="textTertiary" />
+        <Text variant="secondary" numberOfLines={2} style={styles.name}>
+          {destinationName}
+        </Text>
+      </Touchable>
+      <Slider control={amountControl} color={color} testID={`${testID}-amount`} />
+      <Touchable
+        label={`Type slot ${slotIndex + 1} amount, ${amountText}`}
+        testID={`${testID}-value`}
+        style={styles.amount}
+        onPress={() => setOpenSheet('amount')}
+      >
+        <Text variant="label" color="textSecondary" isNumeric numberOfLines={1}>
+          {amountText}
+        </Text>
+      </Touchable>
+      {openSheet === 'source' && (
+        <SourceSheet
+          selectedSource={source}
+          onSelect={(newSource) => updateAndClose({ source: newSource })}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'destination' && (
+        <DestinationSheet
+          title="Destination"
+          selectedIds={[destination]}
+          footer={<Button {...removeProps} style={styles.remove} />}
+          onSelect={(id) => updateAndClose({ destination: id })}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'amount' && (
+        <ValueSheet control={amountControl} color={color} onClose={closeSheet}>
+          <Button {...removeProps} variant="link" />
+        </ValueSheet>
+      )}
+    </>
+  );
+}
+
+function SlotRow({ slotIndex }: { slotIndex: number }): ReactElement {
+  const { destination, ...slot } = useSession((state) => selectPatch(state).modSlots[slotIndex]);
+  return (
+    <View style={[styles.row, slotIndex > 0 && styles.separatedRow]}>
+      <Highlight control={slotIndex} />
+      {destination === null ? (
+        <EmptySlot slotIndex={slotIndex} />
+      ) : (
+        <AssignedSlot slotIndex={slotIndex} destination={destination} {...slot} />
+      )}
+    </View>
+  );
+}
+
+export function MatrixCard(): ReactElement {
+  const usedCount = useSession(
+    (state) => selectPatch(state).modSlots.filter(({ destination }) => destination !== null).length,
+  );
+  const usage = (
+    <Text variant="secondary" color="textSecondary" isNumeric>
+      {usedCount} of {MODULATION_SLOT_COUNT}
+    </Text>
+  );
+  return (
+    <SectionCard title="Mod matrix" headerControls={usage}>
+      <View style={styles.rows}>
+        {Array.from({ length: MODULATION_SLOT_COUNT }, (_, slotIndex) => (
+          <SlotRow key={slotIndex} slotIndex={slotIndex} />
+        ))}
+      </View>
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { marginVertical: -spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  separatedRow: { borderTopWidth: 1, borderTopColor: colors.control },
+  emptySlot: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: spacing.sm,
+  },
+  source: { width: '25%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  destination: { width: '34%', flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flex: 1, fontSize: 13, lineHeight: 16 },
+  amount: { minWidth: 48, alignItems: 'flex-end' },
+  remove: { flex: 1 },
+});

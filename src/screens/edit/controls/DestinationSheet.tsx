@@ -1,0 +1,55 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/common/Chip';
+import { Sheet } from '@/components/common/Sheet';
+import { Text } from '@/components/common/Text';
+import { spacing } from '@/components/theme';
+import { SECTION_LABELS } from '@/domain/patch/labels';
+import { isModulationDestination, PARAMETERS, type ParameterId } from '@/domain/patch/parameters';
+
+const DESTINATIONS = PARAMETERS.filter(isModulationDestination);
+const SECTIONS = [...new Set(DESTINATIONS.map(({ section }) => section))];
+
+interface DestinationSheetProps {
+  title: string;
+  selectedIds: readonly (ParameterId | null)[];
+  onSelect: (id: ParameterId) => void;
+  onClose: () => void;
+  footer?: ReactNode;
+}
+
+/** Every parameter that can be modulated, by section. */
+export function DestinationSheet({
+  selectedIds,
+  onSelect,
+  ...sheetProps
+}: DestinationSheetProps): ReactElement {
+  return (
+    <Sheet testID="destination-sheet" {...sheetProps}>
+      {SECTIONS.map((section) => (
+        <View key={section} role="radiogroup" aria-label={SECTION_LABELS[section]}>
+          <Text variant="overline" color="textTertiary">
+            {SECTION_LABELS[section]}
+          </Text>
+          <View style={styles.chips}>
+            {DESTINATIONS.filter((parameter) => parameter.section === section).map(({ id, name, label }) => (
+              <Chip
+                key={id}
+                label={label}
+                aria-label={name}
+                isSelected={selectedIds.includes(id)}
+                testID={`destination-${id}`}
+                onPress={() => onSelect(id)}
+              />
+            ))}
+          </View>
+        </View>
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,0 +1,131 @@
+import { startTransition, useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import type { ScrollViewProps, View } from 'react-native';
+import type { ScrollView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { spacing } from '@/components/theme';
+
+import type { EditTarget } from '../navigation';
+import {
+  CHIP_BY_CARD,
+  findRowIndex,
+  getRowChip,
+  getTargetCard,
+  type CardId,
+  type ChipLabel,
+} from './cardLayout';
+
+/** Rows that are rendered before the screen is first shown. The others follow one by one, at low priority. */
+const INITIAL_ROW_COUNT = 2;
+
+interface ScrollRequest {
+  cardId: CardId;
+  /** Set for "Go to control", which also brings the outlined control into view. */
+  target?: EditTarget;
+}
+
+export interface CardScrolling {
+  mountedRowCount: number;
+  selectedChip: ChipLabel;
+  selectChip: (chip: ChipLabel) => void;
+  setRowHeight: (rowIndex: number, height: number) => void;
+  /** Space after the last row, so that each chip can bring its row to the top. */
+  bottomPadding: number;
+  scrollViewRef: RefObject<ScrollView | null>;
+  contentRef: RefObject<View | null>;
+  outlineRef: RefObject<View | null>;
+  scrollViewProps: ScrollViewProps;
+}
+
+/** Keeps the chips and the scroll position in step, and scrolls to `target`. */
+export function useCardScrolling(
+  rows: readonly CardId[][],
+  viewportHeight: number,
+  target: EditTarget | undefined,
+): CardScrolling {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const outlineRef = useRef<View>(null);
+  /** Where the latest request scrolls to. Until it arrives, passing rows do not select their chips. */
+  const destinationY = useRef<number | null>(null);
+  const isReducedMotion = useReducedMotion();
+
+  const [rowHeights, setRowHeights] = useState<Partial<Record<number, number>>>({});
+  const [loadedRowCount, setLoadedRowCount] = useState(INITIAL_ROW_COUNT);
+  const [selectedChip, setSelectedChip] = useState<ChipLabel>(CHIP_BY_CARD[rows[0][0]]);
+  const [request, setRequest] = useState<ScrollRequest | null>(null);
+  const [appliedTarget, setAppliedTarget] = useState<EditTarget>();
+
+  const requestScroll = (newRequest: ScrollRequest): void => {
+    setRequest(newRequest);
+    setSelectedChip(CHIP_BY_CARD[newRequest.cardId]);
+    setLoadedRowCount(rows.length);
+  };
+  if (target !== appliedTarget) {
+    setAppliedTarget(target);
+    if (target) requestScroll({ cardId: getTargetCard(target), target });
+  }
+
+  useEffect(() => {
+    if (loadedRowCount >= rows.length) return;
+    const frameId = requestAnimationFrame(() =>
+      startTransition(() => setLoadedRowCount((count) => count + 1)),
+    );
+    return () => cancelAnimationFrame(frameId);
+  }, [loadedRowCount, rows.length]);
+
+  const heights = rows.map((_, rowIndex) => rowHeights[rowIndex] ?? NaN);
+  const getRowY = (rowIndex: number): number =>
+    heights.slice(0, rowIndex).reduce((sum, height) => sum + height, 0);
+  const isMeasured = !Number.isNaN(getRowY(rows.length));
+  const requestedY =
+    request && isMeasured ? getRowY(rows.findIndex((row) => row.includes(request.cardId))) : null;
+
+  const scrollToRequest = useEffectEvent(() => {
+    if (request === null || requestedY === null) return;
+    const scrollTo = (y: number): void => {
+      destinationY.current = y;
+      scrollViewRef.current?.scrollTo({ y, animated: !isReducedMotion && request.target === undefined });
+    };
+    scrollTo(requestedY);
+    if (request.target && contentRef.current) {
+      outlineRef.current?.measureLayout(contentRef.current, (_x, y, _width, height) =>
+        scrollTo(Math.max(requestedY, y + height + spacing.sm - viewportHeight)),
+      );
+    }
+  });
+  useEffect(() => scrollToRequest(), [request, isMeasured]);
+
+  const handleScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset } }) => {
+    if (destinationY.current !== null) {
+      if (Math.abs(contentOffset.y - destinationY.current) < 1) destinationY.current = null;
+      return;
+    }
+    const row = rows[findRowIndex(heights, contentOffset.y + viewportHeight / 4)];
+    setSelectedChip((chip) => getRowChip(row, chip));
+  };
+  const releaseDestination = (): void => {
+    destinationY.current = null;
+  };
+
+  return {
+    mountedRowCount: loadedRowCount,
+    selectedChip,
+    selectChip: (chip) =>
+      requestScroll({ cardId: rows.flat().find((cardId) => CHIP_BY_CARD[cardId] === chip) ?? rows[0][0] }),
+    setRowHeight: (rowIndex, height) =>
+      setRowHeights((previous) =>
+        height === 0 || previous[rowIndex] === height ? previous : { ...previous, [rowIndex]: height },
+      ),
+    bottomPadding: Math.max(0, viewportHeight - (rowHeights[rows.length - 1] ?? viewportHeight)),
+    scrollViewRef,
+    contentRef,
+    outlineRef,
+    scrollViewProps: {
+      scrollEventThrottle: 32,
+      onScroll: handleScroll,
+      onTouchStart: releaseDestination,
+      onScrollBeginDrag: releaseDestination,
+    },
+  };
+}
