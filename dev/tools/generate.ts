@@ -2,9 +2,9 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import { generateLicenseCatalog } from './generators/licenseCatalog';
 import { generateDisplayStringHeader } from './generators/displayStringHeader';
 import { generateFactoryPresetHeader } from './generators/factoryPresetHeader';
+import { generateLicenseCatalog } from './generators/licenseCatalog';
 import { generateParameterHeader } from './generators/parameterHeader';
 import { generateProtocolHeader } from './generators/protocolHeader';
 import { generateWavetableHeader } from './generators/wavetableHeader';

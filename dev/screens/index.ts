@@ -1,0 +1,4 @@
+import type { ScreenState } from './screenState';
+import { SHELL_STATES } from './shell';
+
+export const SCREEN_STATES: ScreenState[] = [...SHELL_STATES];

@@ -1,0 +1,80 @@
+// Writes captures/<state>.<size>.png for every screen state.
+// Options: --only REGEX (state names), --sizes small,phone,…, --large-text (130%).
+import { parseArgs } from 'node:util';
+
+import { chromium, type Browser, type Page } from '@playwright/test';
+
+import { MAX_FONT_SCALE } from '@/components/theme';
+
+import { SCREEN_STATES } from '../screens';
+import {
+  APP_SIZES,
+  SCREEN_SIZES,
+  showScreenState,
+  type ScreenState,
+  type SizeName,
+} from '../screens/screenState';
+import { getLaunchOptions, servePreview } from '../testing/browser';
+
+const ACTION_TIMEOUT_MS = 20000;
+
+const { values: options } = parseArgs({
+  options: {
+    only: { type: 'string', default: '' },
+    sizes: { type: 'string' },
+    'large-text': { type: 'boolean' },
+  },
+});
+
+/** Scales text as a phone's accessibility setting does. */
+async function enlargeText(page: Page): Promise<void> {
+  await page.evaluate((scale) => {
+    const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"]')];
+    const metrics = elements
+      .map((element) => getComputedStyle(element))
+      .map(({ fontSize, lineHeight }) => [fontSize, lineHeight]);
+    for (const [index, { style }] of elements.entries()) {
+      [style.fontSize, style.lineHeight] = metrics[index].map((length) => `${parseFloat(length) * scale}px`);
+    }
+  }, MAX_FONT_SCALE);
+  await page.waitForTimeout(200);
+}
+
+async function captureState(
+  browser: Browser,
+  baseURL: string,
+  state: ScreenState,
+  sizeName: SizeName,
+): Promise<void> {
+  const path = `captures/${state.name}.${sizeName}${options['large-text'] ? '.large-text' : ''}.png`;
+  const page = await browser.newPage({
+    baseURL,
+    hasTouch: true,
+    deviceScaleFactor: SCREEN_SIZES[sizeName].width > 500 ? 1.5 : 2,
+  });
+  page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  page.on('pageerror', (error) => console.error(`${path}: ${error.stack}`));
+  try {
+    await showScreenState(page, state, sizeName);
+    if (options['large-text']) await enlargeText(page);
+  } catch (error) {
+    console.error(`${path}: ${error}`);
+    process.exitCode = 1;
+  }
+  await page.screenshot({ path });
+  await page.close();
+  console.log(path);
+}
+
+async function captureScreens(): Promise<void> {
+  const { server, url } = await servePreview();
+  const browser = await chromium.launch(getLaunchOptions());
+  for (const state of SCREEN_STATES.filter(({ name }) => new RegExp(options.only).test(name))) {
+    const sizeNames = (options.sizes?.split(',') as SizeName[] | undefined) ?? state.sizes ?? APP_SIZES;
+    for (const sizeName of sizeNames) await captureState(browser, url, state, sizeName);
+  }
+  await browser.close();
+  server.close();
+}
+
+void captureScreens();

@@ -1,0 +1,9 @@
+// Runs Expo's command line on the preview, with no account, download or telemetry.
+import { spawnSync } from 'node:child_process';
+
+const { status } = spawnSync(process.execPath, [require.resolve('expo/bin/cli'), ...process.argv.slice(2)], {
+  cwd: 'dev',
+  stdio: 'inherit',
+  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+});
+process.exitCode = status ?? 1;
