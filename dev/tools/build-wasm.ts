@@ -26,6 +26,7 @@ const COMPILER_FLAGS = [
   '-I.',
   '-Wl,-z,stack-size=1048576',
   '-Wl,--strip-debug',
+  '-Wl,--unresolved-symbols=ignore-all',
 ];
 
 /** Maps each path below ENGINE_DIRECTORY to its text. */
@@ -99,4 +100,7 @@ buildSync({
   outdir: OUTPUT_DIRECTORY,
   logLevel: 'warning',
 });
-void buildEngine();
+buildEngine().catch((error: Error) => {
+  console.error(`build-wasm: ${error.message}`);
+  process.exitCode = 1;
+});
