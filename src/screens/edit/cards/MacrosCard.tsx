@@ -16,6 +16,7 @@ import { formatPercent } from '@/domain/patch/formatValue';
 import { addMacroTarget, isMacroFull, removeMacroTarget } from '@/domain/patch/macroTargets';
 import { PARAMETER_BY_ID, type ParameterId } from '@/domain/patch/parameters';
 import { MACRO_IDS, MAX_MACRO_NAME_LENGTH, type MacroTarget } from '@/domain/patch/patch';
+import { countCodePoints, normalizeName } from '@/domain/presets/preset';
 import { selectPatch } from '@/session/sessionState';
 import { useSession, useSessionActions } from '@/session/useSession';
 
@@ -29,7 +30,9 @@ type OpenSheet = { kind: 'name' } | { kind: 'destination' } | { kind: 'range'; i
 
 function findNameError(name: string): string | null {
   if (name === '') return 'Enter a name.';
-  return [...name].length > MAX_MACRO_NAME_LENGTH ? `Use at most ${MAX_MACRO_NAME_LENGTH} characters.` : null;
+  return countCodePoints(name) > MAX_MACRO_NAME_LENGTH
+    ? `Use at most ${MAX_MACRO_NAME_LENGTH} characters.`
+    : null;
 }
 
 interface TargetRowProps {
@@ -73,7 +76,7 @@ function MacroEditor({ macroIndex }: { macroIndex: number }): ReactElement {
 
   const closeSheet = (): void => setOpenSheet(null);
   const submitName = (text: string): string | null => {
-    const name = text.trim();
+    const name = normalizeName(text);
     const error = findNameError(name);
     if (error === null) {
       editPatch(({ macros }) => {

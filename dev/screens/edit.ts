@@ -1,0 +1,100 @@
+import type { Page } from '@playwright/test';
+
+import { createPatch } from '@/domain/patch/patch';
+import { CHIP_BY_CARD } from '@/screens/edit/cardLayout';
+import type { SessionActions } from '@/session/sessionStore';
+
+import { tap } from '../testing/previewDriver';
+import type { ScreenState } from './screenState';
+
+const BUSY_PATCH = createPatch({
+  params: {
+    ...{ osc1Waveform: 'glass', osc1Position: 0.4, osc1FineCents: 3 },
+    ...{ osc2Waveform: 'pulse', osc2Position: 0.3, osc2Level: 0.3, osc2Semitones: 7.02 },
+    ...{ unisonVoiceCount: 5, unisonDetuneCents: 14, fmAmount: 0.05 },
+    ...{ filterCutoffHz: 1200, filterResonance: 0.42, filterEnvOctaves: 1.5, filterKeyTracking: 0.5 },
+    ...{ env1AttackSeconds: 0.42, env1DecaySeconds: 1.1, env1SustainLevel: 0.62, env1ReleaseSeconds: 2.4 },
+    ...{
+      lfo1RateHz: 0.35,
+      lfo1FadeInSeconds: 0.8,
+      glideSeconds: 0.08,
+      masterGainDb: 4,
+      limiterCeilingDb: -6,
+    },
+    ...{
+      driveEnabled: 1,
+      driveAmount: 0.6,
+      phaserEnabled: 1,
+      chorusEnabled: 1,
+      reverbEnabled: 1,
+      compressorEnabled: 1,
+    },
+    ...{ delayEnabled: 1, delayDivision: '1/8', delayFeedback: 0.6, delayPingPong: 1 },
+    ...{ arpEnabled: 1, arpMode: 'upDown', arpOctaveCount: 2, macro1: 0.62, macro2: 0.35 },
+  },
+  modSlots: [
+    { source: 'lfo1', destination: 'osc1Position', amount: 0.25 },
+    { source: 'env3', destination: 'fmAmount', amount: 0.4 },
+    { source: 'modwheel', destination: 'compressorThresholdDb', amount: -1 },
+    { source: 'macro1', destination: 'filterResonance', amount: -0.3 },
+  ],
+  macros: [
+    {
+      name: 'Bright',
+      targets: [
+        { paramId: 'filterCutoffHz', min: 0, max: 0.1 },
+        { paramId: 'reverbDamping', min: 0.1, max: -0.4 },
+      ],
+    },
+    { name: 'Motion', targets: [] },
+    { name: 'Space', targets: [] },
+    { name: 'Grit', targets: [] },
+  ],
+});
+
+function loadBusyPatch(actions: SessionActions): void {
+  actions.loadPreset({
+    id: 'capture',
+    name: 'Glass Lantern',
+    isFactory: false,
+    tags: [],
+    patch: BUSY_PATCH,
+    tuning: null,
+  });
+}
+
+function defineState(name: string, testIds: string[], finish?: (page: Page) => Promise<void>): ScreenState {
+  return {
+    name: `edit-${name}`,
+    editSession: loadBusyPatch,
+    prepare: async (page) => {
+      await tap(page, 'tab-edit', ...testIds);
+      await finish?.(page);
+    },
+  };
+}
+
+function scrollToCard(page: Page, cardId: string): Promise<void> {
+  return page.getByTestId(`card-${cardId}`).evaluate((card) => card.scrollIntoView());
+}
+
+export const EDIT_STATES: ScreenState[] = [
+  { name: 'edit-new-sound', prepare: (page) => tap(page, 'tab-edit') },
+  ...Object.keys(CHIP_BY_CARD).map((cardId) =>
+    defineState(`card-${cardId}`, [], (page) => scrollToCard(page, cardId)),
+  ),
+  defineState('sheet-waveform', ['picker-osc1Waveform']),
+  defineState('sheet-filter-type', ['picker-filterType']),
+  defineState('sheet-lfo-shape', ['picker-lfo1Waveform']),
+  defineState('sheet-arp-order', ['picker-arpMode']),
+  defineState('sheet-division', ['knob-lfo1Division-value']),
+  defineState('sheet-value', ['knob-filterCutoffHz-value']),
+  defineState('sheet-value-error', ['knob-filterCutoffHz-value'], async (page) => {
+    await page.getByTestId('value-input').fill('30k');
+    await tap(page, 'sheet-confirm');
+  }),
+  defineState('sheet-macro', ['knob-filterCutoffHz-value', 'assign-macro']),
+  defineState('sheet-macro-name', ['macro-rename']),
+  defineState('sheet-source', ['slot-0-source']),
+  defineState('sheet-destination', ['slot-0-destination']),
+];

@@ -1,0 +1,36 @@
+import { CHIP_BY_CARD, computeCardLayout, findRowIndex, getRowChip } from './cardLayout';
+
+describe.each([
+  ['a phone', { width: 393, height: 520 }, false, 1],
+  ['a tablet', { width: 820, height: 800 }, false, 2],
+  ['a tablet in landscape', { width: 1100, height: 520 }, false, 3],
+  ['a plug-in strip', { width: 1024, height: 283 }, true, 2],
+  ['a small plug-in view', { width: 375, height: 220 }, true, 1],
+])('on %s', (_, size, isShort, expectedColumnCount) => {
+  const { rows } = computeCardLayout(size, isShort);
+
+  test(`each row has ${expectedColumnCount} cards`, () => {
+    expect(new Set(rows.map((row) => row.length))).toEqual(new Set([expectedColumnCount]));
+  });
+
+  test('each card appears once', () => {
+    expect(rows.flat().sort()).toEqual(Object.keys(CHIP_BY_CARD).sort());
+  });
+});
+
+test.each([
+  [-40, 0],
+  [99, 0],
+  [100, 1],
+  [5000, 2],
+])('y=%d is in row %d', (y, expectedRowIndex) => {
+  expect(findRowIndex([100, 200, 100], y)).toBe(expectedRowIndex);
+});
+
+test('a selected chip stays selected while its card is in the top row', () => {
+  expect(getRowChip(['filter', 'envelope'], 'Env')).toBe('Env');
+});
+
+test('a new top row selects the chip of its first card', () => {
+  expect(getRowChip(['lfo', 'matrix'], 'Env')).toBe('LFO');
+});
