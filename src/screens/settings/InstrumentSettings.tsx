@@ -37,7 +37,7 @@ const KEY_MAPPING_TEXTS: Record<KeyMapping, OptionText> = {
   },
   channelPerPeriod: {
     label: 'Channel per period',
-    description: 'Channels 2 to 8 shift up a period each, 16 to 9 down.',
+    description: 'Channels 2–8 shift up by periods, 16–9 down.',
   },
 };
 
@@ -58,7 +58,7 @@ export function InstrumentSettings({ isFlat }: { isFlat?: boolean }): ReactEleme
   return (
     <View style={styles.sections}>
       <SettingsSection title="Expression" isFlat={isFlat}>
-        <SettingRow label="MPE" description="Bend, press and slide each note on its own.">
+        <SettingRow label="MPE" description="Bend, press and slide each note.">
           <Toggle
             label="MPE"
             value={mpeEnabled}
@@ -114,7 +114,7 @@ export function InstrumentSettings({ isFlat }: { isFlat?: boolean }): ReactEleme
                 key={keyMapping}
                 id={keyMapping}
                 label={label}
-                description={isAvailable ? description : 'Turn MPE off to use this.'}
+                description={description}
                 isSelected={keyMapping === getEffectiveKeyMapping(settings)}
                 isDisabled={!isAvailable}
                 onPress={() => updateSettings({ keyMapping })}
@@ -122,6 +122,11 @@ export function InstrumentSettings({ isFlat }: { isFlat?: boolean }): ReactEleme
             );
           })}
         </View>
+        {mpeEnabled && (
+          <Text variant="secondary" color="textSecondary" style={styles.note}>
+            Turn MPE off to use Channel per period.
+          </Text>
+        )}
       </SettingsSection>
     </View>
   );
@@ -129,5 +134,6 @@ export function InstrumentSettings({ isFlat }: { isFlat?: boolean }): ReactEleme
 
 const styles = StyleSheet.create({
   sections: { gap: spacing.lg },
-  quality: { marginVertical: spacing.xs, backgroundColor: colors.background },
+  note: { marginBottom: spacing.xs },
+  quality: { marginTop: spacing.xs, backgroundColor: colors.background },
 });

@@ -33,6 +33,6 @@ export function SettingsSection({
 
 const styles = StyleSheet.create({
   section: { gap: spacing.sm },
-  card: { gap: spacing.xs, paddingVertical: spacing.sm },
+  card: { gap: spacing.sm, paddingVertical: spacing.sm },
   flatCard: { paddingHorizontal: 0, paddingVertical: 0 },
 });
