@@ -1,6 +1,12 @@
 import { EDIT_STATES } from './edit';
+import { LIBRARY_STATES } from './library';
 import type { ScreenState } from './screenState';
 import { SETTINGS_STATES } from './settings';
 import { SHELL_STATES } from './shell';
 
-export const SCREEN_STATES: ScreenState[] = [...SHELL_STATES, ...SETTINGS_STATES, ...EDIT_STATES];
+export const SCREEN_STATES: ScreenState[] = [
+  ...SHELL_STATES,
+  ...LIBRARY_STATES,
+  ...SETTINGS_STATES,
+  ...EDIT_STATES,
+];

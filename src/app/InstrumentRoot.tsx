@@ -28,6 +28,10 @@ function LibraryObserver(): null {
       }),
     [library, showToast],
   );
+  useEffect(() => {
+    if (library.status !== 'ready')
+      showToast({ isError: true, message: 'Your library can’t be opened. The Library tab says why.' });
+  }, [library, showToast]);
   return null;
 }
 

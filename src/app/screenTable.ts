@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import { MiniKeyboard } from '@/components/keyboard/MiniKeyboard';
 import { EditScreen } from '@/screens/edit/EditScreen';
+import { LibraryScreen } from '@/screens/library/LibraryScreen';
 import type { TabName } from '@/screens/navigation';
 import { PlayScreen } from '@/screens/play/PlayScreen';
 import { TuningScreen } from '@/screens/tuning/TuningScreen';
@@ -12,7 +13,7 @@ export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
 
   Edit: EditScreen,
 
-  // Library
+  Library: LibraryScreen,
 
   Tuning: TuningScreen,
 

@@ -1,4 +1,4 @@
-import { and, eq, isNull, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 
 import { restoreTuning, toTuningSource } from '@/domain/presets/storedTuning';
 import type { Tuning, TuningSource } from '@/domain/tuning/tuning';
@@ -20,15 +20,6 @@ export function listUserTunings(database: Database): Tuning[] {
 
 export function findTuning(database: Database, id: string): Tuning | null {
   return selectTunings(database, eq(tunings.id, id))[0] ?? null;
-}
-
-/** Built-in tunings are matched too. */
-export function findTuningByText(
-  database: Database,
-  { sclText, kbmText }: Pick<TuningSource, 'sclText' | 'kbmText'>,
-): Tuning | null {
-  const kbmCondition = kbmText === null ? isNull(tunings.kbmText) : eq(tunings.kbmText, kbmText);
-  return selectTunings(database, and(eq(tunings.sclText, sclText), kbmCondition))[0] ?? null;
 }
 
 export function insertTuning(database: Database, tuning: TuningSource): void {

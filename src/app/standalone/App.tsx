@@ -7,6 +7,7 @@ import type { AppServices } from '@/services/services';
 import { MidiDevicesProvider } from '@/session/midiDevicesContext';
 
 import { Navigator } from './Navigator';
+import { OpenedFiles } from './OpenedFiles';
 import { Shell } from './Shell';
 import { startInstrument } from './startInstrument';
 import { InstrumentRoot } from '../InstrumentRoot';
@@ -34,6 +35,7 @@ export function App({ services }: { services: AppServices }): ReactElement {
             <Navigator />
           </MidiDevicesProvider>
         </Shell>
+        <OpenedFiles services={services.standalone} />
       </InstrumentRoot>
     </NavigationContainer>
   );

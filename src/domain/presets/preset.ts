@@ -2,6 +2,7 @@ import type { Patch } from '../patch/patch';
 import { foldText } from '../searchText';
 import type { TuningSource } from '../tuning/tuning';
 
+export const FACTORY_ID_PREFIX = 'factory-';
 export const MAX_NAME_LENGTH = 40;
 export const MAX_TAG_COUNT = 12;
 export const MAX_TAG_LENGTH = 24;

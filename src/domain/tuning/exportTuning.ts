@@ -1,6 +1,7 @@
 import { formatScale } from './scala/formatScale';
 import { parseScale } from './scala/parseScale';
 import type { Tuning } from './tuningType';
+import { createFileName } from '../fileName';
 
 export interface ExportedFile {
   fileName: string;
@@ -12,11 +13,6 @@ export function listPitchNotations({ id, sclText }: Tuning): string[] {
   const scaleFile = parseScale(sclText);
   if ('code' in scaleFile) throw new Error(`Tuning id=${id} has invalid sclText: code=${scaleFile.code}`);
   return scaleFile.pitches.map(({ notation }) => notation);
-}
-
-function createFileName(tuningName: string, extension: string): string {
-  const stem = tuningName.replace(/[\\/:*?"<>|%#\x00-\x1f]/g, '-').replace(/^\.+/, '');
-  return `${stem || 'tuning'}.${extension}`;
 }
 
 /** Writes the scale in the strict form that any Scala reader accepts, whatever its source looked like. */

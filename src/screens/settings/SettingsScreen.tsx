@@ -8,6 +8,7 @@ import { MenuRow } from '@/components/common/MenuSheet';
 import { PageTitle } from '@/components/common/PageTitle';
 import { spacing } from '@/components/theme';
 
+import { BackupSection } from './BackupSection';
 import { InstrumentSettings } from './InstrumentSettings';
 import { LicensesSheet } from './LicensesSheet';
 import { MidiInputsSection } from './MidiInputsSection';
@@ -33,6 +34,7 @@ export function SettingsScreen(): ReactElement {
   const { isWide } = useLayoutClass();
   const appSections = (
     <>
+      <BackupSection />
       <AboutSection />
     </>
   );

@@ -1,7 +1,7 @@
 import { createPatch, type PatchDescription } from '../../patch/patch';
 import { findBuiltInTuning } from '../../tuning/builtInTunings';
 import { DEFAULT_REFERENCE_PITCH_HZ } from '../../tuning/pitch';
-import type { Preset, PresetTuning } from '../preset';
+import { FACTORY_ID_PREFIX, type Preset, type PresetTuning } from '../preset';
 import { toTuningSource } from '../storedTuning';
 
 interface PresetDescription extends PatchDescription {
@@ -22,5 +22,12 @@ function getPresetTuning(tuningId: string): PresetTuning {
 
 export function definePreset({ slug, name, tags, tuningId, ...patchDescription }: PresetDescription): Preset {
   const tuning = tuningId === undefined ? null : getPresetTuning(tuningId);
-  return { id: `factory-${slug}`, name, isFactory: true, tags, patch: createPatch(patchDescription), tuning };
+  return {
+    id: FACTORY_ID_PREFIX + slug,
+    name,
+    isFactory: true,
+    tags,
+    patch: createPatch(patchDescription),
+    tuning,
+  };
 }

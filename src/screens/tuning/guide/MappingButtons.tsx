@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { useToast } from '@/components/common/Toast';
+import { useFilePicker } from '@/components/common/useFilePicker';
 import type { ImportFailure } from '@/domain/tuning/importTunings';
 import { createValidTuning, type Tuning } from '@/domain/tuning/tuning';
 import { deriveTuningName } from '@/domain/tuning/tuningName';
@@ -13,7 +14,6 @@ import { useSessionActions } from '@/session/useSession';
 import { insertTuning, updateTuning } from '@/storage/tunings';
 
 import { ImportFailureSheet } from '../ImportFailureSheet';
-import { useFilePicker } from '../useFilePicker';
 
 interface MappingButtonsProps {
   tuning: Tuning;

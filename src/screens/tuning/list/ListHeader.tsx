@@ -9,6 +9,7 @@ import { SearchField } from '@/components/common/SearchField';
 import { Text } from '@/components/common/Text';
 import { useToast } from '@/components/common/Toast';
 import { Toggle } from '@/components/common/Toggle';
+import { useFilePicker } from '@/components/common/useFilePicker';
 import { spacing } from '@/components/theme';
 import type { ImportFailure } from '@/domain/tuning/importTunings';
 import { useLibrary } from '@/session/useLibrary';
@@ -18,7 +19,6 @@ import { insertTuning } from '@/storage/tunings';
 import { ReferencePitchCard } from './ReferencePitchCard';
 import { ImportFailureSheet } from '../ImportFailureSheet';
 import { pageStyles } from '../pageStyles';
-import { useFilePicker } from '../useFilePicker';
 import { useTuningImport } from '../useTuningImport';
 
 interface ListHeaderProps {

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import { useToast } from '@/components/common/Toast';
 import type { PickedFile } from '@/services/services';
 import { useServices } from '@/session/instrument';
+
+import { useToast } from './Toast';
 
 interface FilePicker {
   openPicker: () => Promise<void>;
@@ -11,7 +12,7 @@ interface FilePicker {
 }
 
 /** `onFiles` receives at least one file; it is not called if the picker is cancelled. */
-export function useFilePicker(onFiles: (files: PickedFile[]) => Promise<void>): FilePicker {
+export function useFilePicker(onFiles: (files: PickedFile[]) => Promise<unknown>): FilePicker {
   const { files } = useServices();
   const showToast = useToast();
   const [isReading, setIsReading] = useState(false);

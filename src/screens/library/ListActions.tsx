@@ -1,0 +1,54 @@
+import FileDown from 'lucide-react-native/icons/file-down';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { IconButton } from '@/components/common/IconButton';
+import { useFilePicker } from '@/components/common/useFilePicker';
+import { useLibrary } from '@/session/useLibrary';
+import { emptyTrash, listPresetIds } from '@/storage/presets';
+
+import { useLibraryTransfer } from './useLibraryTransfer';
+
+export function ImportButton({ onImported }: { onImported: () => void }): ReactElement {
+  const { importFiles, failureSheet } = useLibraryTransfer();
+  const { openPicker, isReading } = useFilePicker(async (files) => {
+    if (await importFiles(files)) onImported();
+  });
+  return (
+    <>
+      <IconButton
+        label="Import sounds"
+        icon={FileDown}
+        hasBackground
+        disabled={isReading}
+        testID="import-presets"
+        onPress={openPicker}
+      />
+      {failureSheet}
+    </>
+  );
+}
+
+export function EmptyTrashButton(): ReactElement {
+  const library = useLibrary();
+  // The whole trash is emptied, whatever a search shows of it.
+  const [trashedCount, setTrashedCount] = useState<number | null>(null);
+  const askForConfirmation = (): void =>
+    setTrashedCount(library.read((database) => listPresetIds(database, 'trash').length, 0));
+  return (
+    <>
+      <Button label="Empty trash" icon={Trash2} testID="empty-trash" onPress={askForConfirmation} />
+      {trashedCount !== null && (
+        <ConfirmSheet
+          title="Empty trash?"
+          message={`${trashedCount === 1 ? 'One sound' : `${trashedCount} sounds`} will be deleted for good.`}
+          confirmLabel="Empty trash"
+          onConfirm={() => library.write(emptyTrash)}
+          onClose={() => setTrashedCount(null)}
+        />
+      )}
+    </>
+  );
+}
