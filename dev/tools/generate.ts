@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import { generateDisplayStringHeader } from './generators/displayStringHeader';
 import { generateFactoryPresetHeader } from './generators/factoryPresetHeader';
 import { generateLicenseCatalog } from './generators/licenseCatalog';
+import { generateNitroFiles } from './generators/nitroFiles';
 import { generateParameterHeader } from './generators/parameterHeader';
 import { generateProtocolHeader } from './generators/protocolHeader';
 import { generateWavetableHeader } from './generators/wavetableHeader';
@@ -18,6 +19,7 @@ const files = [
   generateFactoryPresetHeader(),
   generateDisplayStringHeader(),
   generateWavetableHeader(),
+  ...generateNitroFiles(),
 ];
 
 for (const { path, text } of files) {
