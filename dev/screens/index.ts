@@ -3,9 +3,11 @@ import { LIBRARY_STATES } from './library';
 import type { ScreenState } from './screenState';
 import { SETTINGS_STATES } from './settings';
 import { SHELL_STATES } from './shell';
+import { TUNING_STATES } from './tuning';
 
 export const SCREEN_STATES: ScreenState[] = [
   ...SHELL_STATES,
+  ...TUNING_STATES,
   ...LIBRARY_STATES,
   ...SETTINGS_STATES,
   ...EDIT_STATES,

@@ -26,8 +26,9 @@ interface Ring {
 }
 
 const LABEL_FONT_SIZE = 12;
-const LABEL_OFFSET = 17;
-const LABEL_MARGIN = 26;
+const LABEL_OFFSET = 18;
+const LABEL_MARGIN = 30;
+const MIN_DOT_SPACING = 3.6;
 const MIN_LABEL_SPACING = 22;
 const MAX_NUMBERED_LABEL_COUNT = 16;
 const MAX_TICK_COUNT = 24;
@@ -68,19 +69,19 @@ function chooseLabeledDegrees(tuning: LabeledScale, activeDegrees: number[], rad
 }
 
 const DegreeDots = memo(function DegreeDots({ tuning, radius }: Ring): ReactElement {
-  const spacing = (2 * Math.PI * radius) / getStepCount(tuning);
-  const dotRadius = clamp(spacing * 0.34, 1, Math.min(5, 1.3 + radius * 0.045));
-  // Dots less than a point apart hide each other, so a small wheel of many steps draws fewer.
-  const stride = Math.ceil(1.5 / spacing);
+  const circumference = 2 * Math.PI * radius;
+  const stepCount = getStepCount(tuning);
+  // Dots that are closer would merge into a line, so a small wheel of many steps draws a sample.
+  const dotCount = clamp(Math.floor(circumference / MIN_DOT_SPACING), 1, stepCount);
+  const dotRadius = Math.min((circumference / dotCount) * 0.3, 1.3 + radius * 0.04, 5);
   return (
     <G>
       <Circle r={radius} fill="none" stroke={colors.line} strokeWidth={1} />
-      {listDegrees(tuning)
-        .filter((degree) => degree % stride === 0)
-        .map((degree) => {
-          const { x, y } = computeStepPoint(tuning, degree, radius);
-          return <Circle key={degree} cx={x} cy={y} r={dotRadius} fill={computeStepColor(tuning, degree)} />;
-        })}
+      {Array.from({ length: dotCount }, (_, index) => {
+        const degree = Math.floor((index * stepCount) / dotCount);
+        const { x, y } = computeStepPoint(tuning, degree, radius);
+        return <Circle key={degree} cx={x} cy={y} r={dotRadius} fill={computeStepColor(tuning, degree)} />;
+      })}
     </G>
   );
 });

@@ -39,4 +39,4 @@ export const DIVISION_CHOICES: readonly DivisionChoice[] = [
 export const DIVISION_RATIOS: readonly PureRatio[] = ['6/5', '5/4', '11/8', '3/2', '7/4'];
 
 export const DIVISION_KEYBOARD_NOTE =
-  'On a MIDI keyboard each key moves one step up from C3, so the C4 key is no longer an octave higher: the octave is 19, 24 or 31 keys up. To keep your usual fingering, set the MIDI key mapping to nearest pitch.';
+  'Each key moves one step up from C3, so the C4 key is no longer an octave higher: the octave is 19, 24 or 31 keys up. To keep your usual fingering, set the MIDI key mapping to nearest pitch.';

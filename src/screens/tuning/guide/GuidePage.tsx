@@ -34,7 +34,7 @@ interface GuidePageProps {
 }
 
 const WHEEL_SIZE_RANGE = { min: 150, max: 300 };
-const FACTS_WIDTH = 170;
+const FACTS_WIDTH = 165;
 const MAX_DESCRIPTION_LINE_COUNT = 12;
 
 export function GuidePage({ tuning, isEditable, onOpenGuide, onBack }: GuidePageProps): ReactElement {
@@ -87,14 +87,14 @@ export function GuidePage({ tuning, isEditable, onOpenGuide, onBack }: GuidePage
         </GuideSection>
       )}
       <GuideSection title="On a MIDI keyboard" text={describeKeyboard(tuning)} testID="guide-keyboard">
+        <MappingButtons tuning={tuning} isEditable={isEditable} onCopy={onOpenGuide} />
+      </GuideSection>
         <Button
           label="Hear the scale"
           icon={Play}
           testID="guide-play-scale"
           onPress={() => playPhrase(tuning, createScaleRun(tuning))}
         />
-        <MappingButtons tuning={tuning} isEditable={isEditable} onCopy={onOpenGuide} />
-      </GuideSection>
       <TableHeader title={`Every step above ${tuning.labels[0]}`} columnTitles={['Cents', '± 12-TET']} />
     </View>
   );

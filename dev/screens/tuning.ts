@@ -1,0 +1,99 @@
+import type { Page } from '@playwright/test';
+
+import { getBuiltInTuning } from '@/domain/tuning/builtInTunings';
+import { formatScale } from '@/domain/tuning/scala/formatScale';
+import { generateEqualDivision, OCTAVE } from '@/domain/tuning/scaleGenerators';
+import { createValidTuning, type Tuning } from '@/domain/tuning/tuning';
+import { insertTuning } from '@/storage/tunings';
+
+import type { ScreenState } from './screenState';
+import { pickFiles, tap, type AppSetup } from '../testing/previewDriver';
+
+function createImportedTuning(
+  id: string,
+  name: string,
+  sclText: string,
+  kbmText: string | null = null,
+): Tuning {
+  return createValidTuning({ id, name, sclText, kbmText, sourceFile: `${name}.scl` });
+}
+
+const MAPPED_TUNING = createImportedTuning(
+  'mapped',
+  'Septimal white keys',
+  formatScale(
+    'Seven ratios for the white keys, with the black keys silent',
+    '9/8 7/6 4/3 3/2 14/9 7/4 2/1'.split(' '),
+  ),
+  '12 0 127 60 60 256.0 7 0 x 1 x 2 3 x 4 x 5 x 6'.replaceAll(' ', '\n'),
+);
+const DENSE_TUNING = createImportedTuning(
+  'dense',
+  'Two hundred and fifty-six divisions of the octave',
+  formatScale('', generateEqualDivision(256, OCTAVE)),
+);
+
+const IN_31_EDO: AppSetup = { editSession: ({ setTuning }) => setTuning(getBuiltInTuning('31-edo')) };
+const WITH_IMPORTS: AppSetup = {
+  editSession: ({ setTuning }) => setTuning(MAPPED_TUNING),
+  editLibrary: (database) =>
+    [MAPPED_TUNING, DENSE_TUNING].forEach((tuning) => insertTuning(database, tuning)),
+};
+
+/** Opens the Tuning tab, taps `testIds`, then runs `finish`. */
+function createState(
+  name: string,
+  setup: AppSetup,
+  testIds: string[],
+  finish?: (page: Page) => Promise<void>,
+): ScreenState {
+  const prepare = async (page: Page): Promise<void> => {
+    await tap(page, 'tuning-button', ...testIds);
+    await finish?.(page);
+  };
+  return { name: `tuning-${name}`, ...setup, prepare };
+}
+
+function scrollTo(testId: string): (page: Page) => Promise<void> {
+  return (page) => page.getByTestId(testId).evaluate((element) => element.scrollIntoView());
+}
+
+function openGuide(query: string, tuningId: string): (page: Page) => Promise<void> {
+  return async (page) => {
+    await page.getByTestId('tuning-search').fill(query);
+    await tap(page, `tuning-guide-${tuningId}`);
+  };
+}
+
+export const TUNING_STATES: ScreenState[] = [
+  createState('list', IN_31_EDO, []),
+  createState('list-imports', WITH_IMPORTS, []),
+  createState('list-unlisted', { editSession: ({ setTuning }) => setTuning(DENSE_TUNING) }, []),
+  createState('search', {}, [], (page) => page.getByTestId('tuning-search').fill('five')),
+  createState('search-empty', {}, [], (page) => page.getByTestId('tuning-search').fill('zither')),
+  createState('reference', {}, ['reference-pitch']),
+  createState('import-failures', {}, [], (page) =>
+    pickFiles(page, 'import-tuning', [
+      { name: 'short.scl', content: 'Short\n5\n9/8\n5/4\n3/2\n2/1\n' },
+      { name: 'comma.scl', content: 'Comma\n2\n701,955\n2/1\n' },
+    ]),
+  ),
+  createState('guide', IN_31_EDO, [], openGuide('31', '31-edo')),
+  createState('guide-advice', {}, [], async (page) => {
+    await openGuide('koto', 'hirajoshi')(page);
+    await scrollTo('interval-version')(page);
+  }),
+  createState('guide-tritave', {}, [], openGuide('bohlen', 'bohlen-pierce')),
+  createState('guide-dense', WITH_IMPORTS, [], openGuide('256', 'dense')),
+  createState('guide-mapped', WITH_IMPORTS, ['tuning-guide-mapped'], scrollTo('guide-keyboard')),
+  createState('menu', WITH_IMPORTS, ['tuning-guide-mapped', 'tuning-menu']),
+  createState('delete', WITH_IMPORTS, ['tuning-guide-mapped', 'tuning-menu', 'menu-delete']),
+  createState('divisions', IN_31_EDO, ['open-divisions']),
+  createState('divisions-table', IN_31_EDO, ['open-divisions'], scrollTo('play-triad-31-edo')),
+  createState('new-equal', {}, ['new-tuning']),
+  createState('new-harmonics', {}, ['new-tuning', 'draft-kind-harmonics']),
+  createState('new-typed-error', {}, ['new-tuning', 'draft-kind-typed'], (page) =>
+    page.getByTestId('draft-pitches').fill('9/8\n386\n2/1'),
+  ),
+  createState('new-discard', {}, ['new-tuning', 'draft-stepCount-increase', 'page-back']),
+];
