@@ -45,6 +45,8 @@ function addFilePhase(project, targetUuid, phaseType, phaseName, filePaths) {
 
   for (const filePath of filePaths) {
     const file = project.addFile(filePath, groupUuid);
+    // The library would write the word "undefined" as the file's type.
+    delete project.pbxFileReferenceSection()[file.fileRef].explicitFileType;
     Object.assign(file, { uuid: project.generateUuid(), group: phaseName });
     project.addToPbxBuildFileSection(file);
     buildPhase.files.push({ value: file.uuid, comment: `${file.basename} in ${phaseName}` });
