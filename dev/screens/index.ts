@@ -1,5 +1,6 @@
 import { EDIT_STATES } from './edit';
 import { LIBRARY_STATES } from './library';
+import { PLAY_STATES } from './play';
 import type { ScreenState } from './screenState';
 import { SETTINGS_STATES } from './settings';
 import { SHELL_STATES } from './shell';
@@ -7,6 +8,7 @@ import { TUNING_STATES } from './tuning';
 
 export const SCREEN_STATES: ScreenState[] = [
   ...SHELL_STATES,
+  ...PLAY_STATES,
   ...TUNING_STATES,
   ...LIBRARY_STATES,
   ...SETTINGS_STATES,

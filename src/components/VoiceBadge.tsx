@@ -8,14 +8,20 @@ import { useTelemetryState } from '@/session/useTelemetry';
 import { Text } from './common/Text';
 import { colors, radius, spacing } from './theme';
 
+interface VoiceBadgeProps {
+  /** For a crowded row: renders nothing unless Live Safe has reduced the limit. */
+  isWarningOnly?: boolean;
+}
+
 /** Shows the voices in use, or the voice limit while Live Safe reduces it. */
-export function VoiceBadge(): ReactElement {
+export function VoiceBadge({ isWarningOnly = false }: VoiceBadgeProps): ReactElement | null {
   const maxVoices = useSession((state) => state.settings.maxVoices);
   const isLiveSafe = useSession((state) => state.settings.qualityMode === 'liveSafe');
   const voiceCount = useTelemetryState<number>((telemetry) => telemetry[TELEMETRY_OFFSETS.voiceCount], 0);
   const voiceLimit = useTelemetryState<number>((telemetry) => telemetry[TELEMETRY_OFFSETS.voiceLimit], 0);
   // The limit is 0 until the engine has reported.
   const isReduced = isLiveSafe && voiceLimit > 0 && voiceLimit < maxVoices;
+  if (isWarningOnly && !isReduced) return null;
   const label = isReduced
     ? `Live Safe allows ${voiceLimit} of ${maxVoices} voices`
     : `${voiceCount} of ${maxVoices} voices in use`;

@@ -36,7 +36,7 @@ export function Header({ isSingleRow, menuItems, onPressName, onPressTuning }: H
       <View style={[styles.header, styles.row, !isShort && styles.spacious]}>
         {name}
         {tuning}
-        {isShort && <VoiceBadge />}
+        {isShort && <VoiceBadge isWarningOnly={!hasAllButtons} />}
         {spacer}
         {hasAllButtons && <AdjacentPresetButton offset={-1} />}
         {hasAllButtons && <AdjacentPresetButton offset={1} />}

@@ -12,7 +12,9 @@ import type { KeyAppearance } from './keyAppearance';
 const KIND_COLORS = { natural: colors.keyNatural, accidental: colors.keyAccidental, other: colors.keyOther };
 const KEY_GAP = 2;
 const HEXAGON_CORNER_RADIUS = 3;
-/** From this height, a long key has its label at the bottom, and from the next, a pitch mark below it. */
+/** How far a hexagon's corners reach beyond its key's rectangle, as a fraction of the key's size. */
+const HEXAGON_OVERHANG = 0.08;
+/** From this height, a key has its label at the bottom, and from the next, a long key has a pitch mark. */
 const BOTTOM_LABEL_HEIGHT = 56;
 const PITCH_MARK_HEIGHT = 84;
 /** Average advance of a label's characters, as a fraction of the font size. */
@@ -27,27 +29,23 @@ interface KeyFaceProps {
 }
 
 function Hexagon({
-  width,
+  keyGeometry: { width, height },
   rotationRadians,
   color,
-}: {
-  width: number;
-  rotationRadians: number;
-  color: string;
-}): ReactElement {
-  // The stroke rounds the corners and widens the polygon to the key's width, less the gap.
-  const polygonWidth = width - KEY_GAP - 2 * HEXAGON_CORNER_RADIUS;
+}: KeyFaceProps & { color: string }): ReactElement {
+  // The stroke rounds the corners and widens the polygon to the key's size, less the gap.
+  const inset = KEY_GAP + 2 * HEXAGON_CORNER_RADIUS;
   const points = listHexagonCorners(rotationRadians).map(
-    ({ x, y }) => `${x * polygonWidth},${y * polygonWidth}`,
+    ({ x, y }) => `${x * (width - inset)},${y * (height - inset)}`,
   );
-  const side = Math.ceil(width * 1.16);
-  const offset = (width - side) / 2;
+  const margin = Math.ceil(Math.max(width, height) * HEXAGON_OVERHANG);
+  const [boxWidth, boxHeight] = [width + 2 * margin, height + 2 * margin];
   return (
     <Svg
-      width={side}
-      height={side}
-      viewBox={`${-side / 2} ${-side / 2} ${side} ${side}`}
-      style={[styles.hexagon, { left: offset, top: offset }]}
+      width={boxWidth}
+      height={boxHeight}
+      viewBox={`${-boxWidth / 2} ${-boxHeight / 2} ${boxWidth} ${boxHeight}`}
+      style={[styles.hexagon, { left: -margin, top: -margin }]}
     >
       <Polygon
         points={points.join(' ')}
@@ -89,20 +87,20 @@ function KeyLabel({ keyGeometry: { width, height, shape }, appearance, isLit }: 
 
 /** One key, drawn either at rest or lit. It fills its parent. */
 export function KeyFace(props: KeyFaceProps): ReactElement {
-  const { keyGeometry, appearance, rotationRadians, isLit } = props;
-  const { shape, width, height } = keyGeometry;
+  const { keyGeometry, appearance, isLit } = props;
+  const { shape, height } = keyGeometry;
   const color = isLit ? appearance.pitchColor : KIND_COLORS[appearance.kind];
   if (shape === 'hexagon') {
     return (
       <View style={styles.face}>
         {isLit && <View style={[styles.glow, { boxShadow: `0 0 14px 2px ${color}99` }]} />}
-        <Hexagon width={width} rotationRadians={rotationRadians} color={color} />
+        <Hexagon {...props} color={color} />
         <KeyLabel {...props} />
       </View>
     );
   }
-  const isTall = shape === 'long' && height >= BOTTOM_LABEL_HEIGHT;
-  const hasPitchMark = isTall && height >= PITCH_MARK_HEIGHT;
+  const isTall = height >= BOTTOM_LABEL_HEIGHT;
+  const hasPitchMark = shape === 'long' && height >= PITCH_MARK_HEIGHT;
   return (
     <View
       style={[

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { Key } from '@/domain/keyboard/geometry';
 
 import type { KeyAppearance } from './keyAppearance';
 import { KeyFace } from './KeyFace';
+import { isStepLit, type LitSteps } from './useLitSteps';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
@@ -14,7 +15,7 @@ interface KeyViewProps {
   step: number;
   appearance: KeyAppearance;
   rotationRadians: number;
-  litSteps: SharedValue<number[]>;
+  litSteps: LitSteps;
   /** Undefined outside selection mode. */
   isSelected: boolean | undefined;
   /** A screen reader's double tap. Touches go to the keyboard's gesture instead. */
@@ -33,7 +34,7 @@ export function KeyView({
 }: KeyViewProps): ReactElement {
   const { x, y, width, height } = faceProps.keyGeometry;
   const lightStyle = useAnimatedStyle(() => ({
-    opacity: (isSelected ?? litSteps.get().includes(step)) ? 1 : 0,
+    opacity: (isSelected ?? isStepLit(litSteps.get(), step)) ? 1 : 0,
   }));
   return (
     <View

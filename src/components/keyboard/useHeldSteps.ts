@@ -1,6 +1,7 @@
 import { useRef } from 'react';
+import { shallow } from 'zustand/shallow';
 
-import { areStepsEqual, readHeldSteps } from '@/domain/keyboard/heldSteps';
+import { readHeldSteps } from '@/domain/keyboard/heldSteps';
 import type { Scale } from '@/domain/tuning/scale';
 import { useTelemetryListener } from '@/session/useTelemetry';
 
@@ -9,7 +10,7 @@ export function useHeldSteps(scale: Scale, onChange: (steps: number[]) => void):
   const latestSteps = useRef<number[]>([]);
   useTelemetryListener((telemetry) => {
     const steps = readHeldSteps(telemetry, scale);
-    if (areStepsEqual(steps, latestSteps.current)) return;
+    if (shallow(steps, latestSteps.current)) return;
     latestSteps.current = steps;
     onChange(steps);
   });

@@ -14,7 +14,7 @@ export interface Size {
   height: number;
 }
 
-/** A hexagon's rectangle is the square around its inscribed circle. */
+/** A hexagon's rectangle bounds its inscribed ellipse. */
 export interface Key extends Point, Size {
   /** Relative to the keyboard's first step. */
   step: number;
@@ -64,7 +64,7 @@ export function findKeyAt(keys: readonly Key[], { x, y }: Point): Key | null {
   for (const key of keys) {
     if (key.shape === 'hexagon') {
       const center = getKeyCenter(key);
-      const distance = Math.hypot(x - center.x, y - center.y) / key.width;
+      const distance = Math.hypot((x - center.x) / key.width, (y - center.y) / key.height);
       if (distance < shortestDistance) {
         shortestDistance = distance;
         foundKey = key;

@@ -9,8 +9,3 @@ export function readHeldSteps(telemetry: Float32Array, scale: Scale): number[] {
     bendCents[index] === 0 ? step : findNearestStep(scale, computeStepCents(scale, step) + bendCents[index]),
   );
 }
-
-export function areStepsEqual(first: readonly number[], second: readonly number[]): boolean {
-  'worklet';
-  return first.length === second.length && first.every((step, index) => step === second[index]);
-}

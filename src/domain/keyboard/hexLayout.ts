@@ -9,11 +9,14 @@ import {
   type LayoutRequest,
 } from './geometry';
 import { createColumnLattice, createLetterLattice, listHexagonCorners, type HexLattice } from './hexLattice';
+import { clamp } from '../math';
 
 const MIN_KEY_WIDTH = 30;
 const SCROLLED_KEY_WIDTH = 38;
 const IDEAL_KEY_WIDTH = 50;
 const MAX_ROW_COUNT = 16;
+/** Hexagons stretch along one axis, by at most this factor, into space that would be left empty. */
+const MAX_STRETCH = 1.3;
 
 /** One band of a lattice, with its bounding box in key widths. */
 interface Band {
@@ -44,9 +47,15 @@ function measureBand(lattice: HexLattice, bandCount: number, octaveCount: number
   };
 }
 
-function arrangeKeys(request: LayoutRequest, band: Band, keyWidth: number): KeyboardGeometry {
+function arrangeKeys(request: LayoutRequest, band: Band, regularKeyWidth: number): KeyboardGeometry {
   const { scale, octaveCount, width, height, scrollFraction } = request;
   const { lattice, bandCount } = band;
+  const stretch = (fittingLength: number): number =>
+    clamp(fittingLength, regularKeyWidth, regularKeyWidth * MAX_STRETCH);
+  const bandHeight = height / bandCount;
+  const keyWidth = stretch(width / band.width);
+  const keyHeight = stretch(bandHeight / band.height);
+
   const tolerance = 1e-6;
   const overflow = band.width * keyWidth - width;
   const scrollPositionCount = overflow > tolerance ? Math.ceil(overflow / keyWidth) + 1 : 1;
@@ -54,8 +63,7 @@ function arrangeKeys(request: LayoutRequest, band: Band, keyWidth: number): Keyb
     scrollPositionCount > 1
       ? (overflow * computeScrollIndex(scrollFraction, scrollPositionCount)) / (scrollPositionCount - 1)
       : overflow / 2;
-  const bandHeight = height / bandCount;
-  const bandMargin = (bandHeight - band.height * keyWidth) / 2;
+  const bandMargin = (bandHeight - band.height * keyHeight) / 2;
   const octavesPerBand = octaveCount / bandCount;
 
   const keys = createRange(scale.stepCount * octaveCount).map((step): Key => {
@@ -66,9 +74,9 @@ function arrangeKeys(request: LayoutRequest, band: Band, keyWidth: number): Keyb
       step,
       shape: 'hexagon',
       x: (center.x + (octave % octavesPerBand) * lattice.octaveWidth - band.left - 0.5) * keyWidth - scrollX,
-      y: (center.y - band.top - 0.5) * keyWidth + bandY,
+      y: (center.y - band.top - 0.5) * keyHeight + bandY,
       width: keyWidth,
-      height: keyWidth,
+      height: keyHeight,
     };
   });
 
@@ -82,7 +90,7 @@ function arrangeKeys(request: LayoutRequest, band: Band, keyWidth: number): Keyb
       anchorSteps: [0, scale.stepCount],
     },
     scrollPositionCount,
-    keySizeRatio: keyWidth / IDEAL_KEY_WIDTH,
+    keySizeRatio: regularKeyWidth / IDEAL_KEY_WIDTH,
   };
 }
 

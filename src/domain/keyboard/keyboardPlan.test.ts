@@ -94,9 +94,13 @@ describe('automatic choice', () => {
     ['12-tet', 'piano'],
     ['31-edo', 'piano'],
     ['hirajoshi', 'steps'],
-    ['bohlen-pierce', 'hex'],
+    ['bohlen-pierce', 'steps'],
   ])('%s opens in the %s layout', (id, layout) => {
     expect(plan(getScale(id), PORTRAIT).layout).toBe(layout);
+  });
+
+  test('53-EDO opens in the hex layout on a tablet', () => {
+    expect(plan(createEqualScale(53), TABLET).layout).toBe('hex');
   });
 
   test('a tablet shows more octaves than a phone', () => {
@@ -152,7 +156,8 @@ describe('Hex', () => {
     const intervalsByDirection = new Map();
     for (const key of keys) {
       for (const other of keys) {
-        if (Math.abs(Math.hypot(other.x - key.x, other.y - key.y) - key.width) > 0.01) continue;
+        if (Math.abs(Math.hypot((other.x - key.x) / key.width, (other.y - key.y) / key.height) - 1) > 0.01)
+          continue;
         const direction = Math.atan2(other.y - key.y, other.x - key.x).toFixed(3);
         intervalsByDirection.set(
           direction,

@@ -34,8 +34,9 @@ const GEOMETRY_FACTORIES: Record<KeyboardLayout, GeometryFactory> = {
 
 /** Up to this step count, plain rows are easier to read than a lattice. */
 const MAX_ROW_STEP_COUNT = 12;
-/** The automatic choice prefers Steps to hexagons that are smaller than this. */
+/** The automatic choice prefers Steps to hexagons that are smaller, or that cover less of the keyboard. */
 const MIN_AUTOMATIC_HEX_SIZE_RATIO = 0.68;
+const MIN_AUTOMATIC_HEX_COVERAGE = 0.7;
 const MIN_MINI_KEY_WIDTH = 40;
 const STRIP_HEIGHT = 44;
 const COMPACT_STRIP_HEIGHT = 28;
@@ -81,14 +82,22 @@ function createWidestPlan(
   return plans.filter(hasLargeKeys).at(-1) ?? plans[0];
 }
 
+function hasSuitableHexagons(plan: KeyboardPlan, { width, height }: Size): boolean {
+  const { keys, keySizeRatio } = plan.createGeometry(0);
+  const coverage = (keys.length * keys[0].width * keys[0].height) / (width * height);
+  return (
+    plan.stripHeight === 0 &&
+    keySizeRatio >= MIN_AUTOMATIC_HEX_SIZE_RATIO &&
+    coverage >= MIN_AUTOMATIC_HEX_COVERAGE
+  );
+}
+
 export function planKeyboard(scale: KeyboardScale, size: Size, choice: KeyboardChoice): KeyboardPlan {
   const planWith = (factory: GeometryFactory): KeyboardPlan | null =>
     createWidestPlan(factory, scale, size, choice);
   const planAutomaticHex = (): KeyboardPlan | null => {
     const plan = scale.stepCount > MAX_ROW_STEP_COUNT ? planWith(createHexGeometry) : null;
-    const isSuitable =
-      plan?.stripHeight === 0 && plan.createGeometry(0).keySizeRatio >= MIN_AUTOMATIC_HEX_SIZE_RATIO;
-    return isSuitable ? plan : null;
+    return plan && hasSuitableHexagons(plan, size) ? plan : null;
   };
   const plan =
     (choice.layout && planWith(GEOMETRY_FACTORIES[choice.layout])) ??

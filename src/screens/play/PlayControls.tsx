@@ -16,7 +16,7 @@ import { PlayToolbar } from './PlayToolbar';
 
 /** Screen widths from which the toolbar also holds the chord, the macros, or both. */
 const CHORD_TOOLBAR_WIDTH = 520;
-const MACRO_TOOLBAR_WIDTH = 700;
+const MACRO_TOOLBAR_WIDTH = 680;
 const FULL_TOOLBAR_WIDTH = 940;
 /** Below this screen height, a row of macros appears only on request. */
 const MACRO_ROW_HEIGHT = 280;
