@@ -19,6 +19,8 @@ const BOTTOM_LABEL_HEIGHT = 56;
 const PITCH_MARK_HEIGHT = 84;
 /** Average advance of a label's characters, as a fraction of the font size. */
 const CHARACTER_WIDTH = 0.72;
+/** Limit of the font size, as a fraction of the key's height. */
+const LABEL_HEIGHT = 0.32;
 const MIN_FONT_SIZE = 11;
 
 interface KeyFaceProps {
@@ -60,8 +62,7 @@ function Hexagon({
 
 function KeyLabel({ keyGeometry: { width, height, shape }, appearance, isLit }: KeyFaceProps): ReactElement {
   const { label, kind, pitchColor, isRoot } = appearance;
-  const maxFontSize =
-    shape === 'long' && height >= PITCH_MARK_HEIGHT ? 15 : Math.min(13, Math.floor(height * 0.4));
+  const maxFontSize = Math.min(shape === 'raised' ? 13 : 15, Math.floor(height * LABEL_HEIGHT));
   const fittingFontSize = Math.floor((width - 2 * KEY_GAP) / (label.length * CHARACTER_WIDTH));
   const fontSize = Math.max(MIN_FONT_SIZE, Math.min(maxFontSize, fittingFontSize));
   const isWrapped = fittingFontSize < MIN_FONT_SIZE && shape !== 'raised';
@@ -106,6 +107,7 @@ export function KeyFace(props: KeyFaceProps): ReactElement {
       style={[
         styles.face,
         styles[shape],
+        shape === 'long' && color === colors.keyAccidental && styles.outlined,
         isTall && styles.tall,
         hasPitchMark && styles.spacedRow,
         { backgroundColor: color },
@@ -125,6 +127,7 @@ const styles = StyleSheet.create({
   face: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   long: { margin: KEY_GAP / 2, borderRadius: 7 },
   raised: { marginVertical: -0.5, borderRadius: 6, borderWidth: 1.5, borderColor: colors.background },
+  outlined: { boxShadow: `inset 0 0 0 1px ${colors.line}` },
   tall: { justifyContent: 'flex-end', paddingBottom: 6 },
   spacedRow: { marginBottom: 4 },
   hexagon: { position: 'absolute' },

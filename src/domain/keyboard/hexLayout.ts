@@ -12,7 +12,7 @@ import { createColumnLattice, createLetterLattice, listHexagonCorners, type HexL
 import { clamp } from '../math';
 
 const MIN_KEY_WIDTH = 30;
-const SCROLLED_KEY_WIDTH = 38;
+const MIN_SCROLLED_KEY_WIDTH = 34;
 const IDEAL_KEY_WIDTH = 50;
 const MAX_ROW_COUNT = 16;
 /** Hexagons stretch along one axis, by at most this factor, into space that would be left empty. */
@@ -94,39 +94,36 @@ function arrangeKeys(request: LayoutRequest, band: Band, regularKeyWidth: number
   };
 }
 
-/** Null if `request.height` is too low for one row of keys. */
-export function createHexGeometry(request: LayoutRequest): KeyboardGeometry | null {
-  const { scale, octaveCount, width, height } = request;
-  const listBands = (lattice: HexLattice): Band[] =>
-    listDivisors(octaveCount).map((bandCount) => measureBand(lattice, bandCount, octaveCount));
-  const letterLattice = createLetterLattice(scale);
-  const letterBands = letterLattice ? listBands(letterLattice) : [];
-  const maxRowCount = Math.min(MAX_ROW_COUNT, Math.ceil(scale.stepCount / 2));
-  const columnBands = createRange(maxRowCount).flatMap((index) =>
-    listBands(createColumnLattice(scale.stepCount, index + 1)),
+/** Shows every key if one of `lattices` allows it, and otherwise scrolls a single band. */
+function fitLattices(request: LayoutRequest, lattices: readonly HexLattice[]): KeyboardGeometry | null {
+  const { octaveCount, width, height } = request;
+  const bands = lattices.flatMap((lattice) =>
+    listDivisors(octaveCount).map((bandCount) => measureBand(lattice, bandCount, octaveCount)),
   );
-
   const computeKeyWidth = (band: Band): number =>
     Math.min(width / band.width, height / band.bandCount / band.height);
-  for (const bands of [letterBands, columnBands]) {
-    const fittingBands = bands.filter((band) => computeKeyWidth(band) >= MIN_KEY_WIDTH);
-    if (fittingBands.length > 0) {
-      const band = findBest(fittingBands, computeKeyWidth);
-      return arrangeKeys(request, band, computeKeyWidth(band));
-    }
-  }
+  const largestBand = findBest(bands, computeKeyWidth);
+  if (computeKeyWidth(largestBand) >= MIN_KEY_WIDTH)
+    return arrangeKeys(request, largestBand, computeKeyWidth(largestBand));
 
-  for (const bands of [letterBands, columnBands]) {
-    const fittingBands = bands.filter(
-      (band) => band.bandCount === 1 && band.height * SCROLLED_KEY_WIDTH <= height,
-    );
-    if (fittingBands.length > 0) {
-      return arrangeKeys(
-        request,
-        findBest(fittingBands, (band) => -band.width),
-        SCROLLED_KEY_WIDTH,
-      );
-    }
-  }
-  return null;
+  const scrolledBands = bands.filter(
+    (band) => band.bandCount === 1 && height / band.height >= MIN_SCROLLED_KEY_WIDTH,
+  );
+  if (scrolledBands.length === 0) return null;
+  const shortestBand = findBest(scrolledBands, (band) => -band.width);
+  return arrangeKeys(request, shortestBand, Math.min(IDEAL_KEY_WIDTH, height / shortestBand.height));
+}
+
+/** Null if `request.height` is too low for one row of keys. */
+export function createHexGeometry(request: LayoutRequest): KeyboardGeometry | null {
+  const { scale } = request;
+  const letterLattice = createLetterLattice(scale);
+  const maxRowCount = Math.min(MAX_ROW_COUNT, Math.ceil(scale.stepCount / 2));
+  return (
+    (letterLattice && fitLattices(request, [letterLattice])) ??
+    fitLattices(
+      request,
+      createRange(maxRowCount).map((index) => createColumnLattice(scale.stepCount, index + 1)),
+    )
+  );
 }

@@ -58,7 +58,8 @@ function createPlan(
   return {
     layout: firstGeometry.layout,
     octaveCount,
-    stripHeight,
+    // The lower height can select another lattice, which may not need to scroll.
+    stripHeight: firstGeometry.scrollPositionCount > 1 ? stripHeight : 0,
     createGeometry: (scrollFraction) => factory({ ...keysRequest, scrollFraction }) ?? firstGeometry,
   };
 }

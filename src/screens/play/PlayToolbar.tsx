@@ -89,6 +89,6 @@ export function PlayToolbar({ children }: { children?: ReactNode }): ReactElemen
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  switch: { flexShrink: 1, paddingHorizontal: spacing.md },
+  switch: { flexBasis: 58, flexShrink: 1, paddingHorizontal: spacing.xs },
   middle: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
 });
