@@ -4,8 +4,8 @@ import { createPatch } from '@/domain/patch/patch';
 import { CHIP_BY_CARD } from '@/screens/edit/cardLayout';
 import type { SessionActions } from '@/session/sessionStore';
 
-import { tap } from '../testing/previewDriver';
 import type { ScreenState } from './screenState';
+import { tap } from '../testing/previewDriver';
 
 const BUSY_PATCH = createPatch({
   params: {
@@ -53,14 +53,7 @@ const BUSY_PATCH = createPatch({
 });
 
 function loadBusyPatch(actions: SessionActions): void {
-  actions.loadPreset({
-    id: 'capture',
-    name: 'Glass Lantern',
-    isFactory: false,
-    tags: [],
-    patch: BUSY_PATCH,
-    tuning: null,
-  });
+  actions.editPatch((patch) => void Object.assign(patch, BUSY_PATCH));
 }
 
 function defineState(name: string, testIds: string[], finish?: (page: Page) => Promise<void>): ScreenState {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { createArpeggioPath, type ArpeggioValues } from '@/domain/graphs/arpeggio';
+import { createArpeggioPicture, type ArpeggioValues } from '@/domain/graphs/arpeggio';
 
 import { Plot, type GraphProps } from './Plot';
 
@@ -9,5 +9,5 @@ export function ArpeggioGraph({
   color,
   ...size
 }: GraphProps & { values: ArpeggioValues }): ReactElement {
-  return <Plot {...size} color={color} path={createArpeggioPath(values, size)} strokeWidth={4} />;
+  return <Plot {...size} color={color} {...createArpeggioPicture(values, size)} />;
 }

@@ -1,7 +1,7 @@
 import { useId, type ReactElement, type ReactNode } from 'react';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { createAreaPath, type Size } from '@/domain/graphs/path';
+import { createAreaPath, type Picture, type Size } from '@/domain/graphs/path';
 
 import { colors, type ColorName } from '../theme';
 
@@ -17,13 +17,7 @@ export function isThumbnail({ width }: Size): boolean {
   return width < THUMBNAIL_WIDTH_LIMIT;
 }
 
-interface PlotProps extends GraphProps {
-  path: string;
-  /** Shades the area between the path and the bottom edge. */
-  isFilled?: boolean;
-  strokeWidth?: number;
-  /** A faint line behind the path, for comparison. */
-  referencePath?: string;
+interface PlotProps extends GraphProps, Picture {
   /** SVG elements behind the path. */
   children?: ReactNode;
 }

@@ -1,7 +1,7 @@
 // The arpeggio of an example chord as a piano roll.
 import { computeFlooredModulo } from '../math';
 import { getRandomLevel } from './oscillator';
-import { createLinePath, getBipolarY, getInset, type Size } from './path';
+import { createLinePath, getBipolarY, getInset, type Picture, type Size } from './path';
 import { ARP_MODE_OPTIONS } from '../patch/parameterOptions';
 import type { ParameterValues } from '../patch/patch';
 
@@ -33,20 +33,27 @@ export function getArpeggioNote({ arpMode, arpOctaveCount }: ArpeggioValues, ste
   }
 }
 
-export function createArpeggioPath(values: ArpeggioValues, size: Size): string {
+/** A bar for each note, and a line that joins them as the reference. */
+export function createArpeggioPicture(values: ArpeggioValues, size: Size): Picture {
   const inset = getInset(size);
-  const stepCount = Math.min(MAX_STEP_COUNT, Math.floor((size.width - 2 * inset) / MIN_STEP_WIDTH));
+  // An even count ends on the grid, whatever the swing.
+  const stepCount = Math.min(MAX_STEP_COUNT, 2 * Math.floor((size.width / 2 - inset) / MIN_STEP_WIDTH));
   const highestNote = PLAYED_ORDER.length * values.arpOctaveCount - 1;
   const getOnsetX = (stepIndex: number): number =>
     inset +
     ((size.width - 2 * inset) * (stepIndex + (stepIndex % 2) * MAX_SWING_FRACTION * values.arpSwing)) /
       stepCount;
-  return Array.from({ length: stepCount }, (_, stepIndex) => {
-    const x = getOnsetX(stepIndex);
-    const y = getBipolarY(0.8 * ((2 * getArpeggioNote(values, stepIndex)) / highestNote - 1), size);
-    return createLinePath([
-      { x, y },
-      { x: x + values.arpGate * (getOnsetX(stepIndex + 1) - x), y },
-    ]);
-  }).join('');
+  const onsets = Array.from({ length: stepCount }, (_, stepIndex) => ({
+    x: getOnsetX(stepIndex),
+    y: getBipolarY(0.8 * ((2 * getArpeggioNote(values, stepIndex)) / highestNote - 1), size),
+  }));
+  const bars = onsets.map(({ x, y }, stepIndex) => [
+    { x, y },
+    { x: x + values.arpGate * (getOnsetX(stepIndex + 1) - x), y },
+  ]);
+  return {
+    path: bars.map(createLinePath).join(''),
+    referencePath: createLinePath(bars.flat()),
+    strokeWidth: 4,
+  };
 }

@@ -2,19 +2,18 @@
 import { clamp } from '../math';
 import { createResponsePath } from './filter';
 import { computeSine, getRandomLevel } from './oscillator';
-import { createLinePath, createSignalPath, getBipolarY, getInset, samplePoints, type Size } from './path';
+import {
+  createLinePath,
+  createSignalPath,
+  getBipolarY,
+  getInset,
+  samplePoints,
+  type Picture,
+  type Size,
+} from './path';
 import { DELAY_DIVISION_OPTIONS } from '../patch/parameterOptions';
 import { PARAMETER_BY_ID, type ParameterId } from '../patch/parameters';
-import { constrainValue } from '../patch/parameterValue';
 import type { ParameterValues } from '../patch/patch';
-
-export interface Picture {
-  path: string;
-  /** What the path is compared with, such as the unprocessed signal. */
-  referencePath?: string;
-  strokeWidth?: number;
-  isFilled?: boolean;
-}
 
 type Values<Prefix extends string> = Pick<ParameterValues, Extract<ParameterId, `${Prefix}${string}`>>;
 
@@ -27,7 +26,9 @@ const PHASER_STAGE_COUNT = 6;
 const CHORUS_WINDOW_SECONDS = 3;
 const CHORUS_MAX_EXCURSION_SECONDS = 0.006;
 const CHORUS_MAX_DETUNE_RATIO = 2 ** (30 / 1200) - 1;
+const MAX_SYNCED_DELAY_SECONDS = 6;
 const DELAY_MIN_WINDOW_SECONDS = 2;
+const DELAY_RANGE_DB = 48;
 const REVERB_MIN_WINDOW_SECONDS = 3;
 const COMPRESSOR_KNEE_DB = 6;
 const COMPRESSOR_MAKEUP_REFERENCE_DB = -12;
@@ -103,7 +104,11 @@ function createChorusPicture({ chorusRateHz, chorusDepth }: Values<'chorus'>, si
 export function computeDelaySeconds(values: Values<'delay' | 'tempo'>): number {
   const { beatCount } = DELAY_DIVISION_OPTIONS[values.delayDivision];
   if (beatCount === 0) return values.delayTimeSeconds;
-  return constrainValue(PARAMETER_BY_ID.delayTimeSeconds, (beatCount * 60) / values.tempoBpm);
+  return clamp(
+    (beatCount * 60) / values.tempoBpm,
+    PARAMETER_BY_ID.delayTimeSeconds.min,
+    MAX_SYNCED_DELAY_SECONDS,
+  );
 }
 
 /** Maps a linear gain to [0, 1] on a decibel axis. */
@@ -126,9 +131,9 @@ function createDelayPicture(values: Values<'delay' | 'tempo'>, size: Size): Pict
   const delaySeconds = computeDelaySeconds(values);
   const spacing = delaySeconds / Math.max(DELAY_MIN_WINDOW_SECONDS, 2 * delaySeconds);
   const mixRadians = (values.delayMix * Math.PI) / 2;
-  const dryLevel = getLevelFraction(Math.cos(mixRadians), 48);
+  const dryLevel = getLevelFraction(Math.cos(mixRadians), DELAY_RANGE_DB);
   const echoes = Array.from({ length: Math.floor(1 / spacing) }, (_, echoIndex) => {
-    const level = getLevelFraction(Math.sin(mixRadians) * values.delayFeedback ** echoIndex, 48);
+    const level = getLevelFraction(Math.sin(mixRadians) * values.delayFeedback ** echoIndex, DELAY_RANGE_DB);
     const silentChannel = values.delayPingPong ? 1 - (echoIndex % 2) : null;
     return level === 0
       ? ''

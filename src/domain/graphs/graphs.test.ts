@@ -1,9 +1,6 @@
 import fc from 'fast-check';
 
-import { mapParameters, PARAMETERS } from '../patch/parameters';
-import { denormalizeValue } from '../patch/parameterValue';
-import { createPatch } from '../patch/patch';
-import { createArpeggioPath, getArpeggioNote } from './arpeggio';
+import { createArpeggioPicture, getArpeggioNote } from './arpeggio';
 import { computeDelaySeconds, createEffectPicture } from './effects';
 import { createEnvelopePath, getEnvelopeValues } from './envelope';
 import { createFilterPath, getFilterValues } from './filter';
@@ -11,6 +8,9 @@ import { createGlidePath } from './glide';
 import { createLfoPath } from './lfo';
 import { createSourceMix, createWaveformPath } from './oscillator';
 import { computeNoteLimit, createUnisonPath, getUnisonCopies, getUnisonValues } from './unison';
+import { mapParameters, PARAMETERS } from '../patch/parameters';
+import { denormalizeValue } from '../patch/parameterValue';
+import { createPatch } from '../patch/patch';
 
 const EFFECTS = ['drive', 'phaser', 'chorus', 'delay', 'reverb', 'compressor', 'limiter'];
 const PATH_FUNCTIONS = {
@@ -20,7 +20,7 @@ const PATH_FUNCTIONS = {
   envelope: (params, size) => createEnvelopePath(getEnvelopeValues(params, 'env1'), size),
   LFO: (params, size) => createLfoPath({ waveform: params.lfo1Waveform, depth: params.lfo1Depth }, size),
   glide: (params, size) => createGlidePath(params.glideSeconds, size),
-  arpeggio: createArpeggioPath,
+  arpeggio: (params, size) => createArpeggioPicture(params, size).path,
   ...Object.fromEntries(
     EFFECTS.map((effect) => [effect, (params, size) => createEffectPicture(effect, params, size).path]),
   ),

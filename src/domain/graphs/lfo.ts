@@ -40,7 +40,6 @@ export function computeLfoLevel(waveform: number, elapsedCycles: number): number
 }
 
 export function createLfoPath({ waveform, depth }: LfoValues, size: Size): string {
-  // The last point stays inside the last cycle, so that a shape with a jump has none at the edge.
-  const cycleCount = getDisplayedCycleCount(waveform) - 1e-6;
+  const cycleCount = getDisplayedCycleCount(waveform);
   return createSignalPath((fraction) => depth * computeLfoLevel(waveform, fraction * cycleCount), size);
 }

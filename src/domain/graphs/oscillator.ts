@@ -19,8 +19,8 @@ const TABLE_LENGTH = 512;
 const MAX_FM_INDEX = 8;
 const DISPLAYED_CYCLE_COUNT = 2;
 /** Fractions of the graph by which the last frame of a wavetable stack is offset from the first. */
-const STACK_DEPTH = { x: 0.22, y: 0.42 };
-const STACK_AMPLITUDE = 0.2;
+const STACK_DEPTH = { x: 0.22, y: 0.5 };
+const STACK_AMPLITUDE = 0.16;
 
 export function computeSine(phase: number): number {
   return Math.sin(2 * Math.PI * phase);

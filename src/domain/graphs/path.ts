@@ -10,6 +10,15 @@ export interface Point {
   y: number;
 }
 
+export interface Picture {
+  path: string;
+  /** What the path is compared with, such as the unprocessed signal. */
+  referencePath?: string;
+  strokeWidth?: number;
+  /** Shades the area between the path and the bottom edge. */
+  isFilled?: boolean;
+}
+
 /** Returns `segmentCount` + 1 points for a fraction that runs from 0 to 1. */
 export function samplePoints(segmentCount: number, getPoint: (fraction: number) => Point): Point[] {
   return Array.from({ length: segmentCount + 1 }, (_, index) => getPoint(index / segmentCount));
@@ -39,12 +48,15 @@ export function getBipolarY(level: number, size: Size): number {
   return size.height / 2 - level * (size.height / 2 - getInset(size));
 }
 
+/** Just below 1, so that a signal that jumps at the end of a cycle has no jump at the right edge. */
+const LAST_FRACTION = 1 - 1e-6;
+
 /** Plots `getLevel`, which maps [0, 1] to [-1, 1], across the whole width. */
 export function createSignalPath(getLevel: (fraction: number) => number, size: Size): string {
   return createLinePath(
     samplePoints(Math.ceil(size.width), (fraction) => ({
       x: fraction * size.width,
-      y: getBipolarY(getLevel(fraction), size),
+      y: getBipolarY(getLevel(fraction * LAST_FRACTION), size),
     })),
   );
 }

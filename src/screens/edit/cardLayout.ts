@@ -31,10 +31,10 @@ export const CHIP_BY_CARD = {
 export type CardId = keyof typeof CHIP_BY_CARD;
 export type ChipLabel = (typeof CHIP_BY_CARD)[CardId];
 
-/** Cards of similar height share a row, and the filter and the envelope are visible without scrolling. */
+/** The first row has the three cards that shape a sound most. */
 const THREE_COLUMN_ROWS: CardId[][] = [
-  ['osc1', 'osc2', 'filter'],
-  ['envelope', 'unison', 'fm'],
+  ['osc1', 'filter', 'envelope'],
+  ['osc2', 'unison', 'fm'],
   ['lfo', 'matrix', 'macros'],
   ['drive', 'phaser', 'chorus'],
   ['delay', 'reverb', 'compressor'],

@@ -56,10 +56,11 @@ export function useCardScrolling(
   const [request, setRequest] = useState<ScrollRequest | null>(null);
   const [appliedTarget, setAppliedTarget] = useState<EditTarget>();
 
+  const findCardRow = (cardId: CardId): number => rows.findIndex((row) => row.includes(cardId));
   const requestScroll = (newRequest: ScrollRequest): void => {
     setRequest(newRequest);
     setSelectedChip(CHIP_BY_CARD[newRequest.cardId]);
-    setLoadedRowCount(rows.length);
+    setLoadedRowCount(Math.max(loadedRowCount, findCardRow(newRequest.cardId) + INITIAL_ROW_COUNT + 1));
   };
   if (target !== appliedTarget) {
     setAppliedTarget(target);
@@ -77,12 +78,14 @@ export function useCardScrolling(
   const heights = rows.map((_, rowIndex) => rowHeights[rowIndex] ?? NaN);
   const getRowY = (rowIndex: number): number =>
     heights.slice(0, rowIndex).reduce((sum, height) => sum + height, 0);
-  const isMeasured = !Number.isNaN(getRowY(rows.length));
-  const requestedY =
-    request && isMeasured ? getRowY(rows.findIndex((row) => row.includes(request.cardId))) : null;
+  // The scroll view cannot reach a row until enough content lies below it.
+  const requestedY = request ? getRowY(findCardRow(request.cardId)) : NaN;
+  const isReachable =
+    rows.some((_, rowIndex) => getRowY(rowIndex + 1) >= requestedY + viewportHeight) ||
+    !Number.isNaN(getRowY(rows.length));
 
   const scrollToRequest = useEffectEvent(() => {
-    if (request === null || requestedY === null) return;
+    if (request === null || !isReachable) return;
     const scrollTo = (y: number): void => {
       destinationY.current = y;
       scrollViewRef.current?.scrollTo({ y, animated: !isReducedMotion && request.target === undefined });
@@ -94,7 +97,7 @@ export function useCardScrolling(
       );
     }
   });
-  useEffect(() => scrollToRequest(), [request, isMeasured]);
+  useEffect(() => scrollToRequest(), [request, isReachable]);
 
   const handleScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset } }) => {
     if (destinationY.current !== null) {

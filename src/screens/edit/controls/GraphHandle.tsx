@@ -43,6 +43,7 @@ export function GraphHandle({ point, axes, testID }: GraphHandleProps): ReactEle
       const entries = (startAxes ?? axes).map(({ axis, id, value, travel }) => {
         const parameter = PARAMETER_BY_ID[id];
         const change = (axis === 'x' ? translationX : translationY) / travel;
+        if (change === 0) return [id, value];
         return [id, getDraggedValue(parameter, normalizeValue(parameter, value) + change, 'coarse')];
       });
       setParameters(Object.fromEntries(entries));
