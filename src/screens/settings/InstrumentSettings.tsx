@@ -37,7 +37,7 @@ const KEY_MAPPING_TEXTS: Record<KeyMapping, OptionText> = {
   },
   channelPerPeriod: {
     label: 'Channel per period',
-    description: 'Channels 2–8 shift up by periods, 16–9 down.',
+    description: 'Each MIDI channel shifts the keys by a period.',
   },
 };
 
