@@ -71,7 +71,11 @@ export const TUNING_STATES: ScreenState[] = [
   createState('list-unlisted', { editSession: ({ setTuning }) => setTuning(DENSE_TUNING) }, []),
   createState('search', {}, [], (page) => page.getByTestId('tuning-search').fill('five')),
   createState('search-empty', {}, [], (page) => page.getByTestId('tuning-search').fill('zither')),
-  createState('reference', {}, ['reference-pitch']),
+  {
+    ...createState('reference', {}, ['reference-pitch']),
+    sizes: ['small', 'phone', 'tablet', 'tablet-landscape'],
+  },
+  { ...createState('options', {}, ['tuning-options']), sizes: ['landscape'] },
   createState('import-failures', {}, [], (page) =>
     pickFiles(page, 'import-tuning', [
       { name: 'short.scl', content: 'Short\n5\n9/8\n5/4\n3/2\n2/1\n' },

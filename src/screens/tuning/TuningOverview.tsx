@@ -17,8 +17,8 @@ interface TuningOverviewProps {
   activeSteps?: readonly number[];
 }
 
-/** Below this size the facts are set in two columns, so that they are no taller than the wheel. */
-const MIN_SINGLE_COLUMN_SIZE = 180;
+/** Below this size the facts are smaller, and form two columns where those fit. */
+const MIN_SINGLE_COLUMN_SIZE = 205;
 const MIN_DETAILED_WHEEL_SIZE = 150;
 
 /** The wheel beside the step count, step size, period and root frequency. */
@@ -55,6 +55,6 @@ export function TuningOverview({ tuning, wheelSize, activeSteps }: TuningOvervie
 const styles = StyleSheet.create({
   overview: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   facts: { flex: 1, rowGap: spacing.sm },
-  compactFacts: { flexDirection: 'row', flexWrap: 'wrap' },
-  compactFact: { width: '50%' },
+  compactFacts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
+  compactFact: { width: '50%', minWidth: 88 },
 });

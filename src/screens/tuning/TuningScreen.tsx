@@ -19,6 +19,7 @@ type Page = { kind: 'guide'; tuningId: string } | { kind: 'divisions' } | { kind
 const NO_TUNINGS: Tuning[] = [];
 const MIN_SPLIT_WIDTH = 690;
 const LIST_PANE_WIDTH = 360;
+const MAX_PAGE_WIDTH = 760;
 
 /** The list, and one page. A narrow screen shows the page over the list; a wide one shows both. */
 export function TuningScreen(): ReactElement {
@@ -75,7 +76,7 @@ export function TuningScreen(): ReactElement {
         />
       </View>
       {(isSplit || page !== null) && (
-        <View style={isSplit ? styles.fill : StyleSheet.absoluteFill}>{renderPage()}</View>
+        <View style={isSplit ? styles.pagePane : StyleSheet.absoluteFill}>{renderPage()}</View>
       )}
     </View>
   );
@@ -85,5 +86,6 @@ const styles = StyleSheet.create({
   screen: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
   listPane: { width: LIST_PANE_WIDTH, borderRightWidth: StyleSheet.hairlineWidth, borderColor: colors.line },
+  pagePane: { flex: 1, maxWidth: MAX_PAGE_WIDTH },
   covered: { opacity: 0, pointerEvents: 'none' },
 });

@@ -33,7 +33,7 @@ interface GuidePageProps {
   onBack?: () => void;
 }
 
-const WHEEL_SIZE_RANGE = { min: 150, max: 300 };
+const WHEEL_SIZE_RANGE = { min: 110, max: 300 };
 const FACTS_WIDTH = 165;
 const MAX_DESCRIPTION_LINE_COUNT = 12;
 
@@ -89,12 +89,12 @@ export function GuidePage({ tuning, isEditable, onOpenGuide, onBack }: GuidePage
       <GuideSection title="On a MIDI keyboard" text={describeKeyboard(tuning)} testID="guide-keyboard">
         <MappingButtons tuning={tuning} isEditable={isEditable} onCopy={onOpenGuide} />
       </GuideSection>
-        <Button
-          label="Hear the scale"
-          icon={Play}
-          testID="guide-play-scale"
-          onPress={() => playPhrase(tuning, createScaleRun(tuning))}
-        />
+      <Button
+        label="Hear the scale"
+        icon={Play}
+        testID="guide-play-scale"
+        onPress={() => playPhrase(tuning, createScaleRun(tuning))}
+      />
       <TableHeader title={`Every step above ${tuning.labels[0]}`} columnTitles={['Cents', '± 12-TET']} />
     </View>
   );

@@ -1,11 +1,15 @@
 import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { IconButton } from '@/components/common/IconButton';
+import { useLayoutClass } from '@/components/common/LayoutRoot';
 import { SearchField } from '@/components/common/SearchField';
+import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { useToast } from '@/components/common/Toast';
 import { Toggle } from '@/components/common/Toggle';
@@ -28,7 +32,7 @@ interface ListHeaderProps {
   onCreate: () => void;
 }
 
-function KeepTuningToggle(): ReactElement {
+function KeepTuningToggle({ style }: { style: ViewStyle }): ReactElement {
   const isTuningKept = useSession((state) => state.isTuningKept);
   const { setTuningKept } = useSessionActions();
   const showToast = useToast();
@@ -41,7 +45,7 @@ function KeepTuningToggle(): ReactElement {
     });
   };
   return (
-    <View style={[pageStyles.row, styles.keepTuning]}>
+    <View style={[pageStyles.row, style]}>
       <Text variant="secondary" color="textSecondary">
         Keep tuning
       </Text>
@@ -69,38 +73,66 @@ function UnlistedTuningCard(): ReactElement {
   );
 }
 
+/** On a short screen, the reference pitch and Keep tuning move into a sheet to leave room for the list. */
+function OptionsButton(): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        label="Reference pitch and Keep tuning"
+        icon={SlidersHorizontal}
+        hasBackground
+        testID="tuning-options"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title="Tuning options" onClose={() => setIsOpen(false)}>
+          <ReferencePitchCard />
+          <KeepTuningToggle style={styles.keepTuningRow} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
 export function ListHeader({
   query,
   isActiveTuningListed,
   onChangeQuery,
   onCreate,
 }: ListHeaderProps): ReactElement {
+  const { isShort } = useLayoutClass();
   const [failures, setFailures] = useState<ImportFailure[]>([]);
   const { openPicker, isReading } = useFilePicker(useTuningImport(setFailures));
   // A search takes the space of the other controls, so that its results clear the software keyboard.
   const isSearching = query !== '';
 
+  const importProps = {
+    label: isReading ? 'Importing…' : 'Import .scl/.kbm',
+    icon: FileDown,
+    disabled: isReading,
+    testID: 'import-tuning',
+    onPress: openPicker,
+  };
+  const createProps = { label: 'New tuning', icon: Plus, testID: 'new-tuning', onPress: onCreate };
+  const searchRowControls = isShort ? (
+    <>
+      <OptionsButton />
+      <IconButton hasBackground {...importProps} />
+      <IconButton hasBackground {...createProps} />
+    </>
+  ) : (
+    <KeepTuningToggle style={styles.keepTuning} />
+  );
+
   return (
     <View style={styles.header}>
-      {!isSearching && (
+      {!isSearching && !isShort && (
         <>
           <ReferencePitchCard />
-          <View style={pageStyles.row}>
-            <Button
-              label={isReading ? 'Importing…' : 'Import .scl/.kbm'}
-              icon={FileDown}
-              disabled={isReading}
-              testID="import-tuning"
-              style={styles.button}
-              onPress={openPicker}
-            />
-            <Button
-              label="New tuning"
-              icon={Plus}
-              testID="new-tuning"
-              style={styles.button}
-              onPress={onCreate}
-            />
+          <View style={[pageStyles.row, styles.buttons]}>
+            <Button style={styles.button} {...importProps} />
+            <Button style={styles.button} {...createProps} />
           </View>
         </>
       )}
@@ -112,7 +144,7 @@ export function ListHeader({
           style={pageStyles.fill}
           onChange={onChangeQuery}
         />
-        {!isSearching && <KeepTuningToggle />}
+        {!isSearching && searchRowControls}
       </View>
       {!isSearching && !isActiveTuningListed && <UnlistedTuningCard />}
       {failures.length > 0 && <ImportFailureSheet failures={failures} onClose={() => setFailures([])} />}
@@ -122,7 +154,9 @@ export function ListHeader({
 
 const styles = StyleSheet.create({
   header: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+  buttons: { flexWrap: 'wrap' },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
   keepTuning: { paddingLeft: spacing.xs },
+  keepTuningRow: { justifyContent: 'space-between', paddingLeft: spacing.md, paddingRight: spacing.sm },
   unlisted: { paddingVertical: 0 },
 });

@@ -36,9 +36,9 @@ export const INITIAL_FORM: TuningForm = { name: '', draft: INITIAL_DRAFT };
 
 const WHEEL_SIZE = 96;
 const KINDS = [
-  { value: 'equal', label: 'Equal steps' },
+  { value: 'equal', label: 'Equal' },
   { value: 'harmonics', label: 'Harmonics' },
-  { value: 'typed', label: 'Ratios, cents' },
+  { value: 'typed', label: 'Pitches' },
 ] as const;
 
 interface NewTuningPageProps {
