@@ -9,7 +9,7 @@ import sirv from 'sirv';
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = CHROMIUM_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );

@@ -74,6 +74,19 @@ export async function openApp(page: Page, setup: AppSetup = {}): Promise<void> {
   await page.getByTestId('sound-name').first().waitFor();
 }
 
+/** Returns a copy of the database as the app has saved it. */
+export async function readLibrary(page: Page): Promise<Database> {
+  const bytes = await page.evaluate(
+    (fileName) =>
+      navigator.locks.request(fileName, async () => {
+        const fileHandle = await (await navigator.storage.getDirectory()).getFileHandle(fileName);
+        return new Uint8Array(await (await fileHandle.getFile()).arrayBuffer());
+      }),
+    DATABASE_FILE_NAME,
+  );
+  return (await createMemoryDatabase(bytes)).open();
+}
+
 /** Sends the app to the background, so that it saves its session, then starts it again. */
 export async function restartApp(page: Page): Promise<void> {
   await page.evaluate(async (lockName) => {

@@ -26,7 +26,6 @@ const COMPILER_FLAGS = [
   '-I.',
   '-Wl,-z,stack-size=1048576',
   '-Wl,--strip-debug',
-  '-Wl,--unresolved-symbols=ignore-all',
 ];
 
 /** Maps each path below ENGINE_DIRECTORY to its text. */
@@ -66,9 +65,7 @@ async function compileEngine(sources: Map<string, string>): Promise<Uint8Array> 
   const includeLines = [...sources.keys()]
     .filter((sourcePath) => sourcePath.endsWith('.cpp'))
     .map((sourcePath) => `#include "${sourcePath}"\n`);
-  const exportFlags = ['malloc', 'free', ...listApiFunctions(sources)].map(
-    (name) => `-Wl,--export-if-defined=${name}`,
-  );
+  const exportFlags = ['malloc', 'free', ...listApiFunctions(sources)].map((name) => `-Wl,--export=${name}`);
   const tree = { ...createTree(sources), 'unity.cpp': includeLines.join('') };
   const output = await commands['clang++'](
     [...COMPILER_FLAGS, ...exportFlags, 'unity.cpp', '-o', 'engine.wasm'],

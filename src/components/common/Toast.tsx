@@ -21,7 +21,8 @@ import { Text } from './Text';
 
 const CONFIRMATION_DURATION_MS = 2500;
 const READING_DURATION_MS = 6000;
-const TAB_BAR_CLEARANCE = 68;
+/** The height of the tab bar and the mini keyboard, which a toast leaves uncovered. */
+const BOTTOM_CLEARANCE = 150;
 
 export interface ToastRequest {
   message: string;
@@ -93,7 +94,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
           key={toast.key}
           config={TOAST_CONFIG}
           position="bottom"
-          bottomOffset={insets.bottom + (isShort ? spacing.sm : TAB_BAR_CLEARANCE)}
+          bottomOffset={insets.bottom + (isShort ? spacing.sm : BOTTOM_CLEARANCE)}
         />
       )}
     </ToastContext>

@@ -1,7 +1,14 @@
 // Importing arktype is slow on Hermes, so start-up code must not import this file.
 import { type } from 'arktype';
 
-import { isModulationDestination, PARAMETERS, type Parameter } from './parameters';
+import {
+  isModulationDestination,
+  isParameterId,
+  PARAMETER_BY_ID,
+  PARAMETERS,
+  type Parameter,
+  type ParameterId,
+} from './parameters';
 import {
   createPatch,
   MACRO_IDS,
@@ -19,14 +26,16 @@ const paramsSchema = type
   .as<Record<string, number>>()
   .onUndeclaredKey('reject');
 
-const destinationSchema = type
-  .enumerated(...PARAMETERS.filter(isModulationDestination).map(({ id }) => id))
-  .describe('a control that can be modulated');
+const destinationSchema = type.string.narrow(
+  (id, context): id is ParameterId =>
+    (isParameterId(id) && isModulationDestination(PARAMETER_BY_ID[id])) ||
+    context.mustBe('a control that can be modulated'),
+);
 const offsetSchema = type('-1 <= number <= 1');
 
 const modSlotSchema = type({
-  source: type.enumerated(...MODULATION_SOURCES).describe('a modulation source'),
-  destination: destinationSchema.or('null').describe('a control that can be modulated'),
+  source: type.enumerated(...MODULATION_SOURCES),
+  destination: destinationSchema.or('null'),
   amount: offsetSchema,
 });
 

@@ -118,8 +118,7 @@ export function LibraryScreen(): ReactElement {
               </View>
             ) : null
           }
-          style={styles.fill}
-          contentContainerStyle={styles.list}
+          style={styles.list}
         />
       )}
       {sheet && <PresetSheets sheet={sheet} onChange={setSheet} />}
@@ -137,6 +136,6 @@ const styles = StyleSheet.create({
   },
   toolbarRow: { flexDirection: 'row' },
   searchRow: { flexDirection: 'row', gap: spacing.sm },
-  list: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  list: { flex: 1, marginHorizontal: spacing.sm },
   listEnd: { padding: spacing.sm },
 });
