@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
   overview: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   facts: { flex: 1, rowGap: spacing.sm },
   compactFacts: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.xs },
-  compactFact: { width: '50%', minWidth: 88 },
+  compactFact: { flexBasis: '50%', flexGrow: 1, minWidth: 88 },
 });
