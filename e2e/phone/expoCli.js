@@ -11,15 +11,17 @@ const OFFLINE_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
-/** Runs a command of an installed package and returns its output. */
-function runCommand(commandArguments, workingDirectory = PROJECT_ROOT) {
+/** Returns the command's output, and throws with its error output if it fails. */
+function runCommand([command, ...commandArguments], { directory = PROJECT_ROOT, environment = {} } = {}) {
   // Jest sets NODE_ENV to "test", which would change how Babel compiles the bundles.
-  const env = { ...process.env, ...OFFLINE_ENVIRONMENT, NODE_ENV: undefined };
-  return execFileSync('npx', commandArguments, { cwd: workingDirectory, env, encoding: 'utf8' });
+  const env = { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment, NODE_ENV: undefined };
+  return execFileSync(command, commandArguments, { cwd: directory, env, encoding: 'utf8', stdio: 'pipe' });
 }
 
 function runAutolinking(command, platform) {
-  return JSON.parse(runCommand(['expo-modules-autolinking', command, '--platform', platform, '--json']));
+  return JSON.parse(
+    runCommand(['npx', 'expo-modules-autolinking', command, '--platform', platform, '--json']),
+  );
 }
 
 /** Returns an empty directory that Git ignores. */

@@ -181,7 +181,7 @@ describe('the extension', () => {
 
 test('the Podfile is valid Ruby', () => {
   expect(() =>
-    runCommand(['tsx', 'dev/tools/check-native-syntax.ts', path.join(directory, 'Podfile')]),
+    runCommand(['npx', 'tsx', 'dev/tools/check-native-syntax.ts', path.join(directory, 'Podfile')]),
   ).not.toThrow();
 });
 

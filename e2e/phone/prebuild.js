@@ -17,9 +17,9 @@ function generateNativeProject(platform) {
   }
   symlinkSync(path.join(PROJECT_ROOT, 'node_modules'), path.join(directory, 'node_modules'));
 
-  const commandArguments = ['expo', 'prebuild', '--no-install', '--platform', platform];
-  runCommand(commandArguments, directory);
-  runCommand([...commandArguments, '--no-clean'], directory);
+  const commandArguments = ['npx', 'expo', 'prebuild', '--no-install', '--platform', platform];
+  runCommand(commandArguments, { directory });
+  runCommand([...commandArguments, '--no-clean'], { directory });
   return path.join(directory, platform);
 }
 

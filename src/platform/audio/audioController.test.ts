@@ -15,6 +15,7 @@ function launchApp() {
     device,
     canPlayInBackground: true,
     releaseNotes: () => calls.push('releaseNotes'),
+    stopAllSound: () => calls.push('stopAllSound'),
     setMidiEnabled: (isEnabled) => calls.push(isEnabled ? 'enableMidi' : 'disableMidi'),
     readTelemetry: () => telemetry.slice(),
   });
@@ -25,10 +26,10 @@ function launchApp() {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.restoreAllMocks());
 
-test('an interruption disables MIDI before it releases the notes', () => {
+test('an interruption disables MIDI before it ends the notes and their tails', () => {
   const { calls, handleEvent } = launchApp();
   handleEvent('interruptionBegan');
-  expect(calls).toEqual(['enableMidi', 'disableMidi', 'releaseNotes']);
+  expect(calls).toEqual(['enableMidi', 'disableMidi', 'releaseNotes', 'stopAllSound']);
 });
 
 test('a start that the system refuses is repeated after the delay', async () => {

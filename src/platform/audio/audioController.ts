@@ -8,6 +8,7 @@ export interface AudioControllerOptions {
   device: DeviceAudio;
   canPlayInBackground: boolean;
   releaseNotes: () => void;
+  stopAllSound: () => void;
   setMidiEnabled: (isEnabled: boolean) => void;
   readTelemetry: () => Float32Array;
 }
@@ -28,7 +29,7 @@ function isIdle(previousTelemetry: Float32Array, telemetry: Float32Array): boole
 
 /** Executes the commands of the audio lifecycle. Returns the function that receives its events. */
 export function createAudioController(options: AudioControllerOptions): (event: AudioEvent) => void {
-  const { device, canPlayInBackground, releaseNotes, setMidiEnabled, readTelemetry } = options;
+  const { device, canPlayInBackground, releaseNotes, stopAllSound, setMidiEnabled, readTelemetry } = options;
   let state = INITIAL_AUDIO_STATE;
   let idleTimer: ReturnType<typeof setInterval> | undefined;
 
@@ -37,10 +38,16 @@ export function createAudioController(options: AudioControllerOptions): (event: 
     handleEvent('startFailed');
   };
 
+  const endRendering = (result: Promise<void>): void => {
+    // Release and reverb tails would otherwise continue when the output resumes.
+    stopAllSound();
+    logFailure('Stopping the audio output', result);
+  };
+
   const commandHandlers: Record<AudioCommand, () => void> = {
     start: () => void device.startAudio().then(() => handleEvent('startSucceeded'), handleStartError),
-    pause: () => logFailure('pauseAudio', device.pauseAudio()),
-    stop: () => logFailure('stopAudio', device.stopAudio()),
+    pause: () => endRendering(device.pauseAudio()),
+    stop: () => endRendering(device.stopAudio()),
     releaseNotes,
     scheduleRetry: () => setTimeout(() => handleEvent('retryTimeout'), RETRY_DELAY_MS),
   };

@@ -49,6 +49,7 @@ export function startStandaloneAudio(device: SynthDeviceModule, binding: Synth):
       binding.interrupt(instanceId);
       publishEvent('audioInterrupted');
     },
+    stopAllSound: () => binding.sendCommand(instanceId, MessageType.stopAllSound, 0, 0, 0),
     setMidiEnabled: (isEnabled) => binding.setMidiEnabled(isEnabled),
     readTelemetry: () => Float32Array.from(binding.readTelemetry(instanceId)),
   });
