@@ -8,23 +8,37 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 export type Offset = readonly [translationX: number, translationY: number];
 
 /** Each event has its own act(), so that React renders between events as it does on a device. */
+function fireEvent(gestureTestId: string, eventName: string, event: object): Promise<void> {
+  const { handlerTag } = getByGestureTestId(gestureTestId);
+  return act(async () =>
+    DeviceEventEmitter.emit(eventName, { handlerTag, translationX: 0, translationY: 0, ...event }),
+  );
+}
+
+function fireStateChange(gestureTestId: string, oldState: State, state: State): Promise<void> {
+  return fireEvent(gestureTestId, 'onGestureHandlerStateChange', { oldState, state });
+}
+
+/** Moves the finger of a drag that has started. */
+export async function fireMoves(gestureTestId: string, offsets: readonly Offset[]): Promise<void> {
+  for (const [translationX, translationY] of offsets) {
+    await fireEvent(gestureTestId, 'onGestureHandlerEvent', {
+      state: State.ACTIVE,
+      translationX,
+      translationY,
+    });
+  }
+}
+
 export async function fireDrag(
   gestureTestId: string,
   offsets: readonly Offset[],
   { isReleased = true } = {},
 ): Promise<void> {
-  const { handlerTag } = getByGestureTestId(gestureTestId);
-  const emit = (eventName: string, event: object): Promise<void> =>
-    act(async () =>
-      DeviceEventEmitter.emit(eventName, { handlerTag, translationX: 0, translationY: 0, ...event }),
-    );
-
-  await emit('onGestureHandlerStateChange', { oldState: State.UNDETERMINED, state: State.BEGAN });
-  await emit('onGestureHandlerStateChange', { oldState: State.BEGAN, state: State.ACTIVE });
-  for (const [translationX, translationY] of offsets) {
-    await emit('onGestureHandlerEvent', { state: State.ACTIVE, translationX, translationY });
-  }
-  if (isReleased) await emit('onGestureHandlerStateChange', { oldState: State.ACTIVE, state: State.END });
+  await fireStateChange(gestureTestId, State.UNDETERMINED, State.BEGAN);
+  await fireStateChange(gestureTestId, State.BEGAN, State.ACTIVE);
+  await fireMoves(gestureTestId, offsets);
+  if (isReleased) await fireStateChange(gestureTestId, State.ACTIVE, State.END);
 }
 
 /** Completes a tap or a long press. */

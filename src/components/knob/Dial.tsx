@@ -37,7 +37,7 @@ interface DialProps {
   isActive: boolean;
 }
 
-/** The picture of a knob, with a ring for the range of each modulation source. */
+/** The picture of a knob, with a ring for the range of each modulation source over a gray one for their sum. */
 export function Dial({
   size,
   color,
@@ -49,6 +49,8 @@ export function Dial({
   const pointerPoints = POINTER_RADII.map((radius) =>
     getCirclePoint(CENTER, radius, getDialAngle(normalizedValue)),
   );
+  const addOffsets = (end: 'minOffset' | 'maxOffset'): number =>
+    modulationRanges.reduce((sum, range) => sum + range[end], normalizedValue);
   return (
     <Svg
       width={size}
@@ -65,6 +67,13 @@ export function Dial({
       />
       <Circle cx={CENTER} cy={CENTER} r={BODY_RADIUS} fill={isActive ? colors.selected : colors.line} />
       <Path d={createLinePath(pointerPoints)} stroke={colors.text} strokeWidth={2.5} />
+      {modulationRanges.length > 1 && (
+        <Path
+          d={createDialArc(RING_RADIUS, addOffsets('minOffset'), addOffsets('maxOffset'))}
+          stroke={colors.textDisabled}
+          strokeWidth={2}
+        />
+      )}
       {modulationRanges.map(({ kind, minOffset, maxOffset }, index) => (
         <Path
           key={index}

@@ -9,7 +9,7 @@ import { normalizeValue } from '@/domain/patch/parameterValue';
 import { useServices } from '@/session/instrument';
 
 import { Text } from '../common/Text';
-import { DISABLED_OPACITY, TOUCH_TARGET_SIZE, type ColorName } from '../theme';
+import { DISABLED_OPACITY, spacing, TOUCH_TARGET_SIZE, type ColorName } from '../theme';
 import { useControlPan } from './ControlScrollView';
 import { Dial } from './Dial';
 import { getAdjustableProps, getFillOrigin, useValueDrag, type ValueControl } from './valueControl';
@@ -160,7 +160,13 @@ const styles = StyleSheet.create({
   },
   dial: { pointerEvents: 'none' },
   overridden: { opacity: DISABLED_OPACITY },
-  bottomText: { alignSelf: 'stretch', alignItems: 'center' },
+  // The padding extends the target to 44 points, into the gap below the knob.
+  bottomText: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    paddingBottom: spacing.md,
+    marginBottom: -spacing.md,
+  },
   sideText: {
     flexShrink: 1,
     minWidth: TOUCH_TARGET_SIZE,

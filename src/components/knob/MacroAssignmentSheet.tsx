@@ -44,7 +44,7 @@ export function MacroAssignmentSheet({ id, onClose }: MacroAssignmentSheetProps)
       }
     >
       <Text variant="secondary" color="textSecondary">
-        Choose the macros that move this control, and how far.
+        Choose which macros move it, and how far.
       </Text>
       {MACRO_IDS.map((macroId, macroIndex) => (
         <MacroAssignment key={macroId} id={id} macroIndex={macroIndex} />

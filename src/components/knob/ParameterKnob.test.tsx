@@ -5,7 +5,7 @@ import { TELEMETRY_OFFSETS } from '@/domain/engine/telemetry';
 import { PARAMETER_INDEX_BY_ID } from '@/domain/patch/parameters';
 import { createPatch } from '@/domain/patch/patch';
 import { selectPatch } from '@/session/sessionState';
-import { fireDrag, fireGesture } from '@dev/testing/gestures';
+import { fireDrag, fireGesture, fireMoves } from '@dev/testing/gestures';
 import { renderWithInstrument } from '@dev/testing/renderWithInstrument';
 import { createTestInstrument } from '@dev/testing/testInstrument';
 import { createTestServices } from '@dev/testing/testServices';
@@ -56,6 +56,18 @@ test('each drag is one undo step', async () => {
   ]);
   act(() => actions.undo());
   expect(getValue()).toBe(0.2);
+});
+
+test('a drag that outlasts a drag on another control adds one more undo step, not one per move', async () => {
+  const { actions, getValue } = await renderKnob('filterResonance');
+  await fireDrag('knob-pan', [[0, -20]], { isReleased: false });
+  act(() => actions.endGesture());
+  await fireMoves('knob-pan', [
+    [0, -40],
+    [0, -60],
+  ]);
+  act(() => actions.undo());
+  expect(getValue()).toBe(0.1);
 });
 
 test('a knob that unmounts during a drag ends its undo step', async () => {

@@ -3,6 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { useSessionActions } from '@/session/useSession';
 
 export interface EditGesture {
+  /** Call it before each change of a drag, since a second finger on another control may have ended the step. */
   begin: () => void;
   end: () => void;
 }
@@ -11,7 +12,7 @@ function createEditGesture(beginGesture: () => void, endGesture: () => void): Ed
   let isActive = false;
   return {
     begin: () => {
-      if (!isActive) beginGesture();
+      beginGesture();
       isActive = true;
     },
     end: () => {

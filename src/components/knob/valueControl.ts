@@ -41,7 +41,6 @@ export function useValueDrag(
 
   pan
     .onStart((translation) => {
-      editGesture.begin();
       tracker.start(normalizeValue(range, value), translation);
       setPrecision('coarse');
     })
@@ -50,6 +49,7 @@ export function useValueDrag(
       const draggedValue = getDraggedValue(range, tracker.normalizedValue, tracker.precision);
       setPrecision(tracker.precision);
       if (draggedValue !== value && isDetent(range, draggedValue)) haptics.playDetent();
+      editGesture.begin();
       onChange(draggedValue);
     })
     .onFinalize(() => {

@@ -105,7 +105,7 @@ test('each point of the envelope curve is within 2% of the level of the audio', 
   const peakLevel = findPeak(left);
   const measureLevel = (seconds) =>
     findPeak(left.subarray(Math.max(0, seconds * SAMPLE_RATE_HZ - 24), seconds * SAMPLE_RATE_HZ + 24)) /
-    findPeak(left);
+    peakLevel;
 
   const size = { width: 1000, height: 1000 };
   const values = getEnvelopeValues(patch.params, 'env1');

@@ -1,4 +1,5 @@
 import { SOURCE_DESCRIPTIONS, type SourceKind } from './labels';
+import { findMacroTarget } from './macroTargets';
 import { PARAMETER_BY_ID, type ParameterId } from './parameters';
 import type { ModulationSource, Patch } from './patch';
 import { getRoutes, type Route } from './routes';
@@ -28,8 +29,17 @@ function getFilterEnvelopeRoute({ params }: Patch): Route {
   return { source: 'env2', destination: 'filterCutoffHz', offset: 0, amount };
 }
 
+function hasRoute({ modSlots, macros }: Patch, id: ParameterId): boolean {
+  return (
+    modSlots.some(({ destination }) => destination === id) ||
+    macros.some((macro) => findMacroTarget(macro, id))
+  );
+}
+
 /** Returns the range of each source that moves parameter `id`, the widest first. */
 export function getModulationRanges(patch: Patch, id: ParameterId): ModulationRange[] {
+  // Every knob asks after every edit, and most have no route.
+  if (id !== 'filterCutoffHz' && !hasRoute(patch, id)) return [];
   return [...getRoutes(patch), getFilterEnvelopeRoute(patch)]
     .filter(({ destination }) => destination === id)
     .map(({ source, offset, amount }) => {

@@ -10,6 +10,9 @@ import { EditScreen } from './EditScreen';
 
 const Tabs = createBottomTabNavigator();
 
+// The remaining rows mount in later animation frames, which these tests do not need.
+jest.useFakeTimers();
+
 /** Opens Edit as "Go to control" does, and returns the navigator's navigation object. */
 async function goToControl(target) {
   let navigation;

@@ -41,7 +41,7 @@ export function SectionCard({
         <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
           {title}
         </Text>
-        {headerControls}
+        <View style={styles.headerControls}>{headerControls}</View>
       </View>
       {children}
     </Card>
@@ -82,8 +82,18 @@ export function GraphFrame({ label, caption, testID, children }: GraphFrameProps
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: CARD_PADDING },
-  header: { minHeight: TOUCH_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
+  // With large text, the controls move below the title.
+  header: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  headerControls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flexGrow: 1 },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
   graph: { flexGrow: 1, borderRadius: radius.button, backgroundColor: colors.background },
   caption: { position: 'absolute', top: 6, right: 10, pointerEvents: 'none' },

@@ -75,7 +75,7 @@ const MIN_SHORT_CARD_WIDTH = 424;
 const MIN_WIDTH_FOR_CHIP_COLUMN = 540;
 /** Height of a card with one row of knobs, without its graph. */
 const CARD_HEIGHT_WITHOUT_GRAPH = 168;
-const MIN_GRAPH_HEIGHT = 60;
+const MIN_GRAPH_HEIGHT = 44;
 const MAX_GRAPH_HEIGHT = 104;
 
 export interface CardLayout {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 
 import { SourceMixGraph } from '@/components/graphs/SourceMixGraph';
 import { SOURCE_MIX_IDS } from '@/domain/graphs/oscillator';
@@ -7,11 +7,14 @@ import { ControlGrid, KnobCell, ToggleCell } from '../controls/ControlGrid';
 import { GraphFrame, SectionCard } from '../SectionCard';
 import { useParameters } from '../usePatchValues';
 
+const MemoizedSourceMixGraph = memo(SourceMixGraph);
+
 function LiveSourceMixGraph(): ReactElement {
-  const values = useParameters(SOURCE_MIX_IDS);
+  // Every oscillator knob changes this graph too, so it is drawn at low priority.
+  const values = useDeferredValue(useParameters(SOURCE_MIX_IDS));
   return (
     <GraphFrame label="Both oscillators and the noise together" testID="graph-fm">
-      {(size) => <SourceMixGraph values={values} {...size} />}
+      {(size) => <MemoizedSourceMixGraph values={values} {...size} />}
     </GraphFrame>
   );
 }

@@ -214,7 +214,7 @@ const styles = StyleSheet.create({
   },
   source: { width: '27%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   destination: { width: '33%', flexDirection: 'row', alignItems: 'center', gap: 6 },
-  name: { flex: 1, fontSize: 13, lineHeight: 16 },
+  name: { flex: 1, minWidth: 0, fontSize: 13, lineHeight: 16 },
   amount: { minWidth: 48, alignItems: 'flex-end' },
   remove: { flex: 1 },
 });

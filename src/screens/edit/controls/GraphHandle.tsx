@@ -35,10 +35,7 @@ export function GraphHandle({ point, axes, testID }: GraphHandleProps): ReactEle
 
   const pan = useControlPan()
     .withTestId(`${testID}-pan`)
-    .onStart(() => {
-      editGesture.begin();
-      setStartAxes(axes);
-    })
+    .onStart(() => setStartAxes(axes))
     .onUpdate(({ translationX, translationY }) => {
       const entries = (startAxes ?? axes).map(({ axis, id, value, travel }) => {
         const parameter = PARAMETER_BY_ID[id];
@@ -46,6 +43,7 @@ export function GraphHandle({ point, axes, testID }: GraphHandleProps): ReactEle
         if (change === 0) return [id, value];
         return [id, getDraggedValue(parameter, normalizeValue(parameter, value) + change, 'coarse')];
       });
+      editGesture.begin();
       setParameters(Object.fromEntries(entries));
     })
     .onFinalize(() => {

@@ -44,7 +44,7 @@ export function ParameterPicker({
   };
 
   return (
-    <View style={styles.picker}>
+    <View>
       <Highlight control={id} />
       <Touchable
         label={`${name}, ${valueText}`}
@@ -98,7 +98,6 @@ export function ParameterPicker({
 }
 
 const styles = StyleSheet.create({
-  picker: { flexShrink: 2 },
   button: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,11 +1,12 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { SettingRow } from '@/components/common/SettingRow';
 import { Text } from '@/components/common/Text';
 import { useParameterControl } from '@/components/knob/useParameterControl';
 import { ValueSheet } from '@/components/knob/ValueSheet';
+import { spacing } from '@/components/theme';
 import { formatValue } from '@/domain/patch/formatValue';
 import { PARAMETER_BY_ID } from '@/domain/patch/parameters';
 import { appendTap, computeTappedTempoBpm } from '@/domain/patch/tapTempo';
@@ -46,16 +47,17 @@ function EditableTempoRow(): ReactElement {
     if (tempoBpm !== null) control.onChange(tempoBpm);
   };
   return (
-    <SettingRow label="Tempo">
+    <View style={styles.row}>
       <Button
-        label="Tap"
+        label="Tap tempo"
+        style={styles.tapButton}
         accessibilityHint="Tap in time to set the tempo"
         testID="tap-tempo"
         onPress={handleTap}
       />
       <ParameterStepper id="tempoBpm" formatText={formatTempo} onPressValue={() => setIsSheetOpen(true)} />
       {isSheetOpen && <ValueSheet control={control} onClose={() => setIsSheetOpen(false)} />}
-    </SettingRow>
+    </View>
   );
 }
 
@@ -63,3 +65,8 @@ function EditableTempoRow(): ReactElement {
 export function TempoRow(): ReactElement {
   return useServices().pluginHost ? <HostTempoRow /> : <EditableTempoRow />;
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  tapButton: { flex: 1, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,74 @@
+import type { Page } from '@playwright/test';
+
+import type { ParameterValues } from '@/domain/patch/patch';
+import { measurePitchHz } from '@dev/testing/audioAnalysis';
+import { createFingers } from '@dev/testing/keyboardDriver';
+import { captureAudio, openApp, tap } from '@dev/testing/previewDriver';
+import { doubleTap, dragFrom, longPress } from '@dev/testing/touchGestures';
+
+import { expect, test } from './fixtures';
+
+async function openEdit(page: Page, values: Partial<ParameterValues> = {}): Promise<void> {
+  await openApp(page, { editSession: (actions) => actions.setParameters(values) });
+  await tap(page, 'tab-edit');
+}
+
+function getScrollTop(page: Page): Promise<number> {
+  return page.getByTestId('edit-scroll').evaluate((element) => element.scrollTop);
+}
+
+test('dragging a dial turns the knob and does not scroll', async ({ page }) => {
+  await openEdit(page);
+  await dragFrom(page, 'knob-osc1Pan-dial', { x: 0, y: -150 });
+  await expect(page.getByTestId('knob-osc1Pan-value')).toHaveText('100% R');
+  expect(await getScrollTop(page)).toBe(0);
+});
+
+test('scrolling across dials turns no knob', async ({ page }) => {
+  await openEdit(page);
+  await dragFrom(page, 'knob-osc1Semitones-value', { x: 0, y: -200 });
+  await expect.poll(() => getScrollTop(page)).toBeGreaterThan(100);
+  await expect(page.getByTestId('undo')).toBeDisabled();
+});
+
+test('a double tap resets a knob', async ({ page }) => {
+  await openEdit(page, { osc1Pan: 0.5 });
+  await doubleTap(page, 'knob-osc1Pan-dial');
+  await expect(page.getByTestId('knob-osc1Pan-value')).toHaveText('Center');
+});
+
+test('a long press assigns a knob to a macro, which gives it a ring', async ({ page }) => {
+  await openEdit(page);
+  await longPress(page, 'knob-osc1Pan-dial', 'macro-sheet');
+  await tap(page, 'assign-macro1', 'sheet-confirm');
+  await expect(page.getByTestId('knob-osc1Pan').getByTestId('modulation-ring-macro')).toBeAttached();
+});
+
+test('a typed value of 7.02 semitones sounds a pure fifth', async ({ page }) => {
+  await openEdit(page);
+  await tap(page, 'knob-osc1Semitones-value');
+  await page.getByTestId('value-input').fill('7,02');
+  await tap(page, 'sheet-confirm');
+  await (await createFingers(page, 'mini-keyboard')).press(0);
+  expect(measurePitchHz(await captureAudio(page))).toBeCloseTo(130.813 * 1.5, 1);
+});
+
+test('dragging the filter handle lowers the cutoff', async ({ page }) => {
+  await openEdit(page);
+  await dragFrom(page, 'handle-filter', { x: -200, y: 0 });
+  await expect(page.getByTestId('knob-filterCutoffHz-value')).toHaveText(/^\d{3} Hz$/);
+});
+
+test('a chip scrolls to its card', async ({ page }) => {
+  await openEdit(page);
+  await tap(page, 'chip-Filter');
+  await expect(page.getByTestId('card-filter')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('chip-Filter')).toBeChecked();
+});
+
+test('the chips follow the scroll position', async ({ page }) => {
+  await openEdit(page);
+  await page.getByTestId('card-reverb').evaluate((card) => card.scrollIntoView());
+  await expect(page.getByTestId('chip-FX')).toBeChecked();
+  await expect(page.getByTestId('chip-FX')).toBeInViewport({ ratio: 1 });
+});
