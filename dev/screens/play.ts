@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { findBuiltInTuning } from '@/domain/tuning/builtInTunings';
+import type { BuiltInTuningId } from '@/domain/tuning/builtInScales';
+import { getBuiltInTuning } from '@/domain/tuning/builtInTunings';
 import type { KeyboardPreferences } from '@/session/sessionState';
 
 import type { ScreenState } from './screenState';
@@ -12,11 +13,11 @@ const HARMONIC_SEVENTH_STEPS = [0, 10, 18, 25];
 
 /** `tuning` is a built-in tuning's id, or a number of equal divisions. */
 function setUpKeyboard(
-  tuning: string | number,
+  tuning: BuiltInTuningId | number,
   keyboard: Partial<KeyboardPreferences> = {},
 ): ScreenState['editSession'] {
   return (actions) => {
-    actions.setTuning(typeof tuning === 'number' ? createEqualTuning(tuning) : findBuiltInTuning(tuning)!);
+    actions.setTuning(typeof tuning === 'number' ? createEqualTuning(tuning) : getBuiltInTuning(tuning));
     actions.updateKeyboard(keyboard);
     actions.setParameters({ macro1: 0.62, macro2: 0.35, macro3: 0.78, macro4: 0.1, filterCutoffHz: 900 });
     actions.editPatch(({ macros }) => macros.forEach((macro, index) => (macro.name = MACRO_NAMES[index])));

@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 import type { Point } from '@/domain/keyboard/geometry';
 import { formatScale } from '@/domain/tuning/scala/formatScale';
 import { generateEqualDivision, OCTAVE } from '@/domain/tuning/scaleGenerators';
-import { createTuning, type Tuning } from '@/domain/tuning/tuning';
+import { createValidTuning, type Tuning } from '@/domain/tuning/tuning';
 
 const MOVE_EVENT_COUNT = 8;
 
@@ -74,13 +74,5 @@ export async function createFingers(page: Page, keyboardId: string = 'keyboard')
 export function createEqualTuning(stepCount: number): Tuning {
   const name = `${stepCount}-EDO`;
   const sclText = formatScale(name, generateEqualDivision(stepCount, OCTAVE));
-  const { tuning, error } = createTuning({
-    id: `equal-${stepCount}`,
-    name,
-    sclText,
-    kbmText: null,
-    sourceFile: null,
-  });
-  if (error) throw new Error(`stepCount=${stepCount} gives the Scala error ${error.code}`);
-  return tuning;
+  return createValidTuning({ id: `equal-${stepCount}`, name, sclText, kbmText: null, sourceFile: null });
 }

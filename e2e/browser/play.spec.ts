@@ -1,5 +1,5 @@
 import { getOptionValue } from '@/domain/patch/parameterValue';
-import { findBuiltInTuning } from '@/domain/tuning/builtInTunings';
+import { getBuiltInTuning } from '@/domain/tuning/builtInTunings';
 import { findPartialsHz, measurePitchHz, measureRms } from '@dev/testing/audioAnalysis';
 import { createEqualTuning, createFingers, findKeyPoint } from '@dev/testing/keyboardDriver';
 import { captureAudio, openApp, tap } from '@dev/testing/previewDriver';
@@ -11,7 +11,7 @@ const SILENCE_RMS = 1e-4;
 const RELEASE_SECONDS = 0.3;
 
 /** Opens Play on a sine wave, so that each note is one partial. */
-async function openPlay(page, tuning = findBuiltInTuning('12-tet'), editSession = (actions) => {}) {
+async function openPlay(page, tuning = getBuiltInTuning('12-tet'), editSession = (actions) => {}) {
   await openApp(page, {
     editSession: (actions) => {
       actions.setParameter('osc1Waveform', getOptionValue('osc1Waveform', 'sine'));
@@ -41,17 +41,28 @@ test('acceptance check 4: C3 in 12-TET at A440 sounds at 130.81 Hz', async ({ pa
 test('acceptance check 8: with unison 7 and 14 voices, only the two newest of three notes sound', async ({
   page,
 }) => {
-  const fingers = await openPlay(page, undefined, (actions) => {
-    actions.setParameters({ unisonVoiceCount: 7, unisonDetuneCents: 0 });
-    actions.updateSettings({ maxVoices: 14 });
-  });
+  const fingers = await openPlay(page, undefined, (actions) => actions.setParameter('unisonDetuneCents', 0));
+  await tap(
+    page,
+    'header-menu',
+    'menu-settings',
+    ...Array(2).fill('settings-max-voices-decrease'),
+    'page-back',
+  );
+  await tap(
+    page,
+    'tab-edit',
+    'chip-Unison',
+    ...Array(6).fill('stepper-unisonVoiceCount-increase'),
+    'tab-play',
+  );
   for (const step of [0, 4, 7]) await fingers.press(step);
   await expectSteps(page, [4, 7]);
   await expect(page.getByTestId('voice-badge')).toHaveText('14/14');
 });
 
 test('three keys at once in 31-EDO sound and name their three pitches', async ({ page }) => {
-  const fingers = await openPlay(page, findBuiltInTuning('31-edo'));
+  const fingers = await openPlay(page, getBuiltInTuning('31-edo'));
   await fingers.press(0, 10, 25);
   await expectSteps(page, [0, 10, 25], 31);
   await expect(page.getByTestId('chord-title')).toHaveText('4 : 5 : 7');
@@ -90,7 +101,7 @@ for (const [tuningId, stepCount, periodRatio] of [
   ['bohlen-pierce', 13, 3],
 ] as const) {
   test(`octave shift moves the lowest key of ${tuningId} by ${stepCount} steps`, async ({ page }) => {
-    const fingers = await openPlay(page, findBuiltInTuning(tuningId));
+    const fingers = await openPlay(page, getBuiltInTuning(tuningId));
     const lowestKeyPoint = await findKeyPoint(page, 0);
     await tap(page, 'octave-increase');
     expect(await findKeyPoint(page, stepCount)).toEqual(lowestKeyPoint);
@@ -119,6 +130,21 @@ test('Arp plays the notes of a chord one at a time', async ({ page }) => {
   expect(soloSteps).toEqual(new Set([12, 19]));
 });
 
+test('a stylus sends the pressure of its sensor', async ({ page }) => {
+  // An eighth of the 96-semitone range: full pressure transposes by an octave.
+  const slot = { source: 'pressure', destination: 'osc1Semitones', amount: 1 / 8 } as const;
+  await openPlay(page, undefined, (actions) =>
+    actions.editPatch(({ modSlots }) => void (modSlots[0] = slot)),
+  );
+  const devTools = await page.context().newCDPSession(page);
+  const { x, y } = await findKeyPoint(page, 0);
+  const pen = { pointerType: 'pen', button: 'left', buttons: 1, force: 0.5, x } as const;
+  await devTools.send('Input.dispatchMouseEvent', { ...pen, type: 'mousePressed', y });
+  for (const offset of [1, 2])
+    await devTools.send('Input.dispatchMouseEvent', { ...pen, type: 'mouseMoved', y: y + offset });
+  await expectSteps(page, [6]);
+});
+
 test('a cancelled touch ends its note', async ({ page }) => {
   const fingers = await openPlay(page);
   await fingers.press(0, 4);
@@ -144,7 +170,7 @@ test('the scroll strip reaches the highest of 512 keys', async ({ page }) => {
 });
 
 test('the mini keyboard plays the active tuning', async ({ page }) => {
-  await openPlay(page, findBuiltInTuning('31-edo'));
+  await openPlay(page, getBuiltInTuning('31-edo'));
   await tap(page, 'tab-tuning');
   await (await createFingers(page, 'mini-keyboard')).press(10);
   await expectSteps(page, [10], 31);

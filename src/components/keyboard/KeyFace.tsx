@@ -68,19 +68,15 @@ function KeyLabel({ keyGeometry: { width, height, shape }, appearance, isLit }: 
   const isWrapped = fittingFontSize < MIN_FONT_SIZE && shape !== 'raised';
   const isDark = isLit || kind === 'natural';
   const style = {
-    width,
+    // Wider than the key, so that a label which barely fits is neither wrapped nor cut.
+    width: 2 * width,
     fontSize,
     lineHeight: fontSize + (isWrapped ? 0 : 3),
     fontFamily: isRoot ? fonts.bold : isDark ? fonts.medium : fonts.semibold,
     color: isDark ? colors.background : pitchColor,
   };
   return (
-    <Text
-      allowFontScaling={false}
-      numberOfLines={isWrapped ? 2 : 1}
-      ellipsizeMode="clip"
-      style={[styles.label, style]}
-    >
+    <Text allowFontScaling={false} style={[styles.label, style]}>
       {isWrapped ? label.replace(/[↑↓]+/, '\n$&') : label}
     </Text>
   );

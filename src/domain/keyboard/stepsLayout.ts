@@ -14,7 +14,7 @@ const MIN_KEY_SIZE: Size = { width: 28, height: 28 };
 const SCROLLED_KEY_SIZE: Size = { width: 38, height: 38 };
 const IDEAL_KEY_SIZE: Size = { width: 48, height: 72 };
 
-/** Rows come in groups that each start on an octave, so that a degree keeps its column. */
+/** A group is one octave in several rows, or one row of whole octaves, so a degree keeps its column. */
 interface Grid {
   columnCount: number;
   rowsPerGroup: number;
@@ -41,6 +41,7 @@ function listFittingGrids(request: LayoutRequest): Grid[] {
         return { columnCount, rowsPerGroup: Math.ceil(stepsPerGroup / columnCount), groupCount };
       }),
     )
+    .filter((grid) => grid.groupCount === octaveCount || grid.rowsPerGroup === 1)
     .filter((grid) => computeSizeRatio(computeKeySize(grid, request), MIN_KEY_SIZE) >= 1);
 }
 
@@ -85,12 +86,8 @@ export function createStepsGeometry(request: LayoutRequest): KeyboardGeometry {
   const grids = listFittingGrids(request);
   if (grids.length === 0) return createScrolledGeometry(request, keyCount);
 
-  // A grid whose rows mix octaves is used only if its keys are much larger.
-  const mixedOctavePenalty = 0.75;
-  const grid = findBest(grids, (candidate) => {
-    const isAligned = candidate.groupCount === request.octaveCount || candidate.rowsPerGroup === 1;
-    const sizeRatio = computeSizeRatio(computeKeySize(candidate, request), IDEAL_KEY_SIZE);
-    return sizeRatio * (isAligned ? 1 : mixedOctavePenalty);
-  });
+  const grid = findBest(grids, (candidate) =>
+    computeSizeRatio(computeKeySize(candidate, request), IDEAL_KEY_SIZE),
+  );
   return createGeometry(arrangeKeys(grid, request, 0, keyCount), 1);
 }
