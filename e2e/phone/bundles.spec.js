@@ -1,21 +1,13 @@
 /* global expect, test */
-const { readFileSync } = require('node:fs');
 const path = require('node:path');
 
-const { PROJECT_ROOT, createOutputDirectory, runCommand } = require('./expoCli');
+const { createOutputDirectory, listModules, runCommand } = require('./expoCli');
 
 // As in a release build, which leaves minification to the Hermes compiler.
 const RELEASE_FLAGS = ['--dev', 'false', '--minify', 'false'];
 
 // The Hermes compiler is slow, so it checks one bundle. It has no build for Linux on Arm.
 const BYTECODE_FLAGS = process.platform === 'linux' && process.arch === 'arm64' ? [] : ['--bytecode'];
-
-/** Returns the path of each bundled module, relative to the project root. */
-function listModules(sourceMapPath) {
-  return JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources.map((source) =>
-    source.replace(PROJECT_ROOT, '').replace(/^\//, ''),
-  );
-}
 
 test.each([
   ['ios', []],

@@ -1,5 +1,5 @@
 const { execFileSync } = require('node:child_process');
-const { mkdirSync, rmSync } = require('node:fs');
+const { mkdirSync, readFileSync, rmSync } = require('node:fs');
 const path = require('node:path');
 
 const PROJECT_ROOT = process.cwd();
@@ -32,4 +32,11 @@ function createOutputDirectory(name) {
   return directory;
 }
 
-module.exports = { PROJECT_ROOT, createOutputDirectory, runAutolinking, runCommand };
+/** Returns the path of each bundled module, relative to the project root. */
+function listModules(sourceMapPath) {
+  return JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources.map((source) =>
+    source.replace(PROJECT_ROOT, '').replace(/^\//, ''),
+  );
+}
+
+module.exports = { PROJECT_ROOT, createOutputDirectory, listModules, runAutolinking, runCommand };

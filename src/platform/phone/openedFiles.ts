@@ -23,15 +23,21 @@ async function resolveOpenedFile(device: SynthDeviceModule, url: string): Promis
 export function createOpenedFileSource(
   device: SynthDeviceModule,
 ): StandaloneServices['subscribeToOpenedFiles'] {
-  let hasReadInitialUrl = false;
+  let deliveredLaunchUrl: string | null = null;
 
   return (listener) => {
-    const deliverFile = async (url: string | null): Promise<void> => {
-      const file = url === null ? null : await resolveOpenedFile(device, url);
+    const deliverFile = async (url: string): Promise<void> => {
+      const file = await resolveOpenedFile(device, url);
       if (file) listener(file);
     };
-    if (!hasReadInitialUrl) logFailure('Opening the launch file', Linking.getInitialURL().then(deliverFile));
-    hasReadInitialUrl = true;
+    // Android can mount the app again in the same runtime, with the same launch URL or a new one.
+    const deliverLaunchFile = async (): Promise<void> => {
+      const url = await Linking.getInitialURL();
+      if (!url || url === deliveredLaunchUrl) return;
+      deliveredLaunchUrl = url;
+      await deliverFile(url);
+    };
+    logFailure('Opening the launch file', deliverLaunchFile());
 
     const subscription = Linking.addEventListener('url', ({ url }) =>
       logFailure('Opening a file', deliverFile(url)),
