@@ -6,6 +6,8 @@ import { createBrowserFiles, downloadFile, subscribeToDroppedFiles } from './bro
 import { createWebMidiInputs } from './midiInputs';
 import { createWorkerExporter, createWorkerRenderer, startRenderWorker } from './workerRenderer';
 import { createAudioContext, createWorkletEngine } from './workletEngine';
+import type { RemoteCall } from '../engine/remoteCalls';
+import type { RenderWorker } from '../engine/renderWorker';
 
 function subscribeToLifecycle(listener: (event: LifecycleEvent) => void): Unsubscribe {
   const handleChange = (): void => listener(document.hidden ? 'background' : 'foreground');
@@ -13,30 +15,40 @@ function subscribeToLifecycle(listener: (event: LifecycleEvent) => void): Unsubs
   return () => document.removeEventListener('visibilitychange', handleChange);
 }
 
+export async function loadWasmBytes(): Promise<ArrayBuffer> {
+  return (await fetch('/generated/engine.wasm')).arrayBuffer();
+}
+
+/** The services that the app and the plug-in have in common, apart from the engine. */
+export async function createCommonServices(
+  callWorker: RemoteCall<RenderWorker>,
+): Promise<Omit<AppServices, 'engine' | 'standalone'>> {
+  return {
+    offlineRenderer: createWorkerRenderer(callWorker),
+    database: await createBrowserDatabase(),
+    files: createBrowserFiles(),
+    // A browser has no haptics.
+    haptics: { playDetent: () => {}, playImpact: () => {} },
+    createUuid: () => crypto.randomUUID(),
+  };
+}
+
 export async function createPreviewServices(): Promise<AppServices> {
-  const wasmBytes = await (await fetch('/generated/engine.wasm')).arrayBuffer();
-  const [audioContext, callWorker, database] = await Promise.all([
-    createAudioContext(),
-    startRenderWorker(wasmBytes),
-    createBrowserDatabase(),
-  ]);
+  const wasmBytes = await loadWasmBytes();
+  const [audioContext, callWorker] = await Promise.all([createAudioContext(), startRenderWorker(wasmBytes)]);
   const engine = createWorkletEngine(audioContext, wasmBytes);
   const exportedFiles = new Map<string, File>();
 
   return {
+    ...(await createCommonServices(callWorker)),
     engine,
-    offlineRenderer: createWorkerRenderer(callWorker),
-    database,
-    files: createBrowserFiles(),
-    // A browser has no haptics, system settings or need to stay awake.
-    haptics: { playDetent: () => {}, playImpact: () => {} },
-    createUuid: () => crypto.randomUUID(),
     standalone: {
       midiInputs: createWebMidiInputs(engine),
       wavExporter: createWorkerExporter(callWorker, exportedFiles),
       shareFile: async (fileUri) => downloadFile(exportedFiles.get(fileUri)!),
       subscribeToOpenedFiles: subscribeToDroppedFiles,
       subscribeToLifecycle,
+      // A browser has no system settings, and no need to stay awake.
       setKeepAwake: () => {},
       openSystemSettings: () => {},
     },

@@ -1,7 +1,7 @@
 // Drives the preview from outside, for browser tests and screen captures.
 import './registerSqlLoader';
 
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { Database } from '@/services/services';
 import { createLibrary } from '@/session/library';
@@ -137,6 +137,6 @@ export async function openFile(page: Page, name: string, text: string): Promise<
 }
 
 /** Taps each test id in turn. */
-export async function tap(page: Page, ...testIds: string[]): Promise<void> {
+export async function tap(page: Page | Locator, ...testIds: string[]): Promise<void> {
   for (const testId of testIds) await page.getByTestId(testId).click();
 }

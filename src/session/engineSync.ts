@@ -32,7 +32,7 @@ function encodeHold(state: SessionState): Message {
 function encodePatchChange(state: SessionState, previous: SessionState): Message[] {
   const patch = selectPatch(state);
   const previousPatch = selectPatch(previous);
-  if (patch === previousPatch || state.patchOrigin === 'host') return [];
+  if (patch === previousPatch) return [];
   if (state.patchOrigin === 'load') return [encodePatch(patch)];
   const messages = getChangedParameters(patch, previousPatch).map(({ id }) =>
     encodeParameter(id, patch.params[id]),

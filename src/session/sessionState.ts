@@ -47,8 +47,8 @@ export interface Preferences {
 export interface SessionState extends Snapshot, Preferences {
   /** Replaces `tuning` in the engine and on the keyboards while a new tuning is edited. */
   previewTuning: Tuning | null;
-  /** What last changed the active patch: a control, a replacement of the whole patch, or the host. */
-  patchOrigin: 'edit' | 'load' | 'host';
+  /** What last changed the active patch: an edit of some values, or a replacement of the whole patch. */
+  patchOrigin: 'edit' | 'load';
   /** `changed`: the current gesture already has its undo step. */
   gesture: 'none' | 'started' | 'changed';
   undoStack: Snapshot[];

@@ -28,29 +28,21 @@ function mapSounds(snapshot: Snapshot, update: (sound: Sound) => Sound): Snapsho
   return { ...snapshot, slots: { A: update(snapshot.slots.A), B: update(snapshot.slots.B) } };
 }
 
-export function editPatch(
-  state: SessionState,
-  recipe: (patch: Patch) => void,
-  patchOrigin: 'edit' | 'host' = 'edit',
-): SessionState {
+export function editPatch(state: SessionState, recipe: (patch: Patch) => void): SessionState {
   const patch = produce(selectPatch(state), (draft) => void recipe(draft));
   if (patch === selectPatch(state)) return state;
-  return { ...replaceSound(state, { ...selectSound(state), patch, isModified: true }), patchOrigin };
+  return { ...replaceSound(state, { ...selectSound(state), patch, isModified: true }), patchOrigin: 'edit' };
 }
 
 /** Ignores values that are not finite, and constrains the others. */
-export function setParameters(
-  state: SessionState,
-  values: Partial<ParameterValues>,
-  patchOrigin: 'edit' | 'host' = 'edit',
-): SessionState {
+export function setParameters(state: SessionState, values: Partial<ParameterValues>): SessionState {
   const entries = Object.entries(values) as [ParameterId, number][];
   const assignValues = (patch: Patch): void => {
     for (const [id, value] of entries) {
       if (Number.isFinite(value)) patch.params[id] = constrainValue(PARAMETER_BY_ID[id], value);
     }
   };
-  return editPatch(state, assignValues, patchOrigin);
+  return editPatch(state, assignValues);
 }
 
 export function loadSound(state: SessionState, sound: Sound): SessionState {

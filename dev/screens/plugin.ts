@@ -1,0 +1,20 @@
+import { PLUGIN_SIZES, type ScreenState } from './screenState';
+import { tap } from '../testing/previewDriver';
+
+function defineState(name: string, testIds: string[]): ScreenState {
+  return {
+    name: `plugin-${name}`,
+    path: '/?plugin',
+    sizes: PLUGIN_SIZES,
+    prepare: (page) => tap(page, 'header-menu', 'next-preset', 'sheet-close', ...testIds),
+  };
+}
+
+export const PLUGIN_STATES: ScreenState[] = [
+  defineState('play', []),
+  defineState('edit', ['tab-edit', 'chip-filter']),
+  defineState('library', ['tab-library']),
+  defineState('tuning', ['tab-tuning']),
+  defineState('menu', ['header-menu']),
+  defineState('settings', ['header-menu', 'menu-settings']),
+];

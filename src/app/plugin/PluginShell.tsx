@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useLayoutClass, type LayoutClass } from '@/components/common/LayoutRoot';
+import { Segmented } from '@/components/common/Segmented';
+import { spacing, TOUCH_TARGET_SIZE } from '@/components/theme';
+import { VoiceBadge } from '@/components/VoiceBadge';
+import type { TabName, TabParams } from '@/screens/navigation';
+
+import { IconTabs } from './IconTabs';
+import { PluginMenu } from './PluginMenu';
+import { SlotToggle } from '../header/SlotToggle';
+import { SoundNameButton } from '../header/SoundNameButton';
+import { TuningButton } from '../header/TuningButton';
+import { MINI_KEYBOARD as MiniKeyboard } from '../screenTable';
+import { TAB_NAMES } from '../tabs';
+
+const MIN_WIDTH_FOR_TAB_NAMES = 900;
+const MIN_WIDTH_FOR_RAIL = 480;
+const TAB_OPTIONS = TAB_NAMES.map((name) => ({ value: name.toLowerCase(), label: name }));
+
+function getTabPosition({ width, height }: LayoutClass): 'header' | 'rail' | 'secondRow' {
+  if (width >= MIN_WIDTH_FOR_TAB_NAMES) return 'header';
+  return width >= MIN_WIDTH_FOR_RAIL && height >= TAB_NAMES.length * TOUCH_TARGET_SIZE ? 'rail' : 'secondRow';
+}
+
+interface PluginShellProps {
+  activeTab: TabName;
+  onNavigate: (tab: TabName, params?: TabParams['Library']) => void;
+  children: ReactNode;
+}
+
+/** The compact header and tabs around the current screen, for any size that a host gives the view. */
+export function PluginShell({ activeTab, onNavigate, children }: PluginShellProps): ReactElement {
+  const layoutClass = useLayoutClass();
+  const tabPosition = getTabPosition(layoutClass);
+  const tuningButton = <TuningButton onPress={() => onNavigate('Tuning')} />;
+  const iconTabs = <IconTabs activeTab={activeTab} isRail={tabPosition === 'rail'} onSelect={onNavigate} />;
+  const selectTabOption = (value: string): void =>
+    onNavigate(TAB_NAMES[TAB_OPTIONS.findIndex((option) => option.value === value)]);
+
+  return (
+    <View style={styles.shell}>
+      {tabPosition === 'rail' && iconTabs}
+      <View style={styles.column}>
+        <View style={[styles.row, tabPosition === 'header' && styles.spaciousRow]}>
+          <SoundNameButton
+            isCompact={tabPosition !== 'header'}
+            onPress={() => onNavigate('Library', { isPicker: activeTab !== 'Library' })}
+          />
+          {tabPosition !== 'secondRow' && tuningButton}
+          {layoutClass.isShort && <VoiceBadge isWarningOnly />}
+          <View style={styles.spacer} />
+          {tabPosition === 'header' && (
+            <Segmented
+              label="Screen"
+              options={TAB_OPTIONS}
+              value={activeTab.toLowerCase()}
+              testID="tab"
+              onChange={selectTabOption}
+            />
+          )}
+          <SlotToggle />
+          <PluginMenu />
+        </View>
+        {tabPosition === 'secondRow' && (
+          <View style={styles.row}>
+            {tuningButton}
+            <View style={styles.spacer} />
+            {iconTabs}
+          </View>
+        )}
+        <View style={styles.column}>{children}</View>
+        {/* A host shows its own keyboard, so a short view spends no height on a second one. */}
+        {activeTab !== 'Play' && !layoutClass.isShort && MiniKeyboard && <MiniKeyboard />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shell: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1, minWidth: 0, minHeight: 0 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+  spaciousRow: { gap: spacing.sm, paddingVertical: spacing.xs },
+  spacer: { flexGrow: 1 },
+});
