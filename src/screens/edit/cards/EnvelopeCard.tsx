@@ -9,7 +9,7 @@ import {
   type EnvelopeValues,
 } from '@/domain/graphs/envelope';
 import type { Size } from '@/domain/graphs/path';
-import { SECTION_LABELS, SOURCE_DESCRIPTIONS } from '@/domain/patch/labels';
+import { SECTION_LABELS } from '@/domain/patch/labels';
 
 import { ControlGrid, KnobCell } from '../controls/ControlGrid';
 import { GraphHandle } from '../controls/GraphHandle';
@@ -22,6 +22,7 @@ const TABS = [
   { value: 'env2', label: 'Filter' },
   { value: 'env3', label: 'Mod' },
 ] as const;
+const ENVELOPE_IDS = TABS.map(({ value }) => value);
 
 function EnvelopeHandles({
   envelope,
@@ -76,11 +77,7 @@ function EnvelopeHandles({
 function EnvelopeEditor({ envelope }: { envelope: EnvelopeId }): ReactElement {
   const values = usePatchValues((params) => getEnvelopeValues(params, envelope));
   return (
-    <GraphFrame
-      label={SECTION_LABELS[envelope]}
-      caption={SOURCE_DESCRIPTIONS[envelope].label}
-      testID="graph-envelope"
-    >
+    <GraphFrame label={SECTION_LABELS[envelope]} testID="graph-envelope">
       {(size) => (
         <>
           <EnvelopeGraph values={values} {...size} />
@@ -92,10 +89,10 @@ function EnvelopeEditor({ envelope }: { envelope: EnvelopeId }): ReactElement {
 }
 
 export function EnvelopeCard(): ReactElement {
-  const [envelope, setEnvelope] = useSectionTab(TABS.map(({ value }) => value));
+  const [envelope, setEnvelope] = useSectionTab(ENVELOPE_IDS);
   return (
     <SectionCard
-      title="Envelope"
+      title={`Envelope ${ENVELOPE_IDS.indexOf(envelope) + 1}`}
       sourceColor="envelope"
       headerControls={
         <Segmented
