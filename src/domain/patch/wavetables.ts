@@ -22,11 +22,15 @@ function computeResonance(frequency: number, center: number, bandwidth: number):
   return 1 / Math.hypot(1, (2 * (frequency - center)) / bandwidth);
 }
 
-/** From nearly a sine to a full spectrum, with a crest at the highest harmonics that have entered. */
+/**
+ * From nearly a sine to a full spectrum, with a crest at the highest harmonics that have entered. The even
+ * harmonics enter later than the odd ones, so the middle of the morph is hollow.
+ */
 const computeHarmonicAmplitude: Spectrum = (frameIndex, harmonic) => {
   const edge = [1.2, 2.4, 4, 6.5, 11, 19, 36, 90][frameIndex];
-  const crest = 1 + 1.5 * computeResonance(harmonic, edge, 0.6 * edge);
-  return ((harmonic % 2 === 1 ? 1 : -1) * crest) / (harmonic * (1 + (harmonic / edge) ** 6));
+  const evenGain = [1, 0.7, 0.35, 0.25, 0.35, 0.6, 0.85, 1][frameIndex];
+  const crest = 1 + 2 * computeResonance(harmonic, edge, 0.5 * edge);
+  return ((harmonic % 2 === 1 ? 1 : -evenGain) * crest) / (harmonic * (1 + (harmonic / edge) ** 6));
 };
 
 /** The first three formants in Hz of the vowels in boot, boat, bought, father, bat, bet, bait, beet. */
@@ -76,7 +80,7 @@ const computeMetallicAmplitude: Spectrum = (frameIndex, harmonic) => {
   const mode = Math.round(harmonic ** (1 / stretch));
   if (mode === 1) return 0;
   const cluster = Math.exp(-((harmonic - mode ** stretch) ** 2) / (0.3 + 0.15 * frameIndex));
-  const envelope = 0.8 / (1 + (harmonic / (7 + 3.5 * frameIndex)) ** 1.6);
+  const envelope = 0.8 / (1 + (harmonic / (7 + 3 * frameIndex)) ** 2.4);
   return getScatteredSign(harmonic) * cluster * envelope;
 };
 
@@ -117,7 +121,8 @@ const computeDigitalAmplitude: Spectrum = (frameIndex, harmonic) => {
   for (let step = 0; step < digits.length; step++) {
     sum += (Number(digits[step]) - 4) * (Math.cos(stepRadians * step) - Math.cos(stepRadians * (step + 1)));
   }
-  return sum / harmonic;
+  // The roll-off halves the table size that the highest harmonics need.
+  return sum / (harmonic * (1 + (harmonic / 100) ** 2));
 };
 
 const SPECTRA: Record<WavetableFamily, Spectrum> = {
