@@ -4,7 +4,7 @@ import { createPatch } from '@/domain/patch/patch';
 import { CHIP_BY_CARD } from '@/screens/edit/cardLayout';
 import type { SessionActions } from '@/session/sessionStore';
 
-import type { ScreenState } from './screenState';
+import { PLUGIN_SIZES, type ScreenState } from './screenState';
 import { tap } from '../testing/previewDriver';
 
 const BUSY_PATCH = createPatch({
@@ -71,7 +71,7 @@ function scrollToCard(page: Page, cardId: string): Promise<void> {
   return page.getByTestId(`card-${cardId}`).evaluate((card) => card.scrollIntoView());
 }
 
-export const EDIT_STATES: ScreenState[] = [
+const APP_STATES: ScreenState[] = [
   { name: 'edit-new-sound', prepare: (page) => tap(page, 'tab-edit') },
   ...Object.keys(CHIP_BY_CARD).map((cardId) =>
     defineState(`card-${cardId}`, [], (page) => scrollToCard(page, cardId)),
@@ -90,4 +90,15 @@ export const EDIT_STATES: ScreenState[] = [
   defineState('sheet-macro-name', ['macro-rename']),
   defineState('sheet-source', ['slot-0-source']),
   defineState('sheet-destination', ['slot-0-destination']),
+];
+
+export const EDIT_STATES: ScreenState[] = [
+  ...APP_STATES,
+  // A plug-in instance starts on the init patch, which has no matrix slot to open.
+  ...APP_STATES.filter(({ name }) => !/source|destination/.test(name)).map((state) => ({
+    ...state,
+    name: `plugin-${state.name}`,
+    path: '/?plugin',
+    sizes: PLUGIN_SIZES,
+  })),
 ];

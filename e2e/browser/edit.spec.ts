@@ -61,14 +61,14 @@ test('dragging the filter handle lowers the cutoff', async ({ page }) => {
 
 test('a chip scrolls to its card', async ({ page }) => {
   await openEdit(page);
-  await tap(page, 'chip-Filter');
+  await tap(page, 'chip-filter');
   await expect(page.getByTestId('card-filter')).toBeInViewport({ ratio: 1 });
-  await expect(page.getByTestId('chip-Filter')).toBeChecked();
+  await expect(page.getByTestId('chip-filter')).toBeChecked();
 });
 
 test('the chips follow the scroll position', async ({ page }) => {
   await openEdit(page);
   await page.getByTestId('card-reverb').evaluate((card) => card.scrollIntoView());
-  await expect(page.getByTestId('chip-FX')).toBeChecked();
-  await expect(page.getByTestId('chip-FX')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('chip-fx')).toBeChecked();
+  await expect(page.getByTestId('chip-fx')).toBeInViewport({ ratio: 1 });
 });

@@ -52,7 +52,7 @@ test('acceptance check 8: with unison 7 and 14 voices, only the two newest of th
   await tap(
     page,
     'tab-edit',
-    'chip-Unison',
+    'chip-unison',
     ...Array(6).fill('stepper-unisonVoiceCount-increase'),
     'tab-play',
   );

@@ -42,7 +42,7 @@ test('opening Edit renders the first two cards only', async () => {
 
 test('a target selects the chip of its card', async () => {
   await goToControl({ parameterId: 'unisonBlend' });
-  expect(screen.getByTestId('chip-Unison')).toBeChecked();
+  expect(screen.getByTestId('chip-unison')).toBeChecked();
 });
 
 test('the back button returns to Anatomy', async () => {

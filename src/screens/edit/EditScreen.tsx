@@ -21,7 +21,7 @@ interface CardPageProps {
 }
 
 function CardPage({
-  layout: { rows, cardWidth, graphHeight, viewportHeight, hasChipColumn },
+  layout: { rows, cardWidth, minGraphHeight, maxGraphHeight, viewportHeight, hasChipColumn },
   target,
   onBack,
 }: CardPageProps): ReactElement {
@@ -36,7 +36,10 @@ function CardPage({
     outlineRef,
     scrollViewProps,
   } = useCardScrolling(rows, viewportHeight, target);
-  const cardSize = useMemo(() => ({ cardWidth, graphHeight }), [cardWidth, graphHeight]);
+  const cardSize = useMemo(
+    () => ({ cardWidth, minGraphHeight, maxGraphHeight }),
+    [cardWidth, minGraphHeight, maxGraphHeight],
+  );
   const highlight = useMemo(() => (target ? { target, outlineRef } : null), [target, outlineRef]);
   return (
     <View style={[styles.fill, hasChipColumn && styles.sideBySide]}>

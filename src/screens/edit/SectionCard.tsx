@@ -11,9 +11,12 @@ import type { CardLayout } from './cardLayout';
 
 export const CARD_PADDING = spacing.md;
 
-export const CardSizeContext = createContext<Pick<CardLayout, 'cardWidth' | 'graphHeight'>>({
+export const CardSizeContext = createContext<
+  Pick<CardLayout, 'cardWidth' | 'minGraphHeight' | 'maxGraphHeight'>
+>({
   cardWidth: 0,
-  graphHeight: 0,
+  minGraphHeight: 0,
+  maxGraphHeight: 0,
 });
 
 export function ColorDot({ color }: { color: ColorName }): ReactElement {
@@ -59,7 +62,7 @@ interface GraphFrameProps {
 
 /** The background of a card's graph. It takes any height that a taller card in the same row leaves free. */
 export function GraphFrame({ label, caption, testID, children }: GraphFrameProps): ReactElement {
-  const { graphHeight } = use(CardSizeContext);
+  const { minGraphHeight, maxGraphHeight } = use(CardSizeContext);
   const [size, handleLayout] = useSize();
   return (
     <View
@@ -67,7 +70,7 @@ export function GraphFrame({ label, caption, testID, children }: GraphFrameProps
       role="img"
       aria-label={caption ? `${label}. ${caption}` : label}
       testID={testID}
-      style={[styles.graph, { minHeight: graphHeight }]}
+      style={[styles.graph, { minHeight: minGraphHeight, maxHeight: maxGraphHeight }]}
       onLayout={handleLayout}
     >
       <View style={StyleSheet.absoluteFill}>{size.width > 0 && children(size)}</View>

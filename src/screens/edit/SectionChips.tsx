@@ -68,7 +68,7 @@ export function SectionChips({
             key={chip}
             label={chip}
             isSelected={chip === selectedChip}
-            testID={`chip-${chip}`}
+            testID={`chip-${chip.toLowerCase()}`}
             onPress={() => onSelect(chip)}
             onLayout={({ nativeEvent: { layout } }) =>
               setFrames((previous) => ({ ...previous, [chip]: layout }))

@@ -72,16 +72,18 @@ const CHIP_ROW_HEIGHT = 48;
 const MIN_CARD_WIDTH = 320;
 /** In a short view a card is wide enough to have all its knobs in one row. */
 const MIN_SHORT_CARD_WIDTH = 424;
-const MIN_WIDTH_FOR_CHIP_COLUMN = 540;
+const MIN_WIDTH_FOR_CHIP_COLUMN = 500;
 /** Height of a card with one row of knobs, without its graph. */
 const CARD_HEIGHT_WITHOUT_GRAPH = 168;
 const MIN_GRAPH_HEIGHT = 44;
-const MAX_GRAPH_HEIGHT = 104;
+const PREFERRED_GRAPH_HEIGHT = 104;
 
 export interface CardLayout {
   rows: CardId[][];
   cardWidth: number;
-  graphHeight: number;
+  minGraphHeight: number;
+  /** A graph grows with its row, but not so far that its knobs leave the view. */
+  maxGraphHeight: number;
   viewportHeight: number;
   /** The chips are in a column beside the cards, where a row would cost too much height. */
   hasChipColumn: boolean;
@@ -101,10 +103,12 @@ export function computeCardLayout({ width, height }: Size, isShort: boolean): Ca
   const viewportHeight = height - (hasChipColumn ? 0 : CHIP_ROW_HEIGHT);
   const minCardWidth = isShort ? MIN_SHORT_CARD_WIDTH : MIN_CARD_WIDTH;
   const columnCount = clamp(Math.floor((contentWidth + CARD_GAP) / (minCardWidth + CARD_GAP)), 1, 3);
+  const maxGraphHeight = Math.max(MIN_GRAPH_HEIGHT, viewportHeight - CARD_HEIGHT_WITHOUT_GRAPH);
   return {
     rows: createRows(columnCount),
     cardWidth: (contentWidth + CARD_GAP) / columnCount - CARD_GAP,
-    graphHeight: clamp(viewportHeight - CARD_HEIGHT_WITHOUT_GRAPH, MIN_GRAPH_HEIGHT, MAX_GRAPH_HEIGHT),
+    minGraphHeight: Math.min(maxGraphHeight, PREFERRED_GRAPH_HEIGHT),
+    maxGraphHeight,
     viewportHeight,
     hasChipColumn,
   };
