@@ -4,9 +4,9 @@ import type { BuiltInTuningId } from '@/domain/tuning/builtInScales';
 import { getBuiltInTuning } from '@/domain/tuning/builtInTunings';
 import type { KeyboardPreferences } from '@/session/sessionState';
 
-import type { ScreenState } from './screenState';
+import { PLUGIN_SIZES, type ScreenState } from './screenState';
 import { createEqualTuning, createFingers } from '../testing/keyboardDriver';
-import { tap } from '../testing/previewDriver';
+import { pickFiles, tap } from '../testing/previewDriver';
 
 const MACRO_NAMES = ['Bright', 'Motion', 'Space', 'Grit'];
 const HARMONIC_SEVENTH_STEPS = [0, 10, 18, 25];
@@ -31,7 +31,22 @@ function holdSteps(...steps: number[]): (page: Page) => Promise<void> {
   };
 }
 
+/** A plug-in does not read the app's session, so its tuning is imported. */
+function createPluginState(stepCount: number): ScreenState {
+  const { name, sclText } = createEqualTuning(stepCount);
+  const prepare = async (page: Page): Promise<void> => {
+    await tap(page, 'tab-tuning');
+    await pickFiles(page, 'import-tuning', [{ name: `${name}.scl`, content: sclText }]);
+    await page.getByTestId('toast').waitFor();
+    await tap(page, 'tab-play');
+    await holdSteps(0, 2)(page);
+    await page.getByTestId('toast').waitFor({ state: 'hidden' });
+  };
+  return { name: `plugin-play-${stepCount}`, path: '/?plugin', sizes: PLUGIN_SIZES, prepare };
+}
+
 export const PLAY_STATES: ScreenState[] = [
+  ...[5, 12, 13, 31, 72, 256].map(createPluginState),
   { name: 'play-first-launch', isFirstLaunch: true },
   { name: 'play-5', editSession: setUpKeyboard('hirajoshi'), prepare: holdSteps(0, 3) },
   { name: 'play-12', editSession: setUpKeyboard('12-tet'), prepare: holdSteps(3) },

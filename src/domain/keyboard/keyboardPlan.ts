@@ -33,7 +33,7 @@ const GEOMETRY_FACTORIES: Record<KeyboardLayout, GeometryFactory> = {
 };
 
 /** Up to this step count, plain rows are easier to read than a lattice. */
-const MAX_ROW_STEP_COUNT = 12;
+const MAX_ROW_STEP_COUNT = 24;
 /** The automatic choice prefers Steps to hexagons that are smaller, or that cover less of the keyboard. */
 const MIN_AUTOMATIC_HEX_SIZE_RATIO = 0.68;
 const MIN_AUTOMATIC_HEX_COVERAGE = 0.7;

@@ -1,5 +1,5 @@
 // Everything above the keyboard, arranged for the space that the screen has.
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import CircleGauge from 'lucide-react-native/icons/circle-gauge';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -69,7 +69,7 @@ function CompactControls({ width, height }: Size): ReactElement {
         {!hasMacroRoom && (
           <IconButton
             label="Macros"
-            icon={SlidersHorizontal}
+            icon={CircleGauge}
             color={areMacrosRequested ? 'macro' : 'text'}
             aria-expanded={areMacrosRequested}
             hasBackground
