@@ -32,7 +32,7 @@ export function PlayScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, gap: spacing.sm },
   controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
-  shortControls: { gap: spacing.xs, paddingHorizontal: spacing.sm, paddingTop: 0 },
+  shortControls: { gap: spacing.xs, paddingHorizontal: spacing.sm, paddingTop: 2 },
   keyboardArea: { flex: 1, marginHorizontal: spacing.sm, marginBottom: spacing.xs },
   tabletKeyboardArea: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
   keyboard: { flex: 1 },
