@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 
 import { PluginApp } from '@/app/plugin/PluginApp';
 import { App } from '@/app/standalone/App';
+import { startInstrument } from '@/app/standalone/startInstrument';
 import { fonts } from '@/components/theme';
 
 import { StandInHost } from './host/StandInHost';
@@ -25,7 +26,7 @@ async function createRootElement(): Promise<ReactElement> {
   const query = new URLSearchParams(location.search);
   if (query.has('host')) return <StandInHost createTrack={await createTrackFactory()} />;
   if (query.has('plugin')) return <PluginApp services={(await createTrackFactory())().services} />;
-  return <App services={await createPreviewServices()} />;
+  return <App instrument={startInstrument(await createPreviewServices())} />;
 }
 
 async function startPreview(): Promise<void> {

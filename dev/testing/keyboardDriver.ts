@@ -1,7 +1,7 @@
 // Plays the preview's keyboards with several fingers, through Chromium's touch emulation.
 import type { Page } from '@playwright/test';
 
-import type { Point } from '@/domain/keyboard/geometry';
+import type { Point } from '@/domain/geometry';
 import { formatScale } from '@/domain/tuning/scala/formatScale';
 import { generateEqualDivision, OCTAVE } from '@/domain/tuning/scaleGenerators';
 import { createValidTuning, type Tuning } from '@/domain/tuning/tuning';

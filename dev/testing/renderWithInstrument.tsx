@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { InstrumentRoot } from '@/app/InstrumentRoot';
-import type { Size } from '@/components/common/useSize';
+import type { Size } from '@/domain/geometry';
 import type { Instrument } from '@/session/instrument';
 
 const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };

@@ -1,7 +1,7 @@
 // One-finger gestures on the center of an element, through Chromium's touch emulation.
 import type { Page } from '@playwright/test';
 
-import type { Point } from '@/domain/graphs/path';
+import type { Point } from '@/domain/geometry';
 
 const MOVE_EVENT_COUNT = 10;
 

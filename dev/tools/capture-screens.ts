@@ -1,5 +1,5 @@
 // Writes captures/<state>.<size>.png for every screen state.
-// Options: --only REGEX (state names), --sizes small,phone,…, --large-text (130%).
+// Options: --only REGEX (state names), --sizes small,phone,…, --large-text (130%), --audit (accessibility).
 import { parseArgs } from 'node:util';
 
 import { chromium, type Browser, type Page } from '@playwright/test';
@@ -14,6 +14,7 @@ import {
   type ScreenState,
   type SizeName,
 } from '../screens/screenState';
+import { auditAccessibility } from '../testing/accessibilityAudit';
 import { getLaunchOptions, servePreview } from '../testing/browser';
 
 const ACTION_TIMEOUT_MS = 20000;
@@ -23,6 +24,7 @@ const { values: options } = parseArgs({
     only: { type: 'string', default: '' },
     sizes: { type: 'string' },
     'large-text': { type: 'boolean' },
+    audit: { type: 'boolean' },
   },
 });
 
@@ -38,6 +40,11 @@ async function enlargeText(page: Page): Promise<void> {
     }
   }, MAX_FONT_SCALE);
   await page.waitForTimeout(200);
+}
+
+function reportViolations(path: string, violations: readonly string[]): void {
+  for (const violation of violations) console.error(`${path}: ${violation}`);
+  if (violations.length > 0) process.exitCode = 1;
 }
 
 async function captureState(
@@ -56,6 +63,7 @@ async function captureState(
   page.on('pageerror', (error) => console.error(`${path}: ${error.stack}`));
   try {
     await showScreenState(page, state, sizeName);
+    if (options.audit) reportViolations(path, await auditAccessibility(page));
     if (options['large-text']) await enlargeText(page);
   } catch (error) {
     console.error(`${path}: ${error}`);

@@ -26,7 +26,7 @@ async function submitPrompt(page, text) {
   await tap(page, 'sheet-confirm');
 }
 
-test('acceptance 1: a fresh install has no user presets and 30 factory presets', async ({ page }) => {
+test('acceptance check 1: a fresh install has no user presets and 30 factory presets', async ({ page }) => {
   // Tall enough for the virtualized list to render every row.
   await page.setViewportSize({ width: 393, height: 2400 });
   await openApp(page, { isFirstLaunch: true });
@@ -36,7 +36,7 @@ test('acceptance 1: a fresh install has no user presets and 30 factory presets',
   await expect(page.getByText('Save your first sound')).toBeVisible();
 });
 
-test('acceptance 2: saving a changed factory preset creates a user preset and keeps the original', async ({
+test('acceptance check 2: saving a changed factory preset creates a user preset and keeps the original', async ({
   page,
 }) => {
   const [factoryPreset] = FACTORY_PRESETS;
@@ -53,7 +53,7 @@ test('acceptance 2: saving a changed factory preset creates a user preset and ke
   expect(findPreset(database, factoryPreset.id).patch).toEqual(factoryPreset.patch);
 });
 
-test('acceptance 3: a preset restored from the trash is back in User, unchanged', async ({ page }) => {
+test('acceptance check 3: a preset restored from the trash is back in User, unchanged', async ({ page }) => {
   await openApp(page, WITH_SOFT_KEYS);
   await tap(page, 'tab-library', 'filter-user', 'preset-menu', 'menu-delete');
   await expect(page.getByTestId('preset-row')).toHaveCount(0);

@@ -15,7 +15,7 @@ const pressButton = (scope, name) => scope.getByRole('button', { name, exact: tr
 
 test.use({ viewport: { width: 1100, height: 900 } });
 
-test('acceptance 10: a reopened project has the same name, tuning and parameters, on a device without the preset', async ({
+test('acceptance check 10: a reopened project has the same name, tuning and parameters, on a device without the preset', async ({
   page,
 }) => {
   await openApp(page, { path: HOST_PATH, editLibrary: (database) => insertPreset(database, SOFT_KEYS, 0) });

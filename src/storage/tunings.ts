@@ -9,13 +9,33 @@ import { tunings } from './schema';
 
 const isUserTuning = eq(tunings.isBuiltIn, false);
 
-function selectTunings(database: Database, condition: SQL | undefined): Tuning[] {
-  const rows = database.select().from(tunings).where(condition).orderBy(tunings.name).all();
-  return rows.flatMap((row) => restoreTuning(toTuningSource(row)) ?? []);
+function selectSources(database: Database, condition: SQL): TuningSource[] {
+  return database.select().from(tunings).where(condition).orderBy(tunings.name).all();
+}
+
+function selectTunings(database: Database, condition: SQL): Tuning[] {
+  return selectSources(database, condition).flatMap((source) => restoreTuning(source) ?? []);
 }
 
 export function listUserTunings(database: Database): Tuning[] {
   return selectTunings(database, isUserTuning);
+}
+
+/** Returns a listUserTunings that parses only the rows that changed since its previous call. */
+export function createUserTuningsQuery(): (database: Database) => Tuning[] {
+  let tuningsById = new Map<string, Tuning>();
+  return (database) => {
+    const userTunings = selectSources(database, isUserTuning).flatMap((source) => {
+      const cached = tuningsById.get(source.id);
+      const isCurrent =
+        cached?.name === source.name &&
+        cached.sclText === source.sclText &&
+        cached.kbmText === source.kbmText;
+      return isCurrent ? cached : (restoreTuning(source) ?? []);
+    });
+    tuningsById = new Map(userTunings.map((tuning) => [tuning.id, tuning]));
+    return userTunings;
+  };
 }
 
 export function findTuning(database: Database, id: string): Tuning | null {

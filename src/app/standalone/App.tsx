@@ -3,19 +3,17 @@ import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 
 import type { PageName, RootParams, TabName } from '@/screens/navigation';
-import type { AppServices } from '@/services/services';
 import { MidiDevicesProvider } from '@/session/midiDevicesContext';
 
 import { Navigator } from './Navigator';
 import { OpenedFiles } from './OpenedFiles';
 import { Shell } from './Shell';
-import { startInstrument } from './startInstrument';
+import type { AppInstrument } from './startInstrument';
 import { InstrumentRoot } from '../InstrumentRoot';
 import { NAVIGATION_THEME } from '../ScreenFrame';
 import { TAB_NAMES } from '../tabs';
 
-export function App({ services }: { services: AppServices }): ReactElement {
-  const [instrument] = useState(() => startInstrument(services));
+export function App({ instrument }: { instrument: AppInstrument }): ReactElement {
   const navigation = useNavigationContainerRef<RootParams>();
   const [activeScreen, setActiveScreen] = useState<TabName | PageName>(TAB_NAMES[0]);
   const handleStateChange = (): void =>
@@ -35,7 +33,7 @@ export function App({ services }: { services: AppServices }): ReactElement {
             <Navigator />
           </MidiDevicesProvider>
         </Shell>
-        <OpenedFiles services={services.standalone} />
+        <OpenedFiles services={instrument.services.standalone} />
       </InstrumentRoot>
     </NavigationContainer>
   );

@@ -1,10 +1,7 @@
 import { useCallback, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/domain/geometry';
 
 /** Returns a view's size, 0 × 0 until it is measured, and the onLayout handler that measures it. */
 export function useSize(): [Size, (event: LayoutChangeEvent) => void] {

@@ -1,8 +1,8 @@
 import { Fragment, type ReactElement } from 'react';
 import { Line, Text } from 'react-native-svg';
 
+import type { Size } from '@/domain/geometry';
 import { getFrequencyX } from '@/domain/graphs/filter';
-import type { Size } from '@/domain/graphs/path';
 
 import { colors, fonts, textVariants } from '../theme';
 import { isThumbnail } from './Plot';

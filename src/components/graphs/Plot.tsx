@@ -1,7 +1,8 @@
 import { useId, type ReactElement, type ReactNode } from 'react';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { createAreaPath, type Picture, type Size } from '@/domain/graphs/path';
+import type { Size } from '@/domain/geometry';
+import { createAreaPath, type Picture } from '@/domain/graphs/path';
 
 import { colors, type ColorName } from '../theme';
 

@@ -1,7 +1,7 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
-import type { Size } from '@/domain/keyboard/geometry';
+import type { Size } from '@/domain/geometry';
 import { planKeyboard } from '@/domain/keyboard/keyboardPlan';
 import { createKeyboardScale } from '@/domain/keyboard/keyboardScale';
 import { computeFirstStep } from '@/domain/keyboard/periodShift';

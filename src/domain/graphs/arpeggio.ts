@@ -1,7 +1,8 @@
 // The arpeggio of an example chord as a piano roll.
 import { computeFlooredModulo } from '../math';
 import { getRandomLevel } from './oscillator';
-import { createLinePath, getBipolarY, getInset, type Picture, type Size } from './path';
+import { createLinePath, getBipolarY, getInset, type Picture } from './path';
+import type { Size } from '../geometry';
 import { ARP_MODE_OPTIONS } from '../patch/parameterOptions';
 import type { ParameterValues } from '../patch/patch';
 

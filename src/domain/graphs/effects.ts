@@ -2,15 +2,8 @@
 import { clamp } from '../math';
 import { createResponsePath } from './filter';
 import { computeSine, getRandomLevel } from './oscillator';
-import {
-  createLinePath,
-  createSignalPath,
-  getBipolarY,
-  getInset,
-  samplePoints,
-  type Picture,
-  type Size,
-} from './path';
+import { createLinePath, createSignalPath, getBipolarY, getInset, samplePoints, type Picture } from './path';
+import type { Size } from '../geometry';
 import { DELAY_DIVISION_OPTIONS } from '../patch/parameterOptions';
 import { PARAMETER_BY_ID, type ParameterId } from '../patch/parameters';
 import type { ParameterValues } from '../patch/patch';

@@ -1,6 +1,7 @@
 // The envelope's stages as docs/sound-engine.md defines them. The width of a stage is proportional to
 // its normalized, that is logarithmic, time, so that 5 ms and 5 s are both visible.
-import { createLinePath, getInset, samplePoints, type Point, type Size } from './path';
+import { createLinePath, getInset, samplePoints } from './path';
+import type { Point, Size } from '../geometry';
 import { PARAMETER_BY_ID } from '../patch/parameters';
 import { normalizeValue } from '../patch/parameterValue';
 import type { ParameterValues } from '../patch/patch';

@@ -1,6 +1,7 @@
 // The filter's magnitude response as docs/sound-engine.md defines it, on logarithmic axes.
 import { clamp } from '../math';
-import { createLinePath, getInset, samplePoints, type Point, type Size } from './path';
+import { createLinePath, getInset, samplePoints } from './path';
+import type { Point, Size } from '../geometry';
 import { FILTER_TYPE_OPTIONS } from '../patch/parameterOptions';
 import { PARAMETER_BY_ID } from '../patch/parameters';
 import type { ParameterValues } from '../patch/patch';

@@ -1,4 +1,5 @@
-import { createLinePath, getBipolarY, getInset, type Size } from './path';
+import { createLinePath, getBipolarY, getInset } from './path';
+import type { Size } from '../geometry';
 import { PARAMETER_BY_ID } from '../patch/parameters';
 import { normalizeValue } from '../patch/parameterValue';
 

@@ -1,6 +1,7 @@
 // LFO shapes as docs/sound-engine.md defines them. The random shapes show example values.
 import { computeSine, computeTriangle, getRandomLevel } from './oscillator';
-import { createSignalPath, type Size } from './path';
+import { createSignalPath } from './path';
+import type { Size } from '../geometry';
 import { LFO_WAVEFORM_OPTIONS } from '../patch/parameterOptions';
 
 export interface LfoValues {

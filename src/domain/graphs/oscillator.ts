@@ -2,7 +2,8 @@
 import FFT from 'fft.js';
 
 import { computeFlooredModulo } from '../math';
-import { createLinePath, createSignalPath, getInset, samplePoints, type Size } from './path';
+import { createLinePath, createSignalPath, getInset, samplePoints } from './path';
+import type { Size } from '../geometry';
 import { WAVEFORM_OPTIONS } from '../patch/parameterOptions';
 import type { ParameterValues } from '../patch/patch';
 import {

@@ -1,14 +1,6 @@
 // SVG path data. The origin is at the top left, and y increases downward.
 
-export interface Size {
-  width: number;
-  height: number;
-}
-
-export interface Point {
-  x: number;
-  y: number;
-}
+import type { Point, Size } from '../geometry';
 
 export interface Picture {
   path: string;

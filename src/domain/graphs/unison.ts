@@ -1,5 +1,6 @@
 // Unison copies as docs/sound-engine.md defines them.
-import { createLinePath, getInset, type Size } from './path';
+import { createLinePath, getInset } from './path';
+import type { Size } from '../geometry';
 import type { ParameterValues } from '../patch/patch';
 
 const MAX_DETUNE_CENTS = 100;

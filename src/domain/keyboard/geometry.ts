@@ -1,18 +1,9 @@
 // What every layout produces. Lengths are in points, from the keyboard's top left corner.
 import type { KeyboardScale } from './keyboardScale';
+import type { Point, Size } from '../geometry';
 
 export const KEYBOARD_LAYOUTS = ['piano', 'hex', 'steps'] as const;
 export type KeyboardLayout = (typeof KEYBOARD_LAYOUTS)[number];
-
-export interface Point {
-  x: number;
-  y: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 /** A hexagon's rectangle bounds its inscribed ellipse. */
 export interface Key extends Point, Size {

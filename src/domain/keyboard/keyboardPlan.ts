@@ -1,9 +1,10 @@
 // Chooses the layout and span that suit a scale and a size, within the user's preferences.
-import type { KeyboardGeometry, KeyboardLayout, LayoutRequest, Size } from './geometry';
+import type { KeyboardGeometry, KeyboardLayout, LayoutRequest } from './geometry';
 import { createHexGeometry } from './hexLayout';
 import type { KeyboardScale } from './keyboardScale';
 import { createPianoGeometry, createReducedPianoGeometry } from './pianoLayout';
 import { createStepsGeometry } from './stepsLayout';
+import type { Size } from '../geometry';
 
 export const OCTAVE_COUNTS = [2, 3, 4] as const;
 

@@ -7,8 +7,8 @@ import {
   type Key,
   type KeyboardGeometry,
   type LayoutRequest,
-  type Size,
 } from './geometry';
+import type { Size } from '../geometry';
 
 const MIN_KEY_SIZE: Size = { width: 28, height: 28 };
 const SCROLLED_KEY_SIZE: Size = { width: 38, height: 38 };

@@ -1,7 +1,8 @@
 // From touches to engine commands. Every function is a worklet and returns the new list of touches.
-import { findKeyAt, getKeyCenter, type Key, type KeyboardGeometry, type Point } from './geometry';
+import { findKeyAt, getKeyCenter, type Key, type KeyboardGeometry } from './geometry';
 import { moveGlide, settleGlide, startGlide, type Glide } from './glide';
 import { MessageType } from '../engine/protocol';
+import type { Point } from '../geometry';
 import { clamp } from '../math';
 import { computeStepCents, type Scale } from '../tuning/scale';
 

@@ -5,7 +5,7 @@ import { Card } from '@/components/common/Card';
 import { Text } from '@/components/common/Text';
 import { useSize } from '@/components/common/useSize';
 import { colors, radius, spacing, TOUCH_TARGET_SIZE, type ColorName } from '@/components/theme';
-import type { Size } from '@/domain/graphs/path';
+import type { Size } from '@/domain/geometry';
 
 import type { CardLayout } from './cardLayout';
 

@@ -1,5 +1,5 @@
 // Which cards the Edit screen has, and how they are arranged for a size.
-import type { Size } from '@/domain/graphs/path';
+import type { Size } from '@/domain/geometry';
 import { clamp } from '@/domain/math';
 import type { Section } from '@/domain/patch/parameterDefinition';
 import { PARAMETER_BY_ID } from '@/domain/patch/parameters';

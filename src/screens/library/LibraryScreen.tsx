@@ -86,40 +86,42 @@ export function LibraryScreen(): ReactElement {
       {isEmpty && status === 'ready' ? (
         <EmptyLibrary filter={filter} query={query} onClearQuery={() => setQuery('')} />
       ) : (
-        <LegendList
-          key={`${filter}-${columnCount}`}
-          testID="preset-list"
-          data={ids}
-          extraData={isPicker}
-          keyExtractor={String}
-          renderItem={({ item }) => (
-            <PresetRow
-              id={item}
-              onLoad={handleLoad}
-              onOpenMenu={(preset) => setSheet({ kind: 'menu', preset })}
-            />
-          )}
-          numColumns={columnCount}
-          estimatedItemSize={PRESET_ROW_HEIGHT}
-          recycleItems
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          ListHeaderComponent={
-            status === 'ready' ? null : (
-              <View style={styles.listEnd}>
-                <LibraryNotice />
-              </View>
-            )
-          }
-          ListFooterComponent={
-            filter === 'trash' && !isEmpty ? (
-              <View style={styles.listEnd}>
-                <EmptyTrashButton />
-              </View>
-            ) : null
-          }
-          style={styles.list}
-        />
+        <View style={styles.list}>
+          <LegendList
+            key={`${filter}-${columnCount}`}
+            testID="preset-list"
+            data={ids}
+            extraData={isPicker}
+            keyExtractor={String}
+            renderItem={({ item }) => (
+              <PresetRow
+                id={item}
+                onLoad={handleLoad}
+                onOpenMenu={(preset) => setSheet({ kind: 'menu', preset })}
+              />
+            )}
+            numColumns={columnCount}
+            estimatedItemSize={PRESET_ROW_HEIGHT}
+            recycleItems
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            ListHeaderComponent={
+              status === 'ready' ? null : (
+                <View style={styles.listEnd}>
+                  <LibraryNotice />
+                </View>
+              )
+            }
+            ListFooterComponent={
+              filter === 'trash' && !isEmpty ? (
+                <View style={styles.listEnd}>
+                  <EmptyTrashButton />
+                </View>
+              ) : null
+            }
+            style={styles.fill}
+          />
+        </View>
       )}
       {sheet && <PresetSheets sheet={sheet} onChange={setSheet} />}
     </View>

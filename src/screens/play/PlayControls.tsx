@@ -6,8 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { useLayoutClass } from '@/components/common/LayoutRoot';
-import type { Size } from '@/components/common/useSize';
 import { spacing, TOUCH_TARGET_SIZE } from '@/components/theme';
+import type { Size } from '@/domain/geometry';
 import { clamp } from '@/domain/math';
 
 import { MacroKnobs } from './MacroKnobs';

@@ -7,7 +7,7 @@ import { findBuiltInTuning } from '@/domain/tuning/builtInTunings';
 import type { Tuning } from '@/domain/tuning/tuning';
 import { useLibraryQuery } from '@/session/useLibrary';
 import { useSession, useSessionActions } from '@/session/useSession';
-import { listUserTunings } from '@/storage/tunings';
+import { createUserTuningsQuery } from '@/storage/tunings';
 
 import { DivisionsPage } from './guide/DivisionsPage';
 import { GuidePage } from './guide/GuidePage';
@@ -24,6 +24,7 @@ const MAX_PAGE_WIDTH = 760;
 /** The list, and one page. A narrow screen shows the page over the list; a wide one shows both. */
 export function TuningScreen(): ReactElement {
   const [{ width }, handleLayout] = useSize();
+  const [listUserTunings] = useState(createUserTuningsQuery);
   const userTunings = useLibraryQuery(listUserTunings, NO_TUNINGS);
   const activeTuning = useSession((state) => state.tuning);
   const { setTuning } = useSessionActions();

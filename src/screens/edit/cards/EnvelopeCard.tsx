@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import { Segmented } from '@/components/common/Segmented';
 import { EnvelopeGraph } from '@/components/graphs/EnvelopeGraph';
+import type { Size } from '@/domain/geometry';
 import {
   computeEnvelopeLayout,
   getEnvelopeValues,
   type EnvelopeId,
   type EnvelopeValues,
 } from '@/domain/graphs/envelope';
-import type { Size } from '@/domain/graphs/path';
 import { SECTION_LABELS } from '@/domain/patch/labels';
 
 import { ControlGrid, KnobCell } from '../controls/ControlGrid';

@@ -5,7 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useControlPan } from '@/components/knob/ControlScrollView';
 import { useEditGesture } from '@/components/knob/useEditGesture';
 import { colors, radius, TOUCH_TARGET_SIZE } from '@/components/theme';
-import type { Point } from '@/domain/graphs/path';
+import type { Point } from '@/domain/geometry';
 import { getDraggedValue } from '@/domain/patch/adjustValue';
 import { PARAMETER_BY_ID, type ParameterId } from '@/domain/patch/parameters';
 import { normalizeValue } from '@/domain/patch/parameterValue';
