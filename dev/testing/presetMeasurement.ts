@@ -18,6 +18,9 @@ const BOHLEN_PIERCE_TRIAD_RATIOS = [1, 5 / 3, 7 / 3];
 
 const WINDOW_LENGTH = 4096;
 
+// Jest's sandbox makes each look-up of a global slow, so the per-sample loops avoid `Math`.
+const { abs, max, sqrt } = Math;
+
 export function getPresetTuning({ tuning }: Preset): Tuning {
   return (tuning && findBuiltInTuning(tuning.id)) ?? DEFAULT_TUNING;
 }
@@ -36,8 +39,7 @@ export function renderPresetChord(
 
 export function measurePeakDb({ left, right }: StereoAudio): number {
   let peak = 0;
-  for (let index = 0; index < left.length; index++)
-    peak = Math.max(peak, Math.abs(left[index]), Math.abs(right[index]));
+  for (let index = 0; index < left.length; index++) peak = max(peak, abs(left[index]), abs(right[index]));
   return 20 * Math.log10(peak);
 }
 
@@ -51,18 +53,24 @@ export function computeSpectrogram({ left, right }: StereoAudio): Float64Array {
   let sumOfSquares = 0;
   for (const samples of [left, right]) {
     for (let index = 0; index < windowCount; index++) {
-      for (const power of analyze(samples.subarray(index * WINDOW_LENGTH))) {
-        const magnitude = Math.sqrt(power);
-        values[offset++] = Math.sqrt(magnitude);
+      const powers = analyze(samples.subarray(index * WINDOW_LENGTH));
+      for (let bin = 0; bin < binCount; bin++) {
+        const magnitude = sqrt(powers[bin]);
+        values[offset++] = sqrt(magnitude);
         sumOfSquares += magnitude;
       }
     }
   }
-  const norm = Math.sqrt(sumOfSquares);
+  const norm = sqrt(sumOfSquares);
   return values.map((value) => value / norm);
 }
 
 /** 0 for sounds that differ only in level, and √2 for sounds that share no partial. */
 export function computeSpectralDistance(first: Float64Array, second: Float64Array): number {
-  return Math.sqrt(first.reduce((sum, value, index) => sum + (value - second[index]) ** 2, 0));
+  let sumOfSquares = 0;
+  for (let index = 0; index < first.length; index++) {
+    const difference = first[index] - second[index];
+    sumOfSquares += difference * difference;
+  }
+  return sqrt(sumOfSquares);
 }

@@ -107,7 +107,7 @@ export const ARP_PRESETS: readonly Preset[] = [
       ['lfo1', 'osc1Pan', 0.8],
       ['slide', 'osc1Position', 0.85],
       ['slide', 'filterCutoffHz', 12000],
-      ['pressure', 'osc2Level', 0.55],
+      ['pressure', 'osc2Level', 0.35],
       ['modwheel', 'osc1Position', 0.85],
     ],
     macros: [

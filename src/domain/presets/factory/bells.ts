@@ -11,7 +11,7 @@ export const BELL_PRESETS: readonly Preset[] = [
     tuningId: 'bohlen-pierce',
     params: {
       osc1Waveform: 'sine',
-      osc1Level: 0.9,
+      osc1Level: 0.65,
       osc2Waveform: 'sine',
       osc2Octave: 2,
       osc2FineCents: 3,
@@ -33,19 +33,20 @@ export const BELL_PRESETS: readonly Preset[] = [
       reverbDamping: 0.25,
       reverbMix: 0.3,
       ampVelocityAmount: 0.6,
-      masterGainDb: 0.5,
+      masterGainDb: 3,
     },
     envelopes: { env1: [0.001, 7, 0, 4.5], env3: [0.001, 2.4, 0, 2.4] },
     modSlots: [
       ['env3', 'fmAmount', 0.22],
       ['velocity', 'fmAmount', 0.1],
-      ['lfo1', 'osc1Pan', 0.9],
+      ['lfo1', 'osc1Pan', 0.7],
+      ['lfo1', 'osc1Level', 1],
       ['slide', 'fmAmount', 0.22],
       ['pressure', 'lfo1Depth', 1],
       ['modwheel', 'lfo1Depth', 1],
     ],
     macros: [
-      { name: 'Strike', position: 0.4, targets: { fmAmount: 0.18, filterCutoffHz: 13000 } },
+      { name: 'Strike', position: 0.28, targets: { fmAmount: 0.18, filterCutoffHz: 13000 } },
       { name: 'Shimmer', position: 0.1, targets: { osc2FineCents: 25, lfo1Depth: 0.7 } },
       {
         name: 'Ring',
@@ -104,6 +105,7 @@ export const BELL_PRESETS: readonly Preset[] = [
   }),
 
   // A steel comb one octave up. A clamped tooth has its second mode at 6.27 times the fundamental.
+  // The high-pass filter thins the low notes, as a small box does.
   definePreset({
     slug: 'frost-music-box',
     name: 'Frost Music Box',
@@ -117,8 +119,8 @@ export const BELL_PRESETS: readonly Preset[] = [
       osc2Octave: 1,
       osc2Semitones: 31.78,
       filterType: 'highpass',
-      filterCutoffHz: 180,
-      filterKeyTracking: 0.7,
+      filterCutoffHz: 290,
+      filterKeyTracking: 0.85,
       lfo1Waveform: 'smoothRandom',
       lfo1RateHz: 3,
       lfo1Depth: 0.05,
@@ -135,20 +137,20 @@ export const BELL_PRESETS: readonly Preset[] = [
       reverbDamping: 0.15,
       reverbMix: 0.25,
       ampVelocityAmount: 0.6,
-      masterGainDb: 4,
+      masterGainDb: 6.5,
     },
     envelopes: { env1: [0.001, 3, 0, 2.2], env2: [0.001, 0.015, 0, 0.015], env3: [0.001, 0.6, 0, 0.6] },
     modSlots: [
-      ['env3', 'osc2Level', 0.45],
+      ['env3', 'osc2Level', 0.35],
       ['env2', 'noiseLevel', 0.3],
       ['lfo1', 'osc1FineCents', 45],
-      ['velocity', 'osc1Position', 0.12],
+      ['velocity', 'osc1Position', 0.09],
       ['slide', 'osc1Position', 0.55],
       ['pressure', 'lfo1Depth', 1],
       ['modwheel', 'lfo1Depth', 1],
     ],
     macros: [
-      { name: 'Sparkle', position: 0.15, targets: { osc1Position: 0.5, osc2Level: 0.15 } },
+      { name: 'Sparkle', position: 0.08, targets: { osc1Position: 0.5, osc2Level: 0.15 } },
       { name: 'Worn', position: 0.05, targets: { lfo1Depth: 0.9, ringAmount: 0.15 } },
       {
         name: 'Ring',

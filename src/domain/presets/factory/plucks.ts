@@ -18,6 +18,7 @@ export const PLUCK_PRESETS: readonly Preset[] = [
       filterType: 'lowpass12',
       filterCutoffHz: 750,
       filterResonance: 0.2,
+      filterDrive: 0.07,
       filterEnvOctaves: 3.4,
       filterKeyTracking: 0.75,
       filterVelocityAmount: 0.5,
@@ -28,7 +29,7 @@ export const PLUCK_PRESETS: readonly Preset[] = [
       reverbDecaySeconds: 2.3,
       reverbMix: 0.22,
       ampVelocityAmount: 0.6,
-      masterGainDb: 1.5,
+      masterGainDb: 2,
     },
     envelopes: { env1: [0.001, 3.6, 0, 1.8], env2: [0.001, 0.9, 0, 0.9], env3: [0.001, 0.11, 0, 0.11] },
     modSlots: [
@@ -42,7 +43,11 @@ export const PLUCK_PRESETS: readonly Preset[] = [
     ],
     macros: [
       { name: 'Pick', position: 0.5, targets: { osc1Position: 0.92, filterCutoffHz: 1700 } },
-      { name: 'Buzz', position: 0.2, targets: { osc2Level: 0.7, osc2Position: 0.8 } },
+      {
+        name: 'Buzz',
+        position: 0.2,
+        targets: { osc2Level: 0.6, osc2Position: 0.8, filterCutoffHz: 1300, filterDrive: 0.3 },
+      },
       {
         name: 'Ring',
         position: 0.6,
@@ -53,6 +58,7 @@ export const PLUCK_PRESETS: readonly Preset[] = [
   }),
 
   // A marimba bar is carved so that its second mode lies two octaves up. That mode decays first.
+  // Pressure sustains the note as a roll.
   definePreset({
     slug: 'rain-marimba',
     name: 'Rain Marimba',
@@ -62,13 +68,12 @@ export const PLUCK_PRESETS: readonly Preset[] = [
       osc1Level: 1,
       osc2Waveform: 'triangle',
       osc2Octave: 2,
-      fmAmount: 0,
       filterType: 'lowpass12',
       filterCutoffHz: 1500,
       filterEnvOctaves: 1.6,
       filterKeyTracking: 0.6,
       filterVelocityAmount: 0.5,
-      lfo1Waveform: 'rampDown',
+      lfo1Waveform: 'rampUp',
       lfo1RateHz: 12,
       lfo1Depth: 0,
       delayEnabled: 1,
@@ -89,9 +94,10 @@ export const PLUCK_PRESETS: readonly Preset[] = [
       ['env3', 'osc2Level', 0.7],
       ['env2', 'noiseLevel', 0.45],
       ['env2', 'fmAmount', 0.1],
-      ['lfo1', 'osc1Level', 0.2],
+      ['lfo1', 'osc1Level', 0.15],
       ['slide', 'fmAmount', 0.16],
       ['pressure', 'lfo1Depth', 1],
+      ['pressure', 'env1SustainLevel', 0.6],
       ['modwheel', 'lfo1Depth', 1],
     ],
     macros: [
@@ -109,7 +115,7 @@ export const PLUCK_PRESETS: readonly Preset[] = [
     tags: ['Pluck', 'string', 'soft'],
     params: {
       osc1Waveform: 'harmonic',
-      osc1Position: 0.1,
+      osc1Position: 0.2,
       osc1Level: 0.7,
       osc1Pan: -0.15,
       osc2Waveform: 'triangle',
@@ -117,8 +123,8 @@ export const PLUCK_PRESETS: readonly Preset[] = [
       osc2Level: 0.3,
       osc2Pan: 0.3,
       filterType: 'lowpass12',
-      filterCutoffHz: 900,
-      filterEnvOctaves: 1.6,
+      filterCutoffHz: 1200,
+      filterEnvOctaves: 1.8,
       filterKeyTracking: 0.8,
       filterVelocityAmount: 0.45,
       lfo1RateHz: 4.8,
@@ -136,16 +142,16 @@ export const PLUCK_PRESETS: readonly Preset[] = [
     },
     envelopes: { env1: [0.003, 5, 0, 3.2], env2: [0.001, 0.4, 0, 0.4], env3: [0.001, 2.4, 0, 2.4] },
     modSlots: [
-      ['env3', 'osc1Position', 0.55],
+      ['env3', 'osc1Position', 0.75],
       ['lfo1', 'osc1FineCents', 20],
       ['lfo1', 'osc2FineCents', 22],
-      ['slide', 'osc1Position', 0.5],
-      ['slide', 'filterCutoffHz', 2500],
+      ['slide', 'osc1Position', 0.6],
+      ['slide', 'filterCutoffHz', 3500],
       ['pressure', 'lfo1Depth', 1],
       ['modwheel', 'lfo1Depth', 1],
     ],
     macros: [
-      { name: 'Nail', position: 0.25, targets: { osc1Position: 0.4, filterCutoffHz: 4000 } },
+      { name: 'Nail', position: 0.4, targets: { osc1Position: 0.45, filterCutoffHz: 5000 } },
       { name: 'Double', position: 0.15, targets: { chorusMix: 0.55, osc2FineCents: 11 } },
       {
         name: 'Damp',
@@ -171,6 +177,7 @@ export const PLUCK_PRESETS: readonly Preset[] = [
       unisonSpread: 0.9,
       filterCutoffHz: 420,
       filterResonance: 0.15,
+      filterDrive: 0.06,
       filterEnvOctaves: 4.6,
       filterKeyTracking: 0.6,
       filterVelocityAmount: 0.4,
@@ -201,7 +208,7 @@ export const PLUCK_PRESETS: readonly Preset[] = [
     macros: [
       { name: 'Open', position: 0.2, targets: { filterCutoffHz: 5000 } },
       { name: 'Decay', position: 0.4, targets: { env2DecaySeconds: 2.5, env2ReleaseSeconds: 1.6 } },
-      { name: 'Zap', position: 0.15, targets: { filterResonance: 0.65, filterDrive: 0.3 } },
+      { name: 'Zap', position: 0.15, targets: { filterResonance: 0.65, filterDrive: 0.35 } },
       { name: 'Echo', position: 0.5, targets: { delayMix: 0.52, delayFeedback: 0.72 } },
     ],
   }),
