@@ -1,3 +1,4 @@
+import { ANATOMY_STATES } from './anatomy';
 import { EDIT_STATES } from './edit';
 import { LIBRARY_STATES } from './library';
 import { PLAY_STATES } from './play';
@@ -15,4 +16,5 @@ export const SCREEN_STATES: ScreenState[] = [
   ...LIBRARY_STATES,
   ...SETTINGS_STATES,
   ...EDIT_STATES,
+  ...ANATOMY_STATES,
 ];

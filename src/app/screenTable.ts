@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import { MiniKeyboard } from '@/components/keyboard/MiniKeyboard';
+import { AnatomyScreen } from '@/screens/anatomy/AnatomyScreen';
 import { EditScreen } from '@/screens/edit/EditScreen';
 import { LibraryScreen } from '@/screens/library/LibraryScreen';
 import type { TabName } from '@/screens/navigation';
@@ -17,7 +18,7 @@ export const TAB_SCREENS: Partial<Record<TabName, ComponentType>> = {
 
   Tuning: TuningScreen,
 
-  // Anatomy
+  Anatomy: AnatomyScreen,
 };
 
 /** Shown below every tab but Play. */

@@ -1,0 +1,95 @@
+// Phrases that several rules share.
+import { formatDuration, formatValue } from '../patch/formatValue';
+import { PARAMETER_BY_ID, type ParameterId } from '../patch/parameters';
+import { convertCentsToRatio, OCTAVE_CENTS, SEMITONE_CENTS } from '../tuning/cents';
+
+const COUNT_WORDS = ['no', 'one', 'two', 'three', 'four', 'five', 'six', 'seven', 'eight'];
+const INTERVAL_NAMES: Partial<Record<number, string>> = {
+  1: 'a semitone',
+  5: 'a fourth',
+  7: 'a fifth',
+  12: 'an octave',
+  19: 'an octave and a fifth',
+};
+/** An interval this close to a whole number of semitones is named after it. */
+const NAMED_INTERVAL_TOLERANCE_CENTS = 15;
+
+/** A false or empty part is left out. */
+export type OptionalText = string | false | undefined;
+
+export function joinSentences(...sentences: OptionalText[]): string {
+  return sentences.filter(Boolean).join(' ');
+}
+
+/** "a, b and c" */
+export function joinList(items: readonly OptionalText[]): string {
+  const texts = [...new Set(items.filter(Boolean))];
+  return [texts.slice(0, -1).join(', '), texts.at(-1)].filter(Boolean).join(' and ');
+}
+
+export function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function spellCount(count: number): string {
+  return COUNT_WORDS[count] ?? String(count);
+}
+
+export function roundToTwoDigits(value: number): number {
+  return Number(value.toPrecision(2));
+}
+
+export function formatRoughDuration(seconds: number): string {
+  return formatDuration(roundToTwoDigits(seconds));
+}
+
+/** "440 Hz", "1.2 kHz" */
+export function formatRoughFrequency(frequencyHz: number): string {
+  const roundedHz = roundToTwoDigits(frequencyHz);
+  return roundedHz < 1000 ? `${roundedHz} Hz` : `${roundedHz / 1000} kHz`;
+}
+
+export function formatWholeCents(cents: number): string {
+  const roundedCents = Math.round(Math.abs(cents));
+  return roundedCents === 1 ? '1 cent' : `${roundedCents} cents`;
+}
+
+/** Formats a computed value, which has more digits than a reader needs. */
+export function formatParameter(id: ParameterId, value: number): string {
+  const parameter = PARAMETER_BY_ID[id];
+  if (parameter.unit === 'hertz') return formatRoughFrequency(value);
+  if (parameter.unit === 'level' && value === 0) return 'silence';
+  const isFraction = parameter.unit === 'percent';
+  return formatValue(parameter, isFraction ? Number(value.toFixed(2)) : roundToTwoDigits(value));
+}
+
+/** "5.5 times a second", "about once a second", "once every 3.2 s" */
+export function describeRate(rateHz: number): string {
+  if (roundToTwoDigits(rateHz) === 2) return 'twice a second';
+  if (rateHz >= 1.15) return `${roundToTwoDigits(rateHz)} times a second`;
+  return rateHz > 0.87 ? 'about once a second' : `once every ${formatRoughDuration(1 / rateHz)}`;
+}
+
+/** "7 cents", "a fifth", "two octaves", "about 15 semitones" */
+export function describeInterval(cents: number): string {
+  const distanceCents = Math.abs(cents);
+  const semitoneCount = Math.round(distanceCents / SEMITONE_CENTS);
+  const isWhole = Math.abs(distanceCents - semitoneCount * SEMITONE_CENTS) <= NAMED_INTERVAL_TOLERANCE_CENTS;
+  if (semitoneCount === 0 || (!isWhole && semitoneCount <= 2)) return formatWholeCents(cents);
+  if (!isWhole) return `${(distanceCents / SEMITONE_CENTS).toFixed(1)} semitones`;
+  const octaveCount = (semitoneCount * SEMITONE_CENTS) / OCTAVE_CENTS;
+  return (
+    INTERVAL_NAMES[semitoneCount] ??
+    (Number.isInteger(octaveCount) ? `${spellCount(octaveCount)} octaves` : `${semitoneCount} semitones`)
+  );
+}
+
+/** "an octave below", "a fifth above" */
+export function describeTransposition(cents: number): string {
+  return `${describeInterval(cents)} ${cents < 0 ? 'below' : 'above'}`;
+}
+
+/** The rate at which a tone at `frequencyHz` beats against one that is `cents` away. */
+export function describeBeating(frequencyHz: number, cents: number): string {
+  return describeRate(frequencyHz * (convertCentsToRatio(Math.abs(cents)) - 1));
+}
