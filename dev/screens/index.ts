@@ -1,5 +1,6 @@
 import { ANATOMY_STATES } from './anatomy';
 import { EDIT_STATES } from './edit';
+import { EXPORT_STATES } from './export';
 import { LIBRARY_STATES } from './library';
 import { PLAY_STATES } from './play';
 import { PLUGIN_STATES } from './plugin';
@@ -15,6 +16,7 @@ export const SCREEN_STATES: ScreenState[] = [
   ...TUNING_STATES,
   ...LIBRARY_STATES,
   ...SETTINGS_STATES,
+  ...EXPORT_STATES,
   ...EDIT_STATES,
   ...ANATOMY_STATES,
 ];

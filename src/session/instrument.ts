@@ -3,10 +3,17 @@ import { createContext, use } from 'react';
 import { createNoteIdBlockAllocator } from '@/domain/keyboard/noteIds';
 import type { Services } from '@/services/services';
 
+import { createExporter, type Exporter } from './exporter';
 import type { Library } from './library';
 import type { SessionState } from './sessionState';
 import { createSession, type Session } from './sessionStore';
+import { createTakeRecorder, type TakeRecorder } from './takeRecorder';
 import { createTelemetryPoller, type TelemetryPoller } from './telemetryPoller';
+
+export interface TakeControllers {
+  recorder: TakeRecorder;
+  exporter: Exporter;
+}
 
 /** Everything that belongs to one instance: the app, or one of the plug-in views that share a runtime. */
 export interface Instrument {
@@ -14,6 +21,8 @@ export interface Instrument {
   library: Library;
   session: Session;
   telemetryPoller: TelemetryPoller;
+  /** null in the plug-in, where the host records and exports. */
+  takeControllers: TakeControllers | null;
   /** Returns the first of NOTE_ID_BLOCK_LENGTH note ids that no other keyboard of this instance uses. */
   allocateNoteIdBlock: () => number;
 }
@@ -23,11 +32,18 @@ export function createInstrument(
   library: Library,
   initialState: SessionState,
 ): Instrument {
+  const session = createSession(initialState);
   return {
     services,
     library,
-    session: createSession(initialState),
+    session,
     telemetryPoller: createTelemetryPoller(services.engine),
+    takeControllers: services.standalone
+      ? {
+          recorder: createTakeRecorder(services, library, session.store),
+          exporter: createExporter(services.standalone),
+        }
+      : null,
     allocateNoteIdBlock: createNoteIdBlockAllocator(),
   };
 }

@@ -2,6 +2,7 @@ import { DEFAULT_ENGINE_SETTINGS, type EngineSettings } from '@/domain/engine/me
 import type { KnownMidiDevice } from '@/domain/midi/midiDevices';
 import { createPatch, type Patch } from '@/domain/patch/patch';
 import type { Preset } from '@/domain/presets/preset';
+import type { SoundNames } from '@/domain/take/takeDraft';
 import { DEFAULT_TUNING } from '@/domain/tuning/builtInTunings';
 import { DEFAULT_REFERENCE_PITCH_HZ } from '@/domain/tuning/pitch';
 import type { Tuning } from '@/domain/tuning/tuning';
@@ -105,4 +106,8 @@ export function selectPatch(state: Snapshot): Patch {
 /** The tuning that is heard. */
 export function selectAudibleTuning(state: SessionState): Tuning {
   return state.previewTuning ?? state.tuning;
+}
+
+export function selectSoundNames(state: SessionState): SoundNames {
+  return { soundName: selectSound(state).name, tuningName: selectAudibleTuning(state).name };
 }

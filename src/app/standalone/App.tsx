@@ -9,6 +9,7 @@ import { Navigator } from './Navigator';
 import { OpenedFiles } from './OpenedFiles';
 import { Shell } from './Shell';
 import type { AppInstrument } from './startInstrument';
+import { TakeNotifications } from './TakeNotifications';
 import { InstrumentRoot } from '../InstrumentRoot';
 import { NAVIGATION_THEME } from '../ScreenFrame';
 import { TAB_NAMES } from '../tabs';
@@ -34,6 +35,12 @@ export function App({ instrument }: { instrument: AppInstrument }): ReactElement
           </MidiDevicesProvider>
         </Shell>
         <OpenedFiles services={instrument.services.standalone} />
+        <TakeNotifications
+          isExportScreenOpen={activeScreen === 'Export'}
+          onOpenExport={(takeId) =>
+            navigation.navigate('Export', takeId ? { takeId } : undefined, { pop: true })
+          }
+        />
       </InstrumentRoot>
     </NavigationContainer>
   );

@@ -1,3 +1,4 @@
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +7,9 @@ import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { colors, spacing } from '@/components/theme';
+import { formatClockTime } from '@/domain/take/take';
 import type { TabName } from '@/screens/navigation';
+import { useRecorderState } from '@/session/useTakes';
 
 import { TAB_ICONS, TAB_NAMES } from '../tabs';
 
@@ -16,26 +19,32 @@ interface TabBarProps {
   onSelect: (tab: TabName) => void;
 }
 
+/** While a take is recorded and another tab is open, the Play tab shows the recording's time. */
 export function TabBar({ activeTab, isRail, onSelect }: TabBarProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const recordingTime = useRecorderState(({ isRecording, elapsedSeconds }) =>
+    isRecording && activeTab !== 'Play' ? formatClockTime(elapsedSeconds) : null,
+  );
   return (
     <View role="tablist" style={[isRail ? styles.rail : styles.bar, { paddingBottom: bottom }]}>
       {TAB_NAMES.map((tab) => {
         const isActive = tab === activeTab;
-        const color = isActive ? 'accent' : 'textTertiary';
+        const showsRecording = tab === 'Play' && recordingTime !== null;
+        const inactiveColor = showsRecording ? 'danger' : 'textTertiary';
+        const color = isActive ? 'accent' : inactiveColor;
         return (
           <Touchable
             key={tab}
             role="tab"
-            label={tab}
+            label={showsRecording ? `${tab}, recording, ${recordingTime}` : tab}
             aria-selected={isActive}
             testID={`tab-${tab.toLowerCase()}`}
             style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
             onPress={() => onSelect(tab)}
           >
-            <Icon glyph={TAB_ICONS[tab]} size={22} color={color} />
-            <Text variant="caption" color={color} numberOfLines={1}>
-              {tab}
+            <Icon glyph={showsRecording ? CircleDot : TAB_ICONS[tab]} size={22} color={color} />
+            <Text variant="caption" color={color} isNumeric numberOfLines={1}>
+              {showsRecording ? recordingTime : tab}
             </Text>
           </Touchable>
         );

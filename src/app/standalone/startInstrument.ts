@@ -14,5 +14,10 @@ export function startInstrument(services: AppServices): AppInstrument {
   sendSession(services.engine, store.getState());
   connectEngine(services.engine, store);
   persistSession(store, library, services.standalone.subscribeToLifecycle);
+
+  const { recorder, exporter } = instrument.takeControllers!;
+  services.standalone.subscribeToLifecycle(recorder.handleLifecycleEvent);
+  services.standalone.subscribeToLifecycle(exporter.handleLifecycleEvent);
+  exporter.deleteExports();
   return { ...instrument, services };
 }

@@ -4,9 +4,15 @@ import Svg, { Circle, G, Line, Polygon, Text as SvgText } from 'react-native-svg
 import { clamp } from '@/domain/math';
 import { OCTAVE_CENTS, SEMITONE_CENTS } from '@/domain/tuning/cents';
 import { getStepKind, getStepLabel, hasNoteNames, type LabeledScale } from '@/domain/tuning/labels';
-import { computeStepCents, getPeriodCents, getStepCount, getStepDegree } from '@/domain/tuning/scale';
+import {
+  computePeriodFraction,
+  computeStepCents,
+  getPeriodCents,
+  getStepCount,
+  getStepDegree,
+} from '@/domain/tuning/scale';
 
-import { computePeriodFraction, computeStepColor } from './pitchColor';
+import { computeStepColor } from './pitchColor';
 import { colors, fonts } from '../theme';
 
 interface PitchWheelProps {

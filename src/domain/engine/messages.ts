@@ -76,6 +76,10 @@ export function encodeNoteOff(noteId: number): Message {
   return [MessageType.noteOff, noteId, 0, 0];
 }
 
+export function encodeRecording(isRecording: boolean): Message {
+  return [MessageType.setRecording, Number(isRecording), 0, 0];
+}
+
 export function encodeMidiBytes(sourceIndex: number, bytes: Iterable<number>): Message {
   return [MessageType.midiBytes, sourceIndex, ...bytes];
 }

@@ -50,6 +50,11 @@ export function findNearestStep(scale: Scale, cents: number): number {
   return nearestStep;
 }
 
+/** Position of `cents` within the scale's period, in [0, 1). A scale with no period uses the octave. */
+export function computePeriodFraction(scale: Scale, cents: number): number {
+  return computeFlooredModulo(cents / (getPeriodCents(scale) || OCTAVE_CENTS), 1);
+}
+
 export function isOctaveScale(scale: Scale): boolean {
   return areCentsEqual(getPeriodCents(scale), OCTAVE_CENTS);
 }

@@ -4,12 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
-import { Stepper } from '@/components/common/Stepper';
+import { OctaveStepper } from '@/components/keyboard/OctaveStepper';
+import { RecordButton } from '@/components/RecordButton';
 import { spacing } from '@/components/theme';
-import { clampPeriodShift, computeFirstStep, computeMaxPeriodShift } from '@/domain/keyboard/periodShift';
-import { formatStepName } from '@/domain/tuning/labels';
 import { useServices } from '@/session/instrument';
-import { selectAudibleTuning } from '@/session/sessionState';
 import { useParameter, useSession, useSessionActions } from '@/session/useSession';
 
 import { KeyboardOptionsSheet } from './KeyboardOptionsSheet';
@@ -39,26 +37,9 @@ function SwitchButton({ isOn, onChange, ...props }: SwitchButtonProps): ReactEle
   );
 }
 
-function OctaveStepper(): ReactElement {
-  const tuning = useSession(selectAudibleTuning);
-  const periodShift = useSession((state) => state.keyboard.periodShift);
-  const { updateKeyboard } = useSessionActions();
-  const maxPeriodShift = computeMaxPeriodShift(tuning);
-  return (
-    <Stepper
-      label="Octave"
-      value={clampPeriodShift(tuning, periodShift)}
-      valueText={formatStepName(tuning, computeFirstStep(tuning, periodShift))}
-      min={-maxPeriodShift}
-      max={maxPeriodShift}
-      testID="octave"
-      onChange={(value) => updateKeyboard({ periodShift: value })}
-    />
-  );
-}
-
 /** The row above the keyboard. `children` fill the space between its two groups of buttons. */
 export function PlayToolbar({ children }: { children?: ReactNode }): ReactElement {
+  const { standalone } = useServices();
   const isHoldEnabled = useSession((state) => state.isHoldEnabled);
   const isArpEnabled = useParameter('arpEnabled') === 1;
   const { setHold, setParameter } = useSessionActions();
@@ -73,8 +54,9 @@ export function PlayToolbar({ children }: { children?: ReactNode }): ReactElemen
         testID="arp"
         onChange={(isOn) => setParameter('arpEnabled', Number(isOn))}
       />
+      {standalone && <RecordButton testID="record" />}
       <View style={styles.middle}>{children}</View>
-      <OctaveStepper />
+      <OctaveStepper testID="octave" />
       <IconButton
         label="Keyboard options"
         icon={KeyboardIcon}

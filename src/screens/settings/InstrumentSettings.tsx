@@ -15,6 +15,7 @@ import {
   type KeyMapping,
   type QualityMode,
 } from '@/domain/engine/protocol';
+import { QUALITY_LABELS } from '@/domain/engine/qualityLabels';
 import {
   getEffectiveKeyMapping,
   getMpeSettings,
@@ -41,13 +42,13 @@ const KEY_MAPPING_TEXTS: Record<KeyMapping, OptionText> = {
   },
 };
 
-const QUALITY_TEXTS: Record<QualityMode, OptionText> = {
-  liveSafe: { label: 'Live Safe', description: 'Plays fewer voices when the device is busy.' },
-  studio: { label: 'Studio', description: 'Keeps every voice, with cleaner FM, ring and drive.' },
-  offlineHQ: { label: 'Offline HQ', description: 'Plays like Studio, and exports in the finest detail.' },
+const QUALITY_DESCRIPTIONS: Record<QualityMode, string> = {
+  liveSafe: 'Plays fewer voices when the device is busy.',
+  studio: 'Keeps every voice, with cleaner FM, ring and drive.',
+  offlineHQ: 'Plays like Studio, and exports in the finest detail.',
 };
 
-const QUALITY_OPTIONS = QUALITY_MODES.map((value) => ({ value, label: QUALITY_TEXTS[value].label }));
+const QUALITY_OPTIONS = QUALITY_MODES.map((value) => ({ value, label: QUALITY_LABELS[value] }));
 
 /** The settings that belong to one instrument: on the app's Settings screen, and in the plug-in's menu. */
 export function InstrumentSettings({ isFlat }: { isFlat?: boolean }): ReactElement {
@@ -89,7 +90,7 @@ export function InstrumentSettings({ isFlat }: { isFlat?: boolean }): ReactEleme
           onChange={(value) => updateSettings({ qualityMode: value })}
         />
         <Text variant="secondary" color="textSecondary">
-          {QUALITY_TEXTS[qualityMode].description}
+          {QUALITY_DESCRIPTIONS[qualityMode]}
         </Text>
         <SettingRow label="Maximum voices">
           <Stepper
