@@ -5,6 +5,7 @@ import { FACTORY_PRESETS } from '@/domain/presets/factoryPresets';
 import { findBuiltInTuning } from '@/domain/tuning/builtInTunings';
 import { findPreset, insertPreset, listUserPresets } from '@/storage/presets';
 import { measurePitchHz } from '@dev/testing/audioAnalysis';
+import { createFingers } from '@dev/testing/keyboardDriver';
 import {
   captureAudio,
   openApp,
@@ -42,8 +43,8 @@ test('acceptance check 2: saving a changed factory preset creates a user preset 
   const [factoryPreset] = FACTORY_PRESETS;
   await openApp(page, { isFirstLaunch: true });
   await tap(page, 'tab-edit', 'chip-filter', 'knob-filterCutoffHz-value');
-  await submitPrompt(page, '777');
-  await tap(page, 'save');
+  await page.getByTestId('value-input').fill('777');
+  await tap(page, 'sheet-confirm', 'save');
   await submitPrompt(page, 'Mine');
   await expect(page.getByTestId('sound-name')).toHaveText('Mine');
   const database = await readLibrary(page);
@@ -71,8 +72,7 @@ test('a preset with no tuning keeps the current tuning', async ({ page }) => {
   await expect(page.getByTestId('sound-name')).toHaveText('Soft Keys');
   await expect(page.getByTestId('tuning-button')).toContainText('19-EDO');
   // Key 67 is step 19.
-  await page.getByTestId('keyboard-key-19').hover({ force: true, position: { x: 20, y: 130 } });
-  await page.mouse.down();
+  await (await createFingers(page)).press(19);
   expect(measurePitchHz(await captureAudio(page))).toBeCloseTo(261.6256, 1);
 });
 

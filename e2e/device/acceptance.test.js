@@ -17,15 +17,15 @@ async function tap(...testIds) {
   }
 }
 
-async function submitPrompt(text) {
-  await waitUntilVisible(by.id('prompt-input'));
-  await findById('prompt-input').replaceText(text);
+async function submitPrompt(text, inputId = 'prompt-input') {
+  await waitUntilVisible(by.id(inputId));
+  await findById(inputId).replaceText(text);
   await tap('sheet-confirm');
 }
 
 async function saveSoundWithCutoff(name, cutoffText) {
   await tap('tab-edit', 'chip-filter', 'knob-filterCutoffHz-value');
-  await submitPrompt(cutoffText);
+  await submitPrompt(cutoffText, 'value-input');
   await tap('save');
   await submitPrompt(name);
 }
