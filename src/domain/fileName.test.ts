@@ -4,6 +4,7 @@ test.each([
   ['Soft Keys', 'Soft Keys.wav'],
   ['../a/b:c?', '-a-b-c-.wav'],
   ['100% #1', '100- -1.wav'],
+  ['Pad [2]', 'Pad -2-.wav'],
   [' . ', 'Untitled.wav'],
 ])('%s becomes %s', (text, fileName) => {
   expect(createFileName(text, 'wav')).toBe(fileName);

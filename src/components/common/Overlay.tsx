@@ -21,7 +21,8 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   const [layers, setLayers] = useState<Layers>(new Map());
   return (
     <OverlayContext value={setLayers}>
-      <View aria-hidden={layers.size > 0} style={styles.content}>
+      {/* If it were flattened, each change of aria-hidden would detach and reinsert every native view. */}
+      <View collapsable={false} aria-hidden={layers.size > 0} style={styles.content}>
         {children}
       </View>
       {[...layers].map(([id, layer]) => (

@@ -94,7 +94,8 @@ export function ScrollStrip({
     <GestureDetector gesture={pan}>
       <View
         accessible
-        role="slider"
+        // On iOS, role="slider" sets no trait, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label="Keyboard position"
         aria-valuemin={0}
         aria-valuemax={lastIndex}
