@@ -6,7 +6,7 @@ import type { SessionActions } from '@/session/sessionStore';
 import { renameTake, saveTake } from '@/storage/takes';
 
 import type { ScreenState } from './screenState';
-import { limitStorage, openExport, typeSeconds } from '../testing/exportDriver';
+import { limitStorage, openExport, recordNote, refuseTakeWrites, typeSeconds } from '../testing/exportDriver';
 import { createFingers } from '../testing/keyboardDriver';
 import { tap } from '../testing/previewDriver';
 import { createTestRecording, type TestNote } from '../testing/testTakes';
@@ -62,12 +62,6 @@ function createExportState(name: string, prepare?: (page: Page) => Promise<void>
   };
 }
 
-async function recordNote(page: Page): Promise<void> {
-  await tap(page, 'record');
-  await (await createFingers(page)).tap(0);
-  await page.getByTestId('record').getByText('0:01').waitFor();
-}
-
 export const EXPORT_STATES: ScreenState[] = [
   { name: 'record-playing', prepare: recordNote },
   {
@@ -83,6 +77,15 @@ export const EXPORT_STATES: ScreenState[] = [
       await recordNote(page);
       await tap(page, 'record');
       await page.getByTestId('toast').waitFor();
+    },
+  },
+  {
+    name: 'export-unsaved-take',
+    editLibrary: refuseTakeWrites,
+    prepare: async (page) => {
+      await recordNote(page);
+      await tap(page, 'record');
+      await openExport(page);
     },
   },
   { name: 'export-no-takes', prepare: openExport },

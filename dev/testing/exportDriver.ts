@@ -1,6 +1,10 @@
-// Drives the preview's Export screen.
+// Drives the preview's record button and Export screen.
 import type { Page } from '@playwright/test';
+import { sql } from 'drizzle-orm';
 
+import type { Database } from '@/services/services';
+
+import { createFingers } from './keyboardDriver';
 import { tap } from './previewDriver';
 
 export function openExport(page: Page): Promise<void> {
@@ -18,4 +22,18 @@ export async function limitStorage(page: Page, freeByteCount: number): Promise<v
   await page.addInitScript(
     `navigator.storage.estimate = async () => ({ quota: ${freeByteCount}, usage: 0 });`,
   );
+}
+
+/** Makes every write of a take fail, as it does on full storage. */
+export function refuseTakeWrites(database: Database): void {
+  database.run(sql`create trigger refuse_takes before insert on takes begin select raise(fail, 'full'); end`);
+}
+
+/** Starts recording on Play, plays step 0, and returns after at least 1 s with the recording still running. */
+export async function recordNote(page: Page): Promise<void> {
+  await tap(page, 'record');
+  const fingers = await createFingers(page);
+  await fingers.press(0);
+  await page.getByTestId('record').filter({ hasNotText: '0:00' }).waitFor();
+  await fingers.release(0);
 }

@@ -3,13 +3,14 @@ import Square from 'lucide-react-native/icons/square';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { formatClockTime } from '@/domain/take/take';
+import { useServices } from '@/session/instrument';
+import { useRecorderState, useTakeControllers } from '@/session/useTakes';
+
 import { Icon } from './common/Icon';
 import { Text } from './common/Text';
 import { Touchable } from './common/Touchable';
 import { colors, radius } from './theme';
-import { formatClockTime } from '@/domain/take/take';
-import { useServices } from '@/session/instrument';
-import { useRecorderState, useTakeControllers } from '@/session/useTakes';
 
 /** Standalone only. It keeps its size while recording, so that no control moves under a finger. */
 export function RecordButton({ testID }: { testID: string }): ReactElement {

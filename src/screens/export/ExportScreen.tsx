@@ -40,7 +40,7 @@ function NoTakes(): ReactElement {
     <EmptyState
       icon={CircleDot}
       title="Record your first take"
-      message="Play something with the record button on, and it will be waiting here to hear again and export."
+      message="Tap the record button and play. Your take will be waiting here."
       testID="no-takes"
     >
       <Button

@@ -80,7 +80,7 @@ function describeShortage({ byteCount, freeByteCount }: StateWithStatus<'storage
 }
 
 interface ExportStatusProps {
-  /** null hides the button that starts an export. */
+  /** null if there is nothing to export. */
   startButton: ReactElement | null;
 }
 

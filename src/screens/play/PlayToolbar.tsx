@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
+import { useLayoutClass } from '@/components/common/LayoutRoot';
 import { OctaveStepper } from '@/components/keyboard/OctaveStepper';
 import { RecordButton } from '@/components/RecordButton';
 import { spacing } from '@/components/theme';
@@ -21,6 +22,7 @@ interface SwitchButtonProps {
 
 function SwitchButton({ isOn, onChange, ...props }: SwitchButtonProps): ReactElement {
   const { haptics } = useServices();
+  const { isShort } = useLayoutClass();
   const handlePress = (): void => {
     haptics.playDetent();
     onChange(!isOn);
@@ -30,7 +32,7 @@ function SwitchButton({ isOn, onChange, ...props }: SwitchButtonProps): ReactEle
       role="switch"
       aria-checked={isOn}
       variant={isOn ? 'primary' : 'secondary'}
-      style={styles.switch}
+      style={[styles.switch, isShort && styles.narrowSwitch]}
       onPress={handlePress}
       {...props}
     />
@@ -72,5 +74,6 @@ export function PlayToolbar({ children }: { children?: ReactNode }): ReactElemen
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   switch: { flexBasis: 58, flexShrink: 1, paddingHorizontal: spacing.xs },
+  narrowSwitch: { flexBasis: 'auto', flexShrink: 0 },
   middle: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
 });
