@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayoutClass } from '@/components/common/LayoutRoot';
 import type { MenuItem } from '@/components/common/MenuSheet';
+import { MultitouchContext } from '@/components/common/Touchable';
 import type { PageName, RootParams, TabName } from '@/screens/navigation';
 
 import { Header } from './Header';
@@ -56,12 +57,14 @@ export function Shell({ activeScreen, navigation, children }: ShellProps): React
     >
       {hasRail && tabBar}
       <View style={[styles.column, { paddingBottom }]}>
-        <Header
-          isSingleRow={hasRail}
-          menuItems={pageItems}
-          onPressName={openPicker}
-          onPressTuning={() => openTab('Tuning')}
-        />
+        <MultitouchContext value>
+          <Header
+            isSingleRow={hasRail}
+            menuItems={pageItems}
+            onPressName={openPicker}
+            onPressTuning={() => openTab('Tuning')}
+          />
+        </MultitouchContext>
         <View style={styles.column}>{children}</View>
         {activeTab !== null && activeTab !== 'Play' && MiniKeyboard && <MiniKeyboard />}
         {!hasRail && tabBar}

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -28,6 +28,8 @@ export interface SheetProps {
 
 /** A bottom sheet that is open while it is mounted. Its content scrolls and avoids the software keyboard. */
 export function Sheet(props: SheetProps): ReactElement {
+  // KeyboardAvoidingView ignores a keyboard that is already open. This runs before the content mounts.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Overlay>
       <SheetLayer {...props} />

@@ -1,9 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { DISABLED_OPACITY, PRESSED_OPACITY, TOUCH_TARGET_SIZE } from '../theme';
+import { MultitouchPressable, type MultitouchPressableProps } from './MultitouchPressable';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+/**
+ * True around controls that are used while keys are held. Do not provide it inside React Native's own
+ * scroll views, where on Android a tap that stops a fling would press the control.
+ */
+export const MultitouchContext = createContext(false);
+
+export interface TouchableProps extends Omit<MultitouchPressableProps, 'style' | 'children'> {
   /** What a screen reader announces. */
   label: string;
   style?: StyleProp<ViewStyle>;
@@ -18,8 +25,9 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps): ReactElement {
+  const PressableView = use(MultitouchContext) ? MultitouchPressable : Pressable;
   return (
-    <Pressable
+    <PressableView
       role={role}
       aria-label={label}
       disabled={disabled}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayoutClass } from '@/components/common/LayoutRoot';
+import { MultitouchContext } from '@/components/common/Touchable';
 import { useSize } from '@/components/common/useSize';
 import { Keyboard } from '@/components/keyboard/Keyboard';
 import { spacing } from '@/components/theme';
@@ -17,7 +18,9 @@ export function PlayScreen(): ReactElement {
       {size.width > 0 && (
         <>
           <View style={[styles.controls, isShort && styles.shortControls]}>
-            <PlayControls {...size} />
+            <MultitouchContext value>
+              <PlayControls {...size} />
+            </MultitouchContext>
           </View>
           <View style={[styles.keyboardArea, isTablet && styles.tabletKeyboardArea]}>
             <Keyboard testID="keyboard" style={styles.keyboard} />

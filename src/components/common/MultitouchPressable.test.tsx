@@ -1,0 +1,52 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { fireGesture } from '@dev/testing/gestures';
+
+import { MultitouchPressable } from './MultitouchPressable';
+
+afterEach(() => jest.restoreAllMocks());
+
+function renderOnAndroid() {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const onPress = jest.fn();
+  render(<MultitouchPressable testID="button" onPress={onPress} />);
+  return onPress;
+}
+
+/** The first finger reaches both the responder system and the gesture. */
+function tapWithFirstFinger() {
+  fireEvent(screen.getByTestId('button'), 'pressIn');
+  fireEvent.press(screen.getByTestId('button'));
+  fireGesture('button-tap');
+}
+
+/** A later finger reaches only the gesture. */
+const tapWithSecondFinger = () => fireGesture('button-tap');
+
+test('a second finger presses the button', () => {
+  const onPress = renderOnAndroid();
+  tapWithSecondFinger();
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('a first finger presses the button once', () => {
+  const onPress = renderOnAndroid();
+  tapWithFirstFinger();
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('a second finger presses the button after a first finger has', () => {
+  const onPress = renderOnAndroid();
+  tapWithFirstFinger();
+  tapWithSecondFinger();
+  expect(onPress).toHaveBeenCalledTimes(2);
+});
+
+test('a failed tap does not press the button', () => {
+  const onPress = renderOnAndroid();
+  fireGestureHandler(getByGestureTestId('button-tap'), [{ state: State.BEGAN }, { state: State.FAILED }]);
+  expect(onPress).not.toHaveBeenCalled();
+});
