@@ -5,6 +5,7 @@ import { openDatabaseSync } from 'expo-sqlite';
 import type { DatabaseAccess } from '@/services/services';
 import type { Unsubscribe } from '@/services/unsubscribe';
 
+import { createFinalizingClient } from './sqliteClient';
 import type { SynthLibraryModule } from '../../modules/synth/src/expoModules';
 
 const DATABASE_FILE_NAME = 'library.db';
@@ -16,7 +17,10 @@ export function createDatabaseAccess(
   const sharedLibrary = requireOptionalNativeModule<SynthLibraryModule>('SynthLibrary');
   return {
     // expo-sqlite returns one connection per file, so plug-in instances share it.
-    open: () => drizzle(openDatabaseSync(DATABASE_FILE_NAME, {}, sharedLibrary?.prepareDirectory())),
+    open: () => {
+      const connection = openDatabaseSync(DATABASE_FILE_NAME, {}, sharedLibrary?.prepareDirectory());
+      return drizzle(createFinalizingClient(connection));
+    },
     notifyWrite: () => sharedLibrary?.notifyWrite(),
     subscribeToExternalWrites: (listener) => {
       if (!sharedLibrary) return () => {};
