@@ -62,6 +62,8 @@ function listApiFunctions(sources: Map<string, string>): string[] {
 /** Compiles one translation unit, since starting the compiler takes seconds. */
 async function compileEngine(sources: Map<string, string>): Promise<Uint8Array> {
   const { commands } = await import('@yowasp/clang');
+  // With no arguments it only loads the compiler, which would otherwise report progress on standard output.
+  await commands['clang++'](undefined, {}, { fetchProgress: () => {} });
   const includeLines = [...sources.keys()]
     .filter((sourcePath) => sourcePath.endsWith('.cpp'))
     .map((sourcePath) => `#include "${sourcePath}"\n`);
@@ -70,7 +72,6 @@ async function compileEngine(sources: Map<string, string>): Promise<Uint8Array> 
   const output = await commands['clang++'](
     [...COMPILER_FLAGS, ...exportFlags, 'unity.cpp', '-o', 'engine.wasm'],
     tree,
-    { fetchProgress: () => {} },
   );
   return output?.['engine.wasm'] as Uint8Array;
 }

@@ -15,8 +15,7 @@ import type { TabName } from '@/screens/navigation';
 
 import { PluginShell } from './PluginShell';
 import { renderScreenFrame } from '../ScreenFrame';
-import { TAB_SCREENS } from '../screenTable';
-import { TAB_NAMES } from '../tabs';
+import { TAB_NAMES, TAB_SCREENS } from '../tabs';
 
 type TabViewProps = TabRouterOptions &
   DefaultNavigatorOptions<

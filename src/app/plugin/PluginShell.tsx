@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLayoutClass, type LayoutClass } from '@/components/common/LayoutRoot';
 import { Segmented } from '@/components/common/Segmented';
+import { MiniKeyboard } from '@/components/keyboard/MiniKeyboard';
 import { spacing, TOUCH_TARGET_SIZE } from '@/components/theme';
 import { VoiceBadge } from '@/components/VoiceBadge';
 import type { TabName, TabParams } from '@/screens/navigation';
@@ -12,7 +13,6 @@ import { PluginMenu } from './PluginMenu';
 import { SlotToggle } from '../header/SlotToggle';
 import { SoundNameButton } from '../header/SoundNameButton';
 import { TuningButton } from '../header/TuningButton';
-import { MINI_KEYBOARD as MiniKeyboard } from '../screenTable';
 import { TAB_NAMES } from '../tabs';
 
 const MIN_WIDTH_FOR_TAB_NAMES = 900;
@@ -72,7 +72,7 @@ export function PluginShell({ activeTab, onNavigate, children }: PluginShellProp
         )}
         <View style={styles.column}>{children}</View>
         {/* A host shows its own keyboard, so a short view spends no height on a second one. */}
-        {activeTab !== 'Play' && !layoutClass.isShort && MiniKeyboard && <MiniKeyboard />}
+        {activeTab !== 'Play' && !layoutClass.isShort && <MiniKeyboard />}
       </View>
     </View>
   );

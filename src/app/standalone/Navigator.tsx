@@ -2,12 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
-import type { PageName, RootParams, TabParams } from '@/screens/navigation';
+import { ExportScreen } from '@/screens/export/ExportScreen';
+import type { RootParams, TabParams } from '@/screens/navigation';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 
-import { PAGE_SCREENS } from './pageTable';
 import { renderScreenFrame } from '../ScreenFrame';
-import { TAB_SCREENS } from '../screenTable';
-import { TAB_NAMES } from '../tabs';
+import { TAB_NAMES, TAB_SCREENS } from '../tabs';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 const Stack = createNativeStackNavigator<RootParams>();
@@ -25,7 +25,7 @@ function TabNavigator(): ReactElement {
       tabBar={() => null}
     >
       {TAB_NAMES.map((name) => (
-        <Tabs.Screen key={name} name={name} component={TAB_SCREENS[name]!} />
+        <Tabs.Screen key={name} name={name} component={TAB_SCREENS[name]} />
       ))}
     </Tabs.Navigator>
   );
@@ -35,9 +35,8 @@ export function Navigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenFrame}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      {Object.entries(PAGE_SCREENS).map(([name, component]) => (
-        <Stack.Screen key={name} name={name as PageName} component={component} />
-      ))}
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
     </Stack.Navigator>
   );
 }

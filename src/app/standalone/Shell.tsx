@@ -8,11 +8,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayoutClass } from '@/components/common/LayoutRoot';
 import type { MenuItem } from '@/components/common/MenuSheet';
 import { MultitouchContext } from '@/components/common/Touchable';
+import { MiniKeyboard } from '@/components/keyboard/MiniKeyboard';
 import type { PageName, RootParams, TabName } from '@/screens/navigation';
 
 import { Header } from './Header';
 import { TabBar } from './TabBar';
-import { MINI_KEYBOARD as MiniKeyboard } from '../screenTable';
 
 interface ShellProps {
   activeScreen: TabName | PageName;
@@ -66,7 +66,7 @@ export function Shell({ activeScreen, navigation, children }: ShellProps): React
           />
         </MultitouchContext>
         <View style={styles.column}>{children}</View>
-        {activeTab !== null && activeTab !== 'Play' && MiniKeyboard && <MiniKeyboard />}
+        {activeTab !== null && activeTab !== 'Play' && <MiniKeyboard />}
         {!hasRail && tabBar}
       </View>
     </View>
