@@ -23,6 +23,8 @@ export class HostedInstance {
     sampleRateHz: number,
   ) {
     this.liveEngine = new LiveEngine(wasm, sampleRateHz);
+    // As synth_bridge_create_instance does on a phone.
+    this.call('synth_load_factory_preset', 0);
   }
 
   automate(address: number, value: number): void {

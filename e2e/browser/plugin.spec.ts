@@ -1,4 +1,5 @@
 import { createPatch } from '@/domain/patch/patch';
+import { FACTORY_PRESETS } from '@/domain/presets/factoryPresets';
 import { insertPreset } from '@/storage/presets';
 import { readProperty } from '@/storage/properties';
 import { measurePitchHz } from '@dev/testing/audioAnalysis';
@@ -53,8 +54,9 @@ test('a sound saved in one instance appears in the library of the other, and onl
   const [first, second] = [getTrack(page, 1), getTrack(page, 2)];
   await tap(second, 'tab-library', 'filter-user');
   await tap(first, 'header-menu', 'menu-save', 'sheet-confirm');
-  await expect(first.getByTestId('toast')).toHaveText('Saved “New sound”');
-  await expect(second.getByTestId('preset-name')).toHaveText(['New sound']);
+  const expectedName = `${FACTORY_PRESETS[0].name} 2`;
+  await expect(first.getByTestId('toast')).toHaveText(`Saved “${expectedName}”`);
+  await expect(second.getByTestId('preset-name')).toHaveText([expectedName]);
 });
 
 test("an instance does not write the app's session", async ({ page }) => {

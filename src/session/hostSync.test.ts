@@ -39,9 +39,9 @@ function measureKeyHz(instance, key) {
   return measurePitchHz(left);
 }
 
-test('a new instance is not modified', () => {
+test('a new instance has the first factory preset, unmodified', () => {
   expect(selectSound(openView(createInstance()).getState())).toMatchObject({
-    name: 'New sound',
+    name: FACTORY_PRESETS[0].name,
     isModified: false,
   });
 });
@@ -49,7 +49,7 @@ test('a new instance is not modified', () => {
 test('a reopened project has the whole session', () => {
   const instance = createInstance();
   const { actions, getState } = openView(instance);
-  actions.loadPreset(FACTORY_PRESETS[0]);
+  actions.loadPreset(FACTORY_PRESETS[1]);
   actions.setParameter('filterResonance', 0.123);
   actions.selectSlot('B');
   actions.setTuning(findBuiltInTuning('19-edo'));
@@ -96,6 +96,47 @@ test('a drag is reported as touch, values and release', () => {
   ]);
 });
 
+describe('during a drag', () => {
+  function startDrag() {
+    const instance = createInstance();
+    const view = openView(instance);
+    view.actions.beginGesture();
+    view.actions.setParameter('filterCutoffHz', 800);
+    return { instance, ...view };
+  }
+
+  test("the host's value does not move the control", () => {
+    const { instance, getState } = startDrag();
+    instance.automate(CUTOFF_ADDRESS, 500);
+    expect(selectPatch(getState()).params.filterCutoffHz).toBe(800);
+  });
+
+  test("the host's value does not outlast the release", () => {
+    const { instance, actions } = startDrag();
+    instance.automate(CUTOFF_ADDRESS, 500);
+    actions.endGesture();
+    expect(selectPatch(openView(reopenProject(instance)).getState()).params.filterCutoffHz).toBe(800);
+  });
+
+  test("a preset from the host's menu releases the parameter", () => {
+    const { instance } = startDrag();
+    instance.selectFactoryPreset(1);
+    expect(instance.recordedEdits.at(-1).phase).toBe('release');
+  });
+});
+
+test("a preset from the host's menu ends a tuning preview in the engine", () => {
+  const saveAfterPreview = (previewTuning) => {
+    const instance = createInstance();
+    const { actions } = openView(instance);
+    actions.setTuning(findBuiltInTuning('24-edo'));
+    actions.setPreviewTuning(previewTuning);
+    instance.selectFactoryPreset(FACTORY_PRESETS.findIndex(({ tuning }) => tuning === null));
+    return instance.saveState();
+  };
+  expect(saveAfterPreview(findBuiltInTuning('19-edo'))).toEqual(saveAfterPreview(null));
+});
+
 test('closing the view during a drag releases the parameter', () => {
   const instance = createInstance();
   const { actions, close } = openView(instance);
@@ -135,7 +176,7 @@ test('a keyboard mapping restores with no library and no view', () => {
 test('corrupt state leaves the session unchanged', () => {
   const instance = createInstance();
   const { actions, getState } = openView(instance);
-  actions.loadPreset(FACTORY_PRESETS[0]);
+  actions.loadPreset(FACTORY_PRESETS[1]);
   const state = getState();
   instance.restoreState(createInstance().saveState().slice(0, -1));
   expect(getState()).toBe(state);
