@@ -2,11 +2,13 @@ import { createPluginHost, POLL_INTERVAL_MS } from './pluginHost';
 
 function setUp() {
   const revisions = { state: 4, parameters: 9 };
+  const writtenTexts = [];
   const binding = {
     getHostStateRevision: () => revisions.state,
     getHostParameterRevision: () => revisions.parameters,
+    writeSession: (_instanceId, sessionText) => writtenTexts.push(sessionText),
   };
-  return { revisions, host: createPluginHost(binding, {}, 1), changes: [] };
+  return { revisions, host: createPluginHost(binding, {}, 1), changes: [], writtenTexts };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -30,6 +32,16 @@ test('a state restored while the view was mounting is reported', () => {
   host.subscribeToChanges((change) => changes.push(change));
   jest.advanceTimersByTime(POLL_INTERVAL_MS);
   expect(changes).toEqual(['state']);
+});
+
+test('the view cannot overwrite a restored state before it has been told of it', () => {
+  const { revisions, host, writtenTexts } = setUp();
+  host.subscribeToChanges(() => {});
+  revisions.state += 1;
+  host.writeSession('before the poll');
+  jest.advanceTimersByTime(POLL_INTERVAL_MS);
+  host.writeSession('after the poll');
+  expect(writtenTexts).toEqual(['after the poll']);
 });
 
 test('unsubscribing stops the polling', () => {

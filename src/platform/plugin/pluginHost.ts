@@ -14,21 +14,24 @@ export function createPluginHost(binding: Synth, plugin: SynthPluginModule, inst
     state: binding.getHostStateRevision(instanceId),
     parameters: binding.getHostParameterRevision(instanceId),
   });
-  // Read before any snapshot, so that a change between a snapshot and a subscription is reported.
-  const initialRevisions = readRevisions();
+  // As of the last poll. First read before any snapshot, so that a change between a snapshot and
+  // a subscription is reported.
+  let revisions = readRevisions();
 
   return {
     readSnapshot: () => ({
       ...binding.readHostState(instanceId),
       parameterValues: binding.readParameters(instanceId, addresses),
     }),
-    writeSession: (sessionText) => binding.writeSession(instanceId, sessionText),
+    writeSession: (sessionText) => {
+      // A state that the host set after the last poll is newer than the view's session.
+      if (readRevisions().state === revisions.state) binding.writeSession(instanceId, sessionText);
+    },
     reportEdit: (address, value, phase) =>
       logFailure('reportEdit', plugin.reportEdit(instanceId, address, value, phase)),
     reportAllValuesChanged: () =>
       logFailure('reportAllValuesChanged', plugin.reportAllValuesChanged(instanceId)),
     subscribeToChanges: (listener) => {
-      let revisions = initialRevisions;
       const timer = setInterval(() => {
         const previousRevisions = revisions;
         revisions = readRevisions();
