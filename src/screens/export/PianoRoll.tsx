@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import type { Size } from '@/components/common/useSize';
 import { computePeriodColor } from '@/components/pitch/pitchColor';
+import type { Size } from '@/domain/geometry';
 import { clamp } from '@/domain/math';
 import { ROLL_COLUMN_COUNT, ROLL_ROW_COUNT, type RollBar } from '@/domain/take/pianoRoll';
 

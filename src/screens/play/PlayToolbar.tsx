@@ -42,13 +42,14 @@ function SwitchButton({ isOn, onChange, ...props }: SwitchButtonProps): ReactEle
 /** The row above the keyboard. `children` fill the space between its two groups of buttons. */
 export function PlayToolbar({ children }: { children?: ReactNode }): ReactElement {
   const { standalone } = useServices();
+  const { isShort } = useLayoutClass();
   const isHoldEnabled = useSession((state) => state.isHoldEnabled);
   const isArpEnabled = useParameter('arpEnabled') === 1;
   const { setHold, setParameter } = useSessionActions();
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
 
   return (
-    <View style={styles.toolbar}>
+    <View style={[styles.toolbar, isShort && styles.denseToolbar]}>
       <SwitchButton label="Hold" isOn={isHoldEnabled} testID="hold" onChange={setHold} />
       <SwitchButton
         label="Arp"
@@ -73,7 +74,8 @@ export function PlayToolbar({ children }: { children?: ReactNode }): ReactElemen
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  switch: { flexBasis: 58, flexShrink: 1, paddingHorizontal: spacing.xs },
-  narrowSwitch: { flexBasis: 'auto', flexShrink: 0 },
+  denseToolbar: { gap: 3 },
+  switch: { flexBasis: 58, flexShrink: 1, paddingHorizontal: 0 },
+  narrowSwitch: { flexBasis: 'auto', flexShrink: 0, paddingHorizontal: spacing.xs },
   middle: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
 });
