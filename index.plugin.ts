@@ -1,3 +1,5 @@
+import '@/platform/plugin/configureArktype';
+
 import { registerRootComponent } from 'expo';
 import { createElement, useState, type ReactElement } from 'react';
 
