@@ -38,3 +38,9 @@ test('a settings change sends only that setting', () => {
     [MessageType.setSetting, SettingId.maxVoices, 4, 0],
   ]);
 });
+
+test("Keep tuning reaches the engine, which loads the host's presets", () => {
+  expect(collectMessages((actions) => actions.setTuningKept(true))).toEqual([
+    [MessageType.setSetting, SettingId.keepTuning, 1, 0],
+  ]);
+});

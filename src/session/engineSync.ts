@@ -29,6 +29,10 @@ function encodeHold(state: SessionState): Message {
   return encodeSetting('hold', Number(state.isHoldEnabled));
 }
 
+function encodeKeepTuning(state: SessionState): Message {
+  return encodeSetting('keepTuning', Number(state.isTuningKept));
+}
+
 function encodePatchChange(state: SessionState, previous: SessionState): Message[] {
   const patch = selectPatch(state);
   const previousPatch = selectPatch(previous);
@@ -55,6 +59,7 @@ export function sendSession(engine: SynthEngine, state: SessionState): void {
   const messages = [
     ...encodeSettings(state.settings),
     encodeHold(state),
+    encodeKeepTuning(state),
     encodeSessionTuning(state),
     encodePatch(selectPatch(state)),
   ];
@@ -66,6 +71,7 @@ export function connectEngine(engine: SynthEngine, store: StoreApi<SessionState>
   return store.subscribe((state, previous) => {
     const messages = [...encodeSettingsChange(state, previous), ...encodePatchChange(state, previous)];
     if (state.isHoldEnabled !== previous.isHoldEnabled) messages.push(encodeHold(state));
+    if (state.isTuningKept !== previous.isTuningKept) messages.push(encodeKeepTuning(state));
     if (
       selectAudibleTuning(state) !== selectAudibleTuning(previous) ||
       state.referencePitchHz !== previous.referencePitchHz

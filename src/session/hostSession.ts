@@ -63,11 +63,10 @@ function parseSessionText(sessionText: string): SessionState {
     : restoreSession({ ...stored, midiDevices: [] });
 }
 
-/** The engine loads a host's preset with its tuning, whatever Keep tuning says. */
-function loadHostPreset(state: SessionState, presetIndex: number): SessionState {
+function loadHostPreset(state: SessionState, presetIndex: number, isTuningKept: boolean): SessionState {
   const preset = FACTORY_PRESETS[presetIndex];
   return preset
-    ? { ...loadPreset({ ...state, isTuningKept: false }, preset), isTuningKept: state.isTuningKept }
+    ? { ...loadPreset({ ...state, isTuningKept }, preset), isTuningKept: state.isTuningKept }
     : state;
 }
 
@@ -82,9 +81,12 @@ export function getHostChangedValues(
 }
 
 export function createHostSession(snapshot: HostSnapshot): SessionState {
-  const state = [snapshot.tuningPresetIndex, snapshot.presetIndex].reduce(
-    loadHostPreset,
+  // The engine has applied Keep tuning: tuningPresetIndex names only a preset whose tuning it loaded.
+  const tunedState = loadHostPreset(
     parseSessionText(snapshot.sessionText),
+    snapshot.tuningPresetIndex,
+    false,
   );
+  const state = loadHostPreset(tunedState, snapshot.presetIndex, true);
   return setParameters(state, getHostChangedValues(state, snapshot));
 }

@@ -158,6 +158,15 @@ test("presets from the host's menu show their name and the latest tuning when th
   });
 });
 
+test("Keep tuning applies to a preset from the host's menu", () => {
+  const instance = createInstance();
+  const { actions, getState } = openView(instance);
+  actions.setTuning(findBuiltInTuning('12-tet'));
+  actions.setTuningKept(true);
+  instance.selectFactoryPreset(FACTORY_PRESETS.findIndex(({ tuning }) => tuning?.id === '31-edo'));
+  expect(getState().tuning.id).toBe('12-tet');
+});
+
 test('a keyboard mapping restores with no library and no view', () => {
   const readCase = (fileName) => readFileSync(`src/domain/tuning/fixtures/${fileName}`, 'utf8');
   const tuning = {

@@ -63,6 +63,8 @@ export const SettingId = {
   bendRangeSemitones: 4,
   keyMapping: 5,
   hold: 6,
+  /** While it is 1, a preset from the host's menu leaves the tuning unchanged. */
+  keepTuning: 7,
 } as const;
 
 /** A setting's value is the index in its list. */
