@@ -54,7 +54,7 @@ async function receiveWav(page, testId = 'export-start') {
   return { fileName: download.suggestedFilename(), format: wav.fmt, left };
 }
 
-test('acceptance 11: 5 s with a 2 s tail shares a 48 kHz, 24-bit stereo WAV of 336,000 frames', async ({
+test('acceptance check 11: 5 s with a 2 s tail shares a 48 kHz, 24-bit stereo WAV of 336,000 frames', async ({
   page,
 }) => {
   await openApp(page);
