@@ -30,7 +30,8 @@ function moveInHistory(
     patchOrigin: 'load',
     gesture: 'none',
     [source]: state[source].slice(0, -1),
-    [target]: [...state[target], getSnapshot(state)],
+    // Both directions show the slot that the step changed, even if the user has switched slots since.
+    [target]: [...state[target], { ...getSnapshot(state), activeSlot: snapshot.activeSlot }],
   };
 }
 

@@ -72,6 +72,20 @@ describe('undo', () => {
     expect(getCutoffHz()).toBe(500);
   });
 
+  test('is reverted by redo in the slot that was edited, after a switch of slots', () => {
+    actions.setParameter('filterCutoffHz', 500);
+    actions.selectSlot('B');
+    actions.undo();
+    actions.redo();
+    expect([getState().activeSlot, getCutoffHz()]).toEqual(['A', 500]);
+  });
+
+  test.each([DARK_PRESET, TUNED_PRESET])('has one step after $name is loaded twice', (preset) => {
+    actions.loadPreset(preset);
+    actions.loadPreset(preset);
+    expect(getState().undoStack).toHaveLength(1);
+  });
+
   test('past a save shows the sound as modified', () => {
     actions.loadPreset(DARK_PRESET);
     actions.setParameter('filterCutoffHz', 500);
@@ -101,6 +115,14 @@ describe('loading a preset', () => {
   test('applies its tuning and reference', () => {
     actions.loadPreset(TUNED_PRESET);
     expect([getState().tuning.name, getState().referencePitchHz]).toEqual(['Triad', 432]);
+  });
+
+  test('again applies the tuning that Keep tuning had ignored', () => {
+    actions.setTuningKept(true);
+    actions.loadPreset(TUNED_PRESET);
+    actions.setTuningKept(false);
+    actions.loadPreset(TUNED_PRESET);
+    expect(getState().tuning.name).toBe('Triad');
   });
 
   test('that has no tuning keeps the current one', () => {

@@ -7,7 +7,7 @@ import type { ParameterValues, Patch } from '@/domain/patch/patch';
 import type { Preset } from '@/domain/presets/preset';
 import { restoreTuning } from '@/domain/presets/storedTuning';
 import { clampReferencePitchHz } from '@/domain/tuning/pitch';
-import type { Tuning } from '@/domain/tuning/tuning';
+import { isSameVersion, type Tuning } from '@/domain/tuning/tuning';
 
 import { updateAllSnapshots } from './history';
 import {
@@ -45,7 +45,9 @@ export function setParameters(state: SessionState, values: Partial<ParameterValu
   return editPatch(state, assignValues);
 }
 
+/** Returns `state` if the active slot already holds `sound`, so that no undo step is without effect. */
 export function loadSound(state: SessionState, sound: Sound): SessionState {
+  if (JSON.stringify(sound) === JSON.stringify(selectSound(state))) return state;
   return { ...replaceSound(state, sound), patchOrigin: 'load' };
 }
 
@@ -55,23 +57,24 @@ function replaceTuning(state: SessionState, tuning: Tuning, referencePitchHz: nu
   return { ...state, tuning, referencePitchHz: clampReferencePitchHz(referencePitchHz), keyboard };
 }
 
+function hasSamePitches(first: Snapshot, second: Snapshot): boolean {
+  return isSameVersion(first.tuning, second.tuning) && first.referencePitchHz === second.referencePitchHz;
+}
+
 export function loadPreset(state: SessionState, preset: Preset): SessionState {
   const loadedState = loadSound(state, createSoundFromPreset(preset));
   if (preset.tuning === null || state.isTuningKept) return loadedState;
-  return replaceTuning(
+  const tunedState = replaceTuning(
     loadedState,
     restoreTuning(preset.tuning) ?? state.tuning,
     preset.tuning.referencePitchHz,
   );
+  return loadedState === state && hasSamePitches(tunedState, state) ? state : tunedState;
 }
 
 export function setTuning(state: SessionState, tuning: Tuning, referencePitchHz: number): SessionState {
   const nextState = replaceTuning(state, tuning, referencePitchHz);
-  const isSameTuning =
-    tuning.id === state.tuning.id &&
-    tuning.sclText === state.tuning.sclText &&
-    tuning.kbmText === state.tuning.kbmText;
-  if (isSameTuning && nextState.referencePitchHz === state.referencePitchHz) return state;
+  if (hasSamePitches(nextState, state)) return state;
   const sound = selectSound(state);
   return sound.hasTuning ? replaceSound(nextState, { ...sound, isModified: true }) : nextState;
 }

@@ -1,19 +1,22 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import type { Database } from '@/services/services';
 
 import { useInstrument } from './instrument';
 import type { Library } from './library';
+import { useIsVisible } from './useTelemetry';
 
 export function useLibrary(): Library {
   return useInstrument().library;
 }
 
-/** Runs `select` again after each write, and when `select` changes: keep it stable. */
+/** Runs `select` again after a write, once the component is visible, and when `select` changes: keep it stable. */
 export function useLibrarySelector<Result>(select: (library: Library) => Result): Result {
   const library = useLibrary();
-  const revision = useStore(library.store, (state) => state.revision);
+  const latestRevision = useStore(library.store, (state) => state.revision);
+  const [revision, setRevision] = useState(latestRevision);
+  if (useIsVisible() && revision !== latestRevision) setRevision(latestRevision);
   return useMemo(() => ({ revision, result: select(library) }), [library, select, revision]).result;
 }
 
