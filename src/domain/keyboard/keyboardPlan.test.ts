@@ -138,10 +138,10 @@ describe('Piano', () => {
     expect(findKeyAt(keys, getKeyCenter(findKey(keys, 1))).step).toBe(1);
   });
 
-  test('a mini keyboard in 31-EDO keeps the naturals and sharps', () => {
+  test('a mini keyboard in 31-EDO keeps the naturals, C♯, E♭, F♯, G♯ and B♭', () => {
     const steps = listKeys(getScale('31-edo'), MINI, { isMini: true }).map(({ step }) => step);
     expect(steps.sort((first, second) => first - second)).toEqual([
-      0, 2, 5, 7, 10, 13, 15, 18, 20, 23, 25, 28,
+      0, 2, 5, 8, 10, 13, 15, 18, 20, 23, 26, 28,
     ]);
   });
 });

@@ -9,6 +9,8 @@ export interface KeyboardScale {
   stepCount: number;
   /** Kind of each of those steps. */
   kinds: readonly DegreeKind[];
+  /** Label of each step of one period. */
+  labels: readonly string[];
   /** Steps that are named by a bare letter, ascending. */
   letterSteps: readonly number[];
   /** True if the letters are C to B. */
@@ -47,6 +49,7 @@ export function createKeyboardScale(scale: LabeledScale): KeyboardScale {
   return {
     stepCount: labels.length * periodCount,
     kinds: Array.from({ length: periodCount }, () => periodKinds).flat(),
+    labels,
     letterSteps,
     hasSevenNaturals: letterSteps.map((step) => labels[step]).join('') === 'CDEFGAB',
   };

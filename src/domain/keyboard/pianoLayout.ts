@@ -24,6 +24,9 @@ const WHOLE_RAISED_SIZE = { width: 0.72, height: 0.6 };
 const SPLIT_RAISED_SIZE = { width: 0.84, height: 0.67 };
 const ROW_END_RAISED_WIDTH = 0.56;
 
+/** The raised key above each natural of a meantone keyboard, whose most used triads are in tune. */
+const REDUCED_RAISED_LABELS = ['C♯', 'E♭', null, 'F♯', 'G♯', 'B♭', null];
+
 /** For each natural, the steps of the raised keys above it. */
 type Gaps = number[][];
 
@@ -33,12 +36,12 @@ function listGaps(scale: KeyboardScale): Gaps {
   );
 }
 
-/** Keeps one sharp or flat in each whole tone, which gives the twelve familiar keys. */
+/** Keeps one key in each whole tone, which gives the twelve familiar keys. */
 function reduceGaps(gaps: Gaps, scale: KeyboardScale): Gaps {
-  const semitoneIndices = [2, 6];
   return gaps.map((steps, index) => {
-    if (semitoneIndices.includes(index) || steps.length === 0) return [];
-    return [steps.find((step) => scale.kinds[step] === 'accidental') ?? steps[Math.floor(steps.length / 2)]];
+    const label = REDUCED_RAISED_LABELS[index];
+    if (label === null || steps.length === 0) return [];
+    return [steps.find((step) => scale.labels[step] === label) ?? steps[Math.floor(steps.length / 2)]];
   });
 }
 
