@@ -15,6 +15,9 @@ export const PLUGIN_STATES: ScreenState[] = [
   defineState('edit', ['tab-edit', 'chip-filter']),
   defineState('library', ['tab-library']),
   defineState('tuning', ['tab-tuning']),
+  defineState('anatomy', ['tab-anatomy']),
+  defineState('new-tuning', ['tab-tuning', 'new-tuning']),
+  defineState('save', ['header-menu', 'menu-save']),
   defineState('menu', ['header-menu']),
   defineState('settings', ['header-menu', 'menu-settings']),
 ];

@@ -9,6 +9,9 @@ export const SCREEN_SIZES = {
   small: { width: 360, height: 640, insets: { ...NO_INSETS, top: 24 } },
   phone: { width: 393, height: 852, insets: { ...NO_INSETS, top: 54, bottom: 30 } },
   landscape: { width: 852, height: 393, insets: { top: 0, right: 50, bottom: 20, left: 50 } },
+  // What the software keyboard leaves of `small` and of `landscape`.
+  'small-keyboard': { width: 360, height: 370, insets: { ...NO_INSETS, top: 24 } },
+  'landscape-keyboard': { width: 852, height: 190, insets: { ...NO_INSETS, right: 50, left: 50 } },
   tablet: { width: 820, height: 1180, insets: { ...NO_INSETS, top: 24, bottom: 20 } },
   'tablet-landscape': { width: 1180, height: 820, insets: { ...NO_INSETS, top: 24, bottom: 20 } },
   'plugin-strip': { width: 1024, height: 335, insets: NO_INSETS },
@@ -20,6 +23,8 @@ export type SizeName = keyof typeof SCREEN_SIZES;
 
 export const APP_SIZES: readonly SizeName[] = ['small', 'phone', 'landscape', 'tablet', 'tablet-landscape'];
 export const PLUGIN_SIZES: readonly SizeName[] = ['plugin-strip', 'plugin-medium', 'plugin-small'];
+
+export const KEYBOARD_SIZES: readonly SizeName[] = ['small-keyboard', 'landscape-keyboard'];
 
 export interface ScreenState extends AppSetup {
   name: string;

@@ -18,6 +18,9 @@ import { auditAccessibility } from '../testing/accessibilityAudit';
 import { getLaunchOptions, servePreview } from '../testing/browser';
 
 const ACTION_TIMEOUT_MS = 20000;
+/** The sound's name and the labels of keys have allowFontScaling={false}. */
+const SCALED_TEXT_SELECTOR =
+  '[dir="auto"]:not([data-testid="sound-name"], [aria-label="Keyboard"][role="group"] *)';
 
 const { values: options } = parseArgs({
   options: {
@@ -30,15 +33,20 @@ const { values: options } = parseArgs({
 
 /** Scales text as a phone's accessibility setting does. */
 async function enlargeText(page: Page): Promise<void> {
-  await page.evaluate((scale) => {
-    const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"]')];
-    const metrics = elements
-      .map((element) => getComputedStyle(element))
-      .map(({ fontSize, lineHeight }) => [fontSize, lineHeight]);
-    for (const [index, { style }] of elements.entries()) {
-      [style.fontSize, style.lineHeight] = metrics[index].map((length) => `${parseFloat(length) * scale}px`);
-    }
-  }, MAX_FONT_SCALE);
+  await page.evaluate(
+    ([selector, scale]) => {
+      const elements = [...document.querySelectorAll<HTMLElement>(selector)];
+      const metrics = elements
+        .map((element) => getComputedStyle(element))
+        .map(({ fontSize, lineHeight }) => [fontSize, lineHeight]);
+      for (const [index, { style }] of elements.entries()) {
+        [style.fontSize, style.lineHeight] = metrics[index].map(
+          (length) => `${parseFloat(length) * scale}px`,
+        );
+      }
+    },
+    [SCALED_TEXT_SELECTOR, MAX_FONT_SCALE] as const,
+  );
   await page.waitForTimeout(200);
 }
 

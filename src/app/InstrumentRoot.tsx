@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { LayoutRoot } from '@/components/common/LayoutRoot';
 import { OverlayHost } from '@/components/common/Overlay';
 import { ToastHost, useToast } from '@/components/common/Toast';
+import { SaveSoundHost } from '@/screens/library/SaveSoundHost';
 import { InstrumentContext, useInstrument, type Instrument } from '@/session/instrument';
 
 const FULL_STORAGE_MESSAGE =
@@ -49,7 +50,9 @@ export function InstrumentRoot({ instrument, children }: InstrumentRootProps): R
           <LayoutRoot allowsFontScaling={instrument.services.standalone !== undefined}>
             <ToastHost>
               <LibraryObserver />
-              <OverlayHost>{children}</OverlayHost>
+              <OverlayHost>
+                <SaveSoundHost>{children}</SaveSoundHost>
+              </OverlayHost>
             </ToastHost>
           </LayoutRoot>
         </SafeAreaProvider>

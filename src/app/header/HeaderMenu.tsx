@@ -8,12 +8,13 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
+import { useLayoutClass } from '@/components/common/LayoutRoot';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 import { Text } from '@/components/common/Text';
 import { useToast } from '@/components/common/Toast';
 import { spacing } from '@/components/theme';
 import { MessageType } from '@/domain/engine/protocol';
-import { useSaveSound } from '@/screens/library/useSaveSound';
+import { useSaveSound } from '@/screens/library/SaveSoundHost';
 import { useServices } from '@/session/instrument';
 import { selectSound } from '@/session/sessionState';
 import { useSession, useSessionActions } from '@/session/useSession';
@@ -28,7 +29,8 @@ export function HeaderMenu({ extraItems }: { extraItems: readonly MenuItem[] }):
   const name = useSession((state) => selectSound(state).name);
   const activeSlot = useSession((state) => state.activeSlot);
   const showToast = useToast();
-  const { save, saveAs, saveSheet } = useSaveSound();
+  const { isShort } = useLayoutClass();
+  const { save, saveAs } = useSaveSound();
 
   const otherSlot = activeSlot === 'A' ? 'B' : 'A';
   const copySlot = (): void => {
@@ -53,7 +55,13 @@ export function HeaderMenu({ extraItems }: { extraItems: readonly MenuItem[] }):
     <>
       <IconButton label="More" icon={Ellipsis} testID="header-menu" onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <MenuSheet title={name} items={items} testID="header-menu-sheet" onClose={() => setIsOpen(false)}>
+        <MenuSheet
+          hasTwoColumns={isShort}
+          title={name}
+          items={items}
+          testID="header-menu-sheet"
+          onClose={() => setIsOpen(false)}
+        >
           <View style={styles.toolbar}>
             <AdjacentPresetButton offset={-1} hasBackground />
             <AdjacentPresetButton offset={1} hasBackground />
@@ -65,7 +73,6 @@ export function HeaderMenu({ extraItems }: { extraItems: readonly MenuItem[] }):
           </View>
         </MenuSheet>
       )}
-      {saveSheet}
     </>
   );
 }

@@ -3,16 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { spacing } from '@/components/theme';
-import { useSaveSound } from '@/screens/library/useSaveSound';
+import { useSaveSound } from '@/screens/library/SaveSoundHost';
 
 export function SaveButton(): ReactElement {
-  const { save, saveSheet } = useSaveSound();
-  return (
-    <>
-      <Button label="Save" variant="link" testID="save" style={styles.button} onPress={save} />
-      {saveSheet}
-    </>
-  );
+  const { save } = useSaveSound();
+  return <Button label="Save" variant="link" testID="save" style={styles.button} onPress={save} />;
 }
 
-const styles = StyleSheet.create({ button: { paddingHorizontal: spacing.md } });
+const styles = StyleSheet.create({ button: { paddingHorizontal: spacing.sm } });

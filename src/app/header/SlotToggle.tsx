@@ -9,7 +9,7 @@ const SLOT_OPTIONS: SegmentedOption<SlotId>[] = [
   { value: 'B', label: 'B' },
 ];
 
-export function SlotToggle(): ReactElement {
+export function SlotToggle({ isSlim }: { isSlim?: boolean }): ReactElement {
   const activeSlot = useSession((state) => state.activeSlot);
   const { selectSlot } = useSessionActions();
   return (
@@ -17,6 +17,7 @@ export function SlotToggle(): ReactElement {
       label="Compare two versions"
       options={SLOT_OPTIONS}
       value={activeSlot}
+      isSlim={isSlim}
       testID="slot"
       onChange={selectSlot}
     />

@@ -5,17 +5,17 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
-import { colors, radius, spacing } from '@/components/theme';
+import { colors, radius } from '@/components/theme';
 import { useCurrentPreset } from '@/screens/library/useCurrentPreset';
 import { selectSound } from '@/session/sessionState';
 import { useSession } from '@/session/useSession';
 
 interface SoundNameButtonProps {
-  isCompact?: boolean;
+  variant: 'name' | 'title' | 'heading';
   onPress: () => void;
 }
 
-export function SoundNameButton({ isCompact = false, onPress }: SoundNameButtonProps): ReactElement {
+export function SoundNameButton({ variant, onPress }: SoundNameButtonProps): ReactElement {
   const name = useSession((state) => selectSound(state).name);
   const isModified = useSession((state) => selectSound(state).isModified);
   const { isMissing } = useCurrentPreset();
@@ -23,7 +23,9 @@ export function SoundNameButton({ isCompact = false, onPress }: SoundNameButtonP
   return (
     <Touchable label={label} testID="sound-name-button" style={styles.button} onPress={onPress}>
       <Text
-        variant={isCompact ? 'heading' : 'name'}
+        variant={variant}
+        // It is already larger than enlarged body text, and scaling would only truncate it.
+        allowFontScaling={false}
         numberOfLines={1}
         testID="sound-name"
         style={styles.name}
@@ -48,8 +50,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    paddingRight: spacing.xs,
+    gap: 6,
   },
   name: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: radius.pill, backgroundColor: colors.accent },

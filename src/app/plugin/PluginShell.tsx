@@ -10,11 +10,14 @@ import type { TabName, TabParams } from '@/screens/navigation';
 
 import { IconTabs } from './IconTabs';
 import { PluginMenu } from './PluginMenu';
+import { UndoButton } from '../header/HistoryButtons';
+import { SaveButton } from '../header/SaveButton';
 import { SlotToggle } from '../header/SlotToggle';
 import { SoundNameButton } from '../header/SoundNameButton';
 import { TuningButton } from '../header/TuningButton';
 import { TAB_NAMES } from '../tabs';
 
+const MIN_WIDTH_FOR_UNDO_AND_SAVE = 1000;
 const MIN_WIDTH_FOR_TAB_NAMES = 900;
 const MIN_WIDTH_FOR_RAIL = 480;
 const TAB_OPTIONS = TAB_NAMES.map((name) => ({ value: name.toLowerCase(), label: name }));
@@ -34,7 +37,8 @@ interface PluginShellProps {
 export function PluginShell({ activeTab, onNavigate, children }: PluginShellProps): ReactElement {
   const layoutClass = useLayoutClass();
   const tabPosition = getTabPosition(layoutClass);
-  const tuningButton = <TuningButton onPress={() => onNavigate('Tuning')} />;
+  const hasUndoAndSave = layoutClass.width >= MIN_WIDTH_FOR_UNDO_AND_SAVE;
+  const slotToggle = <SlotToggle isSlim={tabPosition !== 'header'} />;
   const iconTabs = <IconTabs activeTab={activeTab} isRail={tabPosition === 'rail'} onSelect={onNavigate} />;
   const selectTabOption = (value: string): void =>
     onNavigate(TAB_NAMES[TAB_OPTIONS.findIndex((option) => option.value === value)]);
@@ -45,10 +49,10 @@ export function PluginShell({ activeTab, onNavigate, children }: PluginShellProp
       <View style={styles.column}>
         <View style={[styles.row, tabPosition === 'header' && styles.spaciousRow]}>
           <SoundNameButton
-            isCompact={tabPosition !== 'header'}
+            variant={tabPosition === 'header' ? 'name' : 'heading'}
             onPress={() => onNavigate('Library', { isPicker: activeTab !== 'Library' })}
           />
-          {tabPosition !== 'secondRow' && tuningButton}
+          <TuningButton onPress={() => onNavigate('Tuning')} />
           {layoutClass.isShort && <VoiceBadge isWarningOnly />}
           <View style={styles.spacer} />
           {tabPosition === 'header' && (
@@ -60,14 +64,15 @@ export function PluginShell({ activeTab, onNavigate, children }: PluginShellProp
               onChange={selectTabOption}
             />
           )}
-          <SlotToggle />
+          {hasUndoAndSave && <UndoButton />}
+          {tabPosition !== 'secondRow' && slotToggle}
+          {hasUndoAndSave && <SaveButton />}
           <PluginMenu />
         </View>
         {tabPosition === 'secondRow' && (
-          <View style={styles.row}>
-            {tuningButton}
-            <View style={styles.spacer} />
+          <View style={styles.secondRow}>
             {iconTabs}
+            {slotToggle}
           </View>
         )}
         <View style={styles.column}>{children}</View>
@@ -84,10 +89,16 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
-  spaciousRow: { gap: spacing.sm, paddingVertical: spacing.xs },
-  spacer: { flexGrow: 1 },
+  secondRow: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.lg,
+  },
+  spaciousRow: { paddingVertical: spacing.xs },
+  spacer: { flexGrow: 1, marginHorizontal: -spacing.sm },
 });

@@ -15,22 +15,24 @@ import { SoundNameButton } from '../header/SoundNameButton';
 import { TuningButton } from '../header/TuningButton';
 
 const MIN_WIDTH_FOR_ALL_BUTTONS = 1000;
+const MIN_WIDTH_FOR_LARGEST_NAME = 380;
 
 interface HeaderProps {
-  isSingleRow: boolean;
   menuItems: readonly MenuItem[];
   onPressName: () => void;
   onPressTuning: () => void;
 }
 
-export function Header({ isSingleRow, menuItems, onPressName, onPressTuning }: HeaderProps): ReactElement {
-  const { width, isShort } = useLayoutClass();
-  const name = <SoundNameButton onPress={onPressName} />;
+export function Header({ menuItems, onPressName, onPressTuning }: HeaderProps): ReactElement {
+  const { width, isShort, hasRail } = useLayoutClass();
+  const name = (
+    <SoundNameButton variant={width >= MIN_WIDTH_FOR_LARGEST_NAME ? 'name' : 'title'} onPress={onPressName} />
+  );
   const tuning = <TuningButton onPress={onPressTuning} />;
   const spacer = <View style={styles.spacer} />;
   const menu = <HeaderMenu extraItems={menuItems} />;
 
-  if (isSingleRow) {
+  if (hasRail) {
     const hasAllButtons = width >= MIN_WIDTH_FOR_ALL_BUTTONS;
     return (
       <View style={[styles.header, styles.row, !isShort && styles.spacious]}>
@@ -56,7 +58,7 @@ export function Header({ isSingleRow, menuItems, onPressName, onPressTuning }: H
         <SlotToggle />
         {menu}
       </View>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.tightRow]}>
         {tuning}
         {spacer}
         <UndoButton />
@@ -71,5 +73,6 @@ const styles = StyleSheet.create({
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.xs },
   spacious: { paddingVertical: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  tightRow: { gap: 0, paddingRight: spacing.xs },
   spacer: { flexGrow: 1 },
 });

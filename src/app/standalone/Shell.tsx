@@ -22,9 +22,9 @@ interface ShellProps {
 
 /** What surrounds the current screen: header, mini keyboard, and the tab bar or rail. */
 export function Shell({ activeScreen, navigation, children }: ShellProps): ReactElement {
-  const { width, height, isWide } = useLayoutClass();
+  const { hasRail } = useLayoutClass();
   const insets = useSafeAreaInsets();
-  const hasRail = isWide || width > height;
+
   const activeTab = activeScreen === 'Settings' || activeScreen === 'Export' ? null : activeScreen;
 
   const openTab = (screen: TabName): void => navigation.navigate('Tabs', { screen }, { pop: true });
@@ -58,12 +58,7 @@ export function Shell({ activeScreen, navigation, children }: ShellProps): React
       {hasRail && tabBar}
       <View style={[styles.column, { paddingBottom }]}>
         <MultitouchContext value>
-          <Header
-            isSingleRow={hasRail}
-            menuItems={pageItems}
-            onPressName={openPicker}
-            onPressTuning={() => openTab('Tuning')}
-          />
+          <Header menuItems={pageItems} onPressName={openPicker} onPressTuning={() => openTab('Tuning')} />
         </MultitouchContext>
         <View style={styles.column}>{children}</View>
         {activeTab !== null && activeTab !== 'Play' && <MiniKeyboard />}

@@ -13,6 +13,8 @@ export interface LayoutClass {
   /** A phone in landscape, or a plug-in strip. */
   isShort: boolean;
   isWide: boolean;
+  /** The app's tabs are in a rail beside the screen, and its header has one row. */
+  hasRail: boolean;
   isTablet: boolean;
   /** False in an app extension, where the system reports a font scale of 0. */
   allowsFontScaling: boolean;
@@ -37,7 +39,15 @@ export function LayoutRoot({ allowsFontScaling, children }: LayoutRootProps): Re
   const layoutClass = useMemo(() => {
     const isShort = height < SHORT_HEIGHT_LIMIT;
     const isWide = width >= WIDE_WIDTH_LIMIT;
-    return { width, height, isShort, isWide, isTablet: isWide && !isShort, allowsFontScaling };
+    return {
+      width,
+      height,
+      isShort,
+      isWide,
+      hasRail: isWide || width > height,
+      isTablet: isWide && !isShort,
+      allowsFontScaling,
+    };
   }, [width, height, allowsFontScaling]);
 
   return (

@@ -23,12 +23,18 @@ export interface MenuItem {
 
 interface MenuSheetProps extends Pick<SheetProps, 'title' | 'onClose' | 'testID'> {
   items: readonly MenuItem[];
+  hasTwoColumns?: boolean;
   /** Content above the items. */
   children?: ReactNode;
 }
 
 /** A sheet of actions or choices. A tap calls onClose, then the item's onPress. */
-export function MenuSheet({ items, children, ...sheetProps }: MenuSheetProps): ReactElement {
+export function MenuSheet({
+  items,
+  hasTwoColumns = false,
+  children,
+  ...sheetProps
+}: MenuSheetProps): ReactElement {
   const handlePress = (item: MenuItem): void => {
     sheetProps.onClose();
     item.onPress();
@@ -36,9 +42,11 @@ export function MenuSheet({ items, children, ...sheetProps }: MenuSheetProps): R
   return (
     <Sheet {...sheetProps}>
       {children}
-      <View>
+      <View style={styles.items}>
         {items.map((item) => (
-          <MenuRow key={item.id} {...item} onPress={() => handlePress(item)} />
+          <View key={item.id} style={hasTwoColumns ? styles.halfWidth : styles.fullWidth}>
+            <MenuRow {...item} onPress={() => handlePress(item)} />
+          </View>
         ))}
       </View>
     </Sheet>
@@ -81,6 +89,9 @@ export function MenuRow({
 }
 
 const styles = StyleSheet.create({
+  items: { flexDirection: 'row', flexWrap: 'wrap' },
+  fullWidth: { width: '100%' },
+  halfWidth: { width: '50%' },
   row: {
     minHeight: 48,
     flexDirection: 'row',

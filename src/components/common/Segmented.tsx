@@ -18,6 +18,8 @@ interface SegmentedProps<Value> {
   onChange: (value: Value) => void;
   /** Each segment's id is `${testID}-${value}`. */
   testID: string;
+  /** Draws a lower track within the same targets, for a row that has no vertical margin. */
+  isSlim?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -27,10 +29,17 @@ export function Segmented<Value extends string | number>({
   value,
   onChange,
   testID,
+  isSlim = false,
   style,
 }: SegmentedProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} testID={testID} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      testID={testID}
+      style={[styles.track, isSlim && styles.transparent, style]}
+    >
+      {isSlim && <View style={[styles.track, styles.slimTrack]} />}
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -44,7 +53,7 @@ export function Segmented<Value extends string | number>({
             style={styles.segment}
             onPress={() => onChange(option.value)}
           >
-            {isSelected && <View style={styles.selection} />}
+            {isSelected && <View style={[styles.selection, isSlim && styles.slimSelection]} />}
             <Text
               variant="button"
               color={isSelected ? 'text' : 'textSecondary'}
@@ -62,6 +71,9 @@ export function Segmented<Value extends string | number>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radius.button, backgroundColor: colors.control },
+  transparent: { backgroundColor: 'transparent' },
+  slimTrack: { position: 'absolute', inset: 0, marginVertical: spacing.xs },
+  slimSelection: { marginVertical: spacing.xs },
   segment: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingHorizontal: spacing.md },
   selection: {
     position: 'absolute',

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +8,7 @@ import { colors, radius, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { useLayoutClass } from './LayoutRoot';
 import { Overlay } from './Overlay';
+import { SheetContent } from './SheetContent';
 import { Text } from './Text';
 import { useBackButton } from './useBackButton';
 
@@ -20,7 +21,7 @@ export interface SheetProps {
   onClose: () => void;
   /** While true, a tap outside the sheet does not close it. */
   hasUnsavedInput?: boolean;
-  /** Buttons that stay visible below the scrolling content. */
+  /** Buttons that stay visible while the content scrolls. */
   footer?: ReactNode;
   testID?: string;
   children: ReactNode;
@@ -46,7 +47,7 @@ function SheetLayer({
   children,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { isTablet, isShort } = useLayoutClass();
+  const { width, isTablet, isShort } = useLayoutClass();
   const progress = useSharedValue(0);
   useEffect(() => progress.set(withSpring(1, ENTRY_SPRING)), [progress]);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
@@ -55,6 +56,8 @@ function SheetLayer({
   }));
   useBackButton(onClose);
 
+  // The software keyboard leaves a phone in landscape no height for a footer.
+  const hasFooterInTitle = isShort && width >= MAX_SHEET_WIDTH;
   const paddingBottom = isTablet ? spacing.lg : Math.max(insets.bottom, isShort ? spacing.sm : spacing.lg);
   return (
     <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
@@ -85,12 +88,11 @@ function SheetLayer({
             >
               {title}
             </Text>
+            {footer !== undefined && hasFooterInTitle && <View style={styles.titleActions}>{footer}</View>}
             <IconButton label="Close" icon={X} testID="sheet-close" onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-          {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+          <SheetContent>{children}</SheetContent>
+          {footer !== undefined && !hasFooterInTitle && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </View>
     </KeyboardAvoidingView>
@@ -115,6 +117,12 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.lg },
   shortTitleRow: { paddingVertical: 0 },
   title: { flex: 1 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  titleActions: {
+    width: 280,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    marginVertical: 6,
+    marginHorizontal: spacing.xs,
+  },
   footer: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

@@ -22,6 +22,8 @@ const CHARACTER_WIDTH = 0.72;
 /** Limit of the font size, as a fraction of the key's height. */
 const LABEL_HEIGHT = 0.32;
 const MIN_FONT_SIZE = 11;
+/** At most the keyboard's margin, so that no label leaves the screen. */
+const LABEL_OVERHANG = 8;
 
 interface KeyFaceProps {
   keyGeometry: Key;
@@ -69,7 +71,7 @@ function KeyLabel({ keyGeometry: { width, height, shape }, appearance, isLit }: 
   const isDark = isLit || kind === 'natural';
   const style = {
     // Wider than the key, so that a label which barely fits is neither wrapped nor cut.
-    width: 2 * width,
+    width: width + 2 * LABEL_OVERHANG,
     fontSize,
     lineHeight: fontSize + (isWrapped ? 0 : 3),
     fontFamily: isRoot ? fonts.bold : isDark ? fonts.medium : fonts.semibold,

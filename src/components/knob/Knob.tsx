@@ -169,6 +169,7 @@ const styles = StyleSheet.create({
   },
   sideText: {
     flexShrink: 1,
+    paddingLeft: 2,
     minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,
     justifyContent: 'center',

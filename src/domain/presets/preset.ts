@@ -79,7 +79,8 @@ export function getTagsError(tags: readonly string[]): string | null {
 
 /** The tags and the tuning's name: what a row shows below the name, and what search also matches. */
 export function getPresetKeywords({ tags, tuning }: Preset): string[] {
-  return tuning ? [...tags, tuning.name] : tags;
+  // The tuning follows the category, so that a narrow row truncates the other tags first.
+  return tuning ? [...tags.slice(0, 1), tuning.name, ...tags.slice(1)] : tags;
 }
 
 export function getPresetSearchText(preset: Preset): string {

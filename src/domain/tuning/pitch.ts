@@ -108,3 +108,8 @@ export function formatReferenceLabel({ mapping }: MappedScale, referencePitchHz:
     ? formatFrequencyHz(mapping.referenceFrequencyHz)
     : `A${Number(referencePitchHz.toFixed(1))}`;
 }
+
+/** `31-EDO · A440` */
+export function formatTuningLabel(tuning: MappedScale & { name: string }, referencePitchHz: number): string {
+  return `${tuning.name} · ${formatReferenceLabel(tuning, referencePitchHz)}`;
+}

@@ -7,7 +7,7 @@ import { useSize } from '@/components/common/useSize';
 import { ControlScrollView } from '@/components/knob/ControlScrollView';
 
 import { useScreenNavigation, type EditTarget, type TabParams } from '../navigation';
-import { computeCardLayout, getChips, PAGE_MARGIN, type CardLayout } from './cardLayout';
+import { computeCardLayout, getChips, type CardLayout } from './cardLayout';
 import { CardRow } from './CardRow';
 import { HighlightContext } from './Highlight';
 import { CardSizeContext } from './SectionCard';
@@ -21,7 +21,16 @@ interface CardPageProps {
 }
 
 function CardPage({
-  layout: { rows, cardWidth, minGraphHeight, maxGraphHeight, viewportHeight, hasChipColumn },
+  layout: {
+    rows,
+    cardWidth,
+    minGraphHeight,
+    maxGraphHeight,
+    isCompact,
+    pageMargin,
+    viewportHeight,
+    hasChipColumn,
+  },
   target,
   onBack,
 }: CardPageProps): ReactElement {
@@ -37,8 +46,8 @@ function CardPage({
     scrollViewProps,
   } = useCardScrolling(rows, viewportHeight, target);
   const cardSize = useMemo(
-    () => ({ cardWidth, minGraphHeight, maxGraphHeight }),
-    [cardWidth, minGraphHeight, maxGraphHeight],
+    () => ({ cardWidth, minGraphHeight, maxGraphHeight, isCompact }),
+    [cardWidth, minGraphHeight, maxGraphHeight, isCompact],
   );
   const highlight = useMemo(() => (target ? { target, outlineRef } : null), [target, outlineRef]);
   return (
@@ -54,11 +63,11 @@ function CardPage({
         <View
           ref={contentRef}
           collapsable={false}
-          style={[
-            styles.content,
-            hasChipColumn && styles.contentBesideChips,
-            { paddingBottom: bottomPadding },
-          ]}
+          style={{
+            paddingLeft: hasChipColumn ? 0 : pageMargin,
+            paddingRight: pageMargin,
+            paddingBottom: bottomPadding,
+          }}
         >
           <CardSizeContext value={cardSize}>
             <HighlightContext value={highlight}>
@@ -106,6 +115,4 @@ export function EditScreen(): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
-  content: { paddingHorizontal: PAGE_MARGIN },
-  contentBesideChips: { paddingLeft: 0 },
 });

@@ -12,11 +12,12 @@ import type { CardLayout } from './cardLayout';
 export const CARD_PADDING = spacing.md;
 
 export const CardSizeContext = createContext<
-  Pick<CardLayout, 'cardWidth' | 'minGraphHeight' | 'maxGraphHeight'>
+  Pick<CardLayout, 'cardWidth' | 'minGraphHeight' | 'maxGraphHeight' | 'isCompact'>
 >({
   cardWidth: 0,
   minGraphHeight: 0,
   maxGraphHeight: 0,
+  isCompact: false,
 });
 
 export function ColorDot({ color }: { color: ColorName }): ReactElement {
@@ -37,8 +38,9 @@ export function SectionCard({
   headerControls,
   children,
 }: SectionCardProps): ReactElement {
+  const { isCompact } = use(CardSizeContext);
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
       <View style={styles.header}>
         {sourceColor && <ColorDot color={sourceColor} />}
         <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
@@ -85,6 +87,7 @@ export function GraphFrame({ label, caption, testID, children }: GraphFrameProps
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: CARD_PADDING },
+  compactCard: { gap: spacing.xs, paddingTop: spacing.xs, paddingBottom: spacing.xs },
   // With large text, the controls move below the title.
   header: {
     minHeight: TOUCH_TARGET_SIZE,

@@ -75,6 +75,11 @@ const MIN_SHORT_CARD_WIDTH = 424;
 const MIN_WIDTH_FOR_CHIP_COLUMN = 500;
 /** Height of a card with one row of knobs, without its graph. */
 const CARD_HEIGHT_WITHOUT_GRAPH = 168;
+/** The same for a compact card with two rows of knobs. */
+const COMPACT_CARD_HEIGHT_WITHOUT_GRAPH = 152;
+const COMPACT_PAGE_MARGIN = 8;
+/** A lower view cannot show a regular card with all of its knobs. */
+const MIN_REGULAR_VIEWPORT_HEIGHT = 220;
 const MIN_GRAPH_HEIGHT = 44;
 const PREFERRED_GRAPH_HEIGHT = 104;
 
@@ -84,6 +89,9 @@ export interface CardLayout {
   minGraphHeight: number;
   /** A graph grows with its row, but not so far that its knobs leave the view. */
   maxGraphHeight: number;
+  /** Cards have narrow margins, and small knobs with their text beside them. */
+  isCompact: boolean;
+  pageMargin: number;
   viewportHeight: number;
   /** The chips are in a column beside the cards, where a row would cost too much height. */
   hasChipColumn: boolean;
@@ -99,16 +107,21 @@ function createRows(columnCount: number): CardId[][] {
 
 export function computeCardLayout({ width, height }: Size, isShort: boolean): CardLayout {
   const hasChipColumn = isShort && width >= MIN_WIDTH_FOR_CHIP_COLUMN;
-  const contentWidth = width - 2 * PAGE_MARGIN - (hasChipColumn ? CHIP_COLUMN_WIDTH : 0);
   const viewportHeight = height - (hasChipColumn ? 0 : CHIP_ROW_HEIGHT);
+  const isCompact = viewportHeight < MIN_REGULAR_VIEWPORT_HEIGHT;
+  const pageMargin = isCompact ? COMPACT_PAGE_MARGIN : PAGE_MARGIN;
+  const contentWidth = width - pageMargin - (hasChipColumn ? CHIP_COLUMN_WIDTH + PAGE_MARGIN : pageMargin);
   const minCardWidth = isShort ? MIN_SHORT_CARD_WIDTH : MIN_CARD_WIDTH;
   const columnCount = clamp(Math.floor((contentWidth + CARD_GAP) / (minCardWidth + CARD_GAP)), 1, 3);
-  const maxGraphHeight = Math.max(MIN_GRAPH_HEIGHT, viewportHeight - CARD_HEIGHT_WITHOUT_GRAPH);
+  const heightWithoutGraph = isCompact ? COMPACT_CARD_HEIGHT_WITHOUT_GRAPH : CARD_HEIGHT_WITHOUT_GRAPH;
+  const maxGraphHeight = Math.max(MIN_GRAPH_HEIGHT, viewportHeight - heightWithoutGraph);
   return {
     rows: createRows(columnCount),
     cardWidth: (contentWidth + CARD_GAP) / columnCount - CARD_GAP,
     minGraphHeight: Math.min(maxGraphHeight, PREFERRED_GRAPH_HEIGHT),
     maxGraphHeight,
+    isCompact,
+    pageMargin,
     viewportHeight,
     hasChipColumn,
   };

@@ -10,11 +10,11 @@ import type { PresetFilter } from '@/domain/presets/preset';
 import { selectSound } from '@/session/sessionState';
 import { useSession } from '@/session/useSession';
 
-import { useSaveSound } from './useSaveSound';
+import { useSaveSound } from './SaveSoundHost';
 
 function NoUserSounds(): ReactElement {
   const name = useSession((state) => selectSound(state).name);
-  const { saveAs, saveSheet } = useSaveSound();
+  const { saveAs } = useSaveSound();
   return (
     <EmptyState
       icon={AudioWaveform}
@@ -22,7 +22,6 @@ function NoUserSounds(): ReactElement {
       message="Change any factory sound and save it. It will be waiting here."
     >
       <Button label={`Save “${name}”`} variant="primary" testID="save-first-sound" onPress={saveAs} />
-      {saveSheet}
     </EmptyState>
   );
 }

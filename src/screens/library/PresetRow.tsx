@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
+import { useLayoutClass } from '@/components/common/LayoutRoot';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { colors, radius, spacing } from '@/components/theme';
@@ -16,15 +17,21 @@ import { PresetThumbnail } from './PresetThumbnail';
 import { usePreset } from './useCurrentPreset';
 import { usePresetActions } from './usePresetActions';
 
-export const PRESET_ROW_HEIGHT = 62;
+export function getPresetRowHeight(isShort: boolean): number {
+  return isShort ? 52 : 62;
+}
 
-interface PresetRowProps {
-  id: string;
+export interface PresetRowHandlers {
   onLoad: (preset: LibraryPreset) => void;
   onOpenMenu: (preset: LibraryPreset) => void;
 }
 
-export function PresetRow({ id, onLoad, onOpenMenu }: PresetRowProps): ReactElement | null {
+export function PresetRow({
+  id,
+  onLoad,
+  onOpenMenu,
+}: PresetRowHandlers & { id: string }): ReactElement | null {
+  const { isShort } = useLayoutClass();
   const preset = usePreset(id);
   const isCurrent = useSession((state) => selectSound(state).presetId === id);
   const { toggleFavorite, restore } = usePresetActions();
@@ -33,7 +40,10 @@ export function PresetRow({ id, onLoad, onOpenMenu }: PresetRowProps): ReactElem
   const { name, isFavorite } = preset;
   const keywords = getPresetKeywords(preset).join(' · ');
   return (
-    <View testID="preset-row" style={[styles.row, isCurrent && styles.currentRow]}>
+    <View
+      testID="preset-row"
+      style={[styles.row, { minHeight: getPresetRowHeight(isShort) }, isCurrent && styles.currentRow]}
+    >
       <Touchable
         label={[name, keywords, isCurrent && 'loaded'].filter(Boolean).join(', ')}
         testID="preset-load"
@@ -90,7 +100,6 @@ export function PresetRow({ id, onLoad, onOpenMenu }: PresetRowProps): ReactElem
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: PRESET_ROW_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radius.card,

@@ -4,7 +4,7 @@ import { PromptSheet } from '@/components/common/PromptSheet';
 import { SettingRow } from '@/components/common/SettingRow';
 import { Toggle } from '@/components/common/Toggle';
 import { getNameError, normalizeName } from '@/domain/presets/preset';
-import { formatReferenceLabel } from '@/domain/tuning/pitch';
+import { formatTuningLabel } from '@/domain/tuning/pitch';
 import { useSession } from '@/session/useSession';
 
 interface SaveSheetProps {
@@ -17,8 +17,8 @@ interface SaveSheetProps {
 
 export function SaveSheet({ initialName, hint, onSave, onClose }: SaveSheetProps): ReactElement {
   const [includesTuning, setIncludesTuning] = useState(true);
-  const tuningLabel = useSession(
-    ({ tuning, referencePitchHz }) => `${tuning.name} · ${formatReferenceLabel(tuning, referencePitchHz)}`,
+  const tuningLabel = useSession(({ tuning, referencePitchHz }) =>
+    formatTuningLabel(tuning, referencePitchHz),
   );
 
   const handleSubmit = (text: string): string | null => {

@@ -14,7 +14,7 @@ import { useSession } from '@/session/useSession';
 
 import { Scope } from './Scope';
 
-const NO_CHORD: ChordDescription = { title: 'Play a chord', detail: 'See its notes and ratio' };
+const NO_CHORD: ChordDescription = { title: 'Play a chord', detail: 'See its ratio' };
 /** From this card height, the wheel has room for labels. */
 const DETAILED_HEIGHT = 190;
 

@@ -6,7 +6,7 @@ import { fireLayout, renderWithInstrument } from '@dev/testing/renderWithInstrum
 import { createTestInstrument } from '@dev/testing/testInstrument';
 import { createTestServices } from '@dev/testing/testServices';
 
-import { HINT_DURATION_MS } from './GestureHints';
+import { HINT_DURATION_MS, HINTS } from './GestureHints';
 import { PlayScreen } from './PlayScreen';
 
 afterEach(() => jest.useRealTimers());
@@ -29,10 +29,12 @@ test('the badge shows a voice limit that Live Safe has reduced', async () => {
   expect(screen.getByTestId('voice-badge')).toHaveTextContent('Live Safe: 6/16');
 });
 
-test('the gesture hints disappear by themselves and are remembered as seen', async () => {
+test('the gesture hints appear one at a time, and are then remembered as seen', async () => {
   const { store } = await renderPlay();
-  expect(screen.getByTestId('gesture-hints')).toBeOnTheScreen();
-  await advanceTime(HINT_DURATION_MS);
+  for (const { text } of HINTS) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+    await advanceTime(HINT_DURATION_MS);
+  }
   expect(screen.queryByTestId('gesture-hints')).toBeNull();
   expect(store.getState().keyboard.hasSeenGestureHints).toBe(true);
 });

@@ -4,7 +4,7 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/common/Text';
 import { DIAL_HEIGHT_IN_COLUMN } from '@/components/knob/Knob';
 import { ParameterKnob, type ParameterKnobProps } from '@/components/knob/ParameterKnob';
-import { MAX_FONT_SCALE, spacing } from '@/components/theme';
+import { MAX_FONT_SCALE, spacing, TOUCH_TARGET_SIZE } from '@/components/theme';
 import { clamp } from '@/domain/math';
 import { formatValue } from '@/domain/patch/formatValue';
 import { PARAMETER_BY_ID, type ParameterId } from '@/domain/patch/parameters';
@@ -16,17 +16,23 @@ import { usePatchValues } from '../usePatchValues';
 import { ParameterToggle } from './ParameterToggle';
 
 const MIN_CELL_WIDTH = 66;
+const MIN_COMPACT_CELL_WIDTH = 112;
+/** A compact grid extends into the card's padding, since a dial has its own blank margin. */
+const COMPACT_OVERHANG = 6;
 
 /** Lays out its children in as few rows as fit the card, with about the same number in each. */
 export function ControlGrid({ children }: { children: ReactNode }): ReactElement {
-  const { cardWidth } = use(CardSizeContext);
+  const { cardWidth, isCompact } = use(CardSizeContext);
   const cellCount = Children.count(children);
-  const minCellWidth = MIN_CELL_WIDTH * clamp(PixelRatio.getFontScale(), 1, MAX_FONT_SCALE);
-  const maxColumnCount = Math.max(1, Math.floor((cardWidth - 2 * CARD_PADDING) / minCellWidth));
+  const gridWidth = cardWidth - 2 * (CARD_PADDING - (isCompact ? COMPACT_OVERHANG : 0));
+  const minCellWidth =
+    (isCompact ? MIN_COMPACT_CELL_WIDTH : MIN_CELL_WIDTH) *
+    clamp(PixelRatio.getFontScale(), 1, MAX_FONT_SCALE);
+  const maxColumnCount = Math.max(1, Math.floor(gridWidth / minCellWidth));
   const columnCount = Math.ceil(cellCount / Math.ceil(cellCount / maxColumnCount));
-  const cellWidth = Math.floor((cardWidth - 2 * CARD_PADDING) / columnCount);
+  const cellWidth = Math.floor(gridWidth / columnCount);
   return (
-    <View style={styles.grid}>
+    <View style={[styles.grid, isCompact ? styles.compactGrid : styles.regularGrid]}>
       {Children.map(children, (child) => (
         <View style={{ width: cellWidth }}>{child}</View>
       ))}
@@ -35,10 +41,11 @@ export function ControlGrid({ children }: { children: ReactNode }): ReactElement
 }
 
 export function KnobCell(props: ParameterKnobProps): ReactElement {
+  const { isCompact } = use(CardSizeContext);
   return (
     <>
       <Highlight control={props.id} />
-      <ParameterKnob {...props} />
+      <ParameterKnob isHorizontal={isCompact} size={isCompact ? TOUCH_TARGET_SIZE : undefined} {...props} />
     </>
   );
 }
@@ -56,29 +63,29 @@ export function FreeTimeCell({
 export function ToggleCell({ id }: { id: ParameterId }): ReactElement {
   const parameter = PARAMETER_BY_ID[id];
   const value = useParameter(id);
+  const { isCompact } = use(CardSizeContext);
   return (
-    <View style={styles.toggleCell}>
-      <View style={styles.toggle}>
+    <View style={[styles.centered, isCompact && styles.compactToggleCell]}>
+      <View style={!isCompact && styles.toggle}>
         <ParameterToggle id={id} />
       </View>
-      <Text variant="label" numberOfLines={1} aria-hidden>
-        {parameter.label}
-      </Text>
-      <Text variant="label" color="textTertiary" aria-hidden>
-        {formatValue(parameter, value)}
-      </Text>
+      <View style={!isCompact && styles.centered}>
+        <Text variant="label" numberOfLines={1} aria-hidden>
+          {parameter.label}
+        </Text>
+        <Text variant="label" color="textTertiary" aria-hidden>
+          {formatValue(parameter, value)}
+        </Text>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    rowGap: spacing.sm,
-    marginTop: -spacing.xs,
-  },
-  toggleCell: { alignItems: 'center' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  regularGrid: { justifyContent: 'center', rowGap: spacing.sm, marginTop: -spacing.xs },
+  compactGrid: { marginHorizontal: -COMPACT_OVERHANG },
+  compactToggleCell: { flexDirection: 'row', gap: spacing.xs, paddingLeft: spacing.xs },
+  centered: { alignItems: 'center' },
   toggle: { height: DIAL_HEIGHT_IN_COLUMN, justifyContent: 'flex-end' },
 });

@@ -35,6 +35,8 @@ interface GuidePageProps {
 
 const WHEEL_SIZE_RANGE = { min: 110, max: 300 };
 const FACTS_WIDTH = 165;
+/** Stays free below the wheel in a short view, which shows that the page continues. */
+const VISIBLE_TEXT_HEIGHT = 56;
 const MAX_DESCRIPTION_LINE_COUNT = 12;
 
 export function GuidePage({ tuning, isEditable, onOpenGuide, onBack }: GuidePageProps): ReactElement {
@@ -51,7 +53,7 @@ export function GuidePage({ tuning, isEditable, onOpenGuide, onBack }: GuidePage
   };
 
   const wheelSize = clamp(
-    Math.min(width - FACTS_WIDTH, height - TOUCH_TARGET_SIZE),
+    Math.min(width - FACTS_WIDTH, height - TOUCH_TARGET_SIZE - VISIBLE_TEXT_HEIGHT),
     WHEEL_SIZE_RANGE.min,
     WHEEL_SIZE_RANGE.max,
   );

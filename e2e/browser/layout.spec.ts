@@ -1,0 +1,47 @@
+import { FACTORY_PRESETS } from '@/domain/presets/factoryPresets';
+import { SCREEN_SIZES } from '@dev/screens/screenState';
+import { openApp, tap } from '@dev/testing/previewDriver';
+
+import { expect, test } from './fixtures';
+
+async function openAtSize(page, sizeName, setup) {
+  const { width, height } = SCREEN_SIZES[sizeName];
+  await page.setViewportSize({ width, height });
+  await openApp(page, setup);
+}
+
+test('the keyboard does not overflow the plug-in view', async ({ page }) => {
+  await openAtSize(page, 'plugin-strip', { path: '/?plugin' });
+  await page.getByTestId('keyboard-key-0').waitFor();
+  expect(await page.getByTestId('layout-root').evaluate((root) => root.scrollWidth)).toBe(1024);
+});
+
+test('the smallest plug-in view shows the last knob of a card without scrolling', async ({ page }) => {
+  await openAtSize(page, 'plugin-small', { path: '/?plugin' });
+  await tap(page, 'tab-edit');
+  await expect(page.getByTestId('knob-osc1FineCents-value')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('the smallest plug-in view filters the library from a menu', async ({ page }) => {
+  await openAtSize(page, 'plugin-small', { path: '/?plugin' });
+  await tap(page, 'tab-library', 'filter-menu', 'menu-filter-trash');
+  await expect(page.getByText('Trash is empty')).toBeVisible();
+});
+
+test('a name and its error stay in view above the software keyboard in landscape', async ({ page }) => {
+  await openAtSize(page, 'landscape-keyboard', {});
+  await tap(page, 'save');
+  await page.getByTestId('prompt-input').fill('');
+  await tap(page, 'sheet-confirm');
+  await expect(page.getByTestId('prompt-input-note')).toBeInViewport({ ratio: 0.9 });
+});
+
+test('the library scrolls to the loaded sound, also after a load from another tab', async ({ page }) => {
+  const presets = FACTORY_PRESETS.toSorted((first, second) => first.name.localeCompare(second.name));
+  const getRow = ({ name }) => page.getByTestId('preset-name').filter({ hasText: name });
+  await openApp(page, { editSession: (actions) => actions.loadPreset(presets.at(-1)) });
+  await tap(page, 'tab-library');
+  await expect(getRow(presets.at(-1))).toBeInViewport();
+  await tap(page, 'tab-play', 'header-menu', 'next-preset', 'sheet-close', 'tab-library');
+  await expect(getRow(presets[0])).toBeInViewport();
+});
