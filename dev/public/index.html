@@ -6,9 +6,24 @@
     <title>Microtonal Synthesizer</title>
     <link rel="icon" href="data:," />
     <style>
-      html, body, #root { height: 100%; margin: 0; overflow: hidden; background: #0b0d12; color-scheme: dark; }
-      #root { display: flex; user-select: none; -webkit-font-smoothing: antialiased; scrollbar-width: none; }
-      #root * { scrollbar-width: none; }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+        background: #0b0d12;
+        color-scheme: dark;
+      }
+      #root {
+        display: flex;
+        user-select: none;
+        -webkit-font-smoothing: antialiased;
+        scrollbar-width: none;
+      }
+      #root * {
+        scrollbar-width: none;
+      }
     </style>
   </head>
   <body>

@@ -12,7 +12,12 @@ import { createPatch, type Patch } from '@/domain/patch/patch';
 import { FACTORY_PRESETS } from '@/domain/presets/factoryPresets';
 import type { Preset } from '@/domain/presets/preset';
 import { BUILT_IN_TUNINGS, DEFAULT_TUNING } from '@/domain/tuning/builtInTunings';
-import { clampReferencePitchHz, computeTuningTable, DEFAULT_REFERENCE_PITCH_HZ, findKeyStep } from '@/domain/tuning/pitch';
+import {
+  clampReferencePitchHz,
+  computeTuningTable,
+  DEFAULT_REFERENCE_PITCH_HZ,
+  findKeyStep,
+} from '@/domain/tuning/pitch';
 import type { Tuning } from '@/domain/tuning/tuning';
 import type { RenderRequest } from '@/services/synthEngine';
 
@@ -50,7 +55,8 @@ type Options = ReturnType<typeof parseOptions>;
 
 function parseNumber(name: string, text: string, min: number, max: number): number {
   const value = text.trim() === '' ? NaN : Number(text);
-  if (!(value >= min && value <= max)) throw new RangeError(`${name}=${text} is not a number in [${min}, ${max}]`);
+  if (!(value >= min && value <= max))
+    throw new RangeError(`${name}=${text} is not a number in [${min}, ${max}]`);
   return value;
 }
 
@@ -60,9 +66,15 @@ function parseInteger(name: string, text: string, min: number, max: number): num
   return value;
 }
 
-function findByName<Item>(optionName: string, text: string, items: readonly Item[], getName: (item: Item) => string): Item {
+function findByName<Item>(
+  optionName: string,
+  text: string,
+  items: readonly Item[],
+  getName: (item: Item) => string,
+): Item {
   const item = items.find((candidate) => getName(candidate).toLowerCase() === text.toLowerCase());
-  if (item === undefined) throw new RangeError(`${optionName}=${text} is not one of [${items.map(getName).join(', ')}]`);
+  if (item === undefined)
+    throw new RangeError(`${optionName}=${text} is not one of [${items.map(getName).join(', ')}]`);
   return item;
 }
 
@@ -79,7 +91,12 @@ function applyAssignment(patch: Patch, assignment: string): Patch {
 function getTuning(options: Options, preset: Preset | undefined): Tuning {
   if (options.scl === undefined) {
     if (options.kbm !== undefined) throw new Error('--kbm requires --scl');
-    return findByName('--tuning', options.tuning ?? preset?.tuning?.id ?? DEFAULT_TUNING.id, BUILT_IN_TUNINGS, ({ id }) => id);
+    return findByName(
+      '--tuning',
+      options.tuning ?? preset?.tuning?.id ?? DEFAULT_TUNING.id,
+      BUILT_IN_TUNINGS,
+      ({ id }) => id,
+    );
   }
   if (options.tuning !== undefined) throw new Error('--tuning and --scl exclude each other');
   const { tuning, error } = readTuningFiles(options.scl, options.kbm);
@@ -92,25 +109,45 @@ function getNoteEvents(options: Options, tuning: Tuning, lengthSeconds: number):
     if (options.keys !== undefined) throw new Error('--keys and --midi exclude each other');
     return readMidiFileEvents(readFileSync(options.midi));
   }
-  const keys = (options.keys ?? '48').split(',').map((text) => parseInteger('--keys', text, 0, Limit.midiKeyCount - 1));
-  return createChordEvents(keys.flatMap((key) => findKeyStep(tuning, key) ?? []), lengthSeconds);
+  const keys = (options.keys ?? '48')
+    .split(',')
+    .map((text) => parseInteger('--keys', text, 0, Limit.midiKeyCount - 1));
+  return createChordEvents(
+    keys.flatMap((key) => findKeyStep(tuning, key) ?? []),
+    lengthSeconds,
+  );
 }
 
 function createRequest(options: Options): RenderRequest {
-  const preset = options.preset === undefined ? undefined : findByName('--preset', options.preset, FACTORY_PRESETS, ({ name }) => name);
+  const preset =
+    options.preset === undefined
+      ? undefined
+      : findByName('--preset', options.preset, FACTORY_PRESETS, ({ name }) => name);
   const patch = options.set.reduce(applyAssignment, preset?.patch ?? createPatch());
   const tuning = getTuning(options, preset);
-  const referenceText = options['reference-hz'] ?? String(preset?.tuning?.referencePitchHz ?? DEFAULT_REFERENCE_PITCH_HZ);
-  const tuningTable = computeTuningTable(tuning, clampReferencePitchHz(parseNumber('--reference-hz', referenceText, 0, Infinity)));
+  const referenceText =
+    options['reference-hz'] ?? String(preset?.tuning?.referencePitchHz ?? DEFAULT_REFERENCE_PITCH_HZ);
+  const tuningTable = computeTuningTable(
+    tuning,
+    clampReferencePitchHz(parseNumber('--reference-hz', referenceText, 0, Infinity)),
+  );
   const settings: EngineSettings = {
     ...DEFAULT_ENGINE_SETTINGS,
     ...getMpeSettings(options.mpe),
     qualityMode: findByName('--quality', options.quality, QUALITY_MODES, String),
     maxVoices: parseInteger('--max-voices', options['max-voices'], 1, Limit.maxVoiceCount),
   };
-  const lengthSeconds = parseNumber('--length-seconds', options['length-seconds'], MIN_LENGTH_SECONDS, Limit.maxTakeSeconds);
+  const lengthSeconds = parseNumber(
+    '--length-seconds',
+    options['length-seconds'],
+    MIN_LENGTH_SECONDS,
+    Limit.maxTakeSeconds,
+  );
   const tailSeconds = parseNumber('--tail-seconds', options['tail-seconds'], 0, Limit.maxTailSeconds);
-  const script = encodeScript([...createSetupEvents(patch, tuningTable, settings), ...getNoteEvents(options, tuning, lengthSeconds)]);
+  const script = encodeScript([
+    ...createSetupEvents(patch, tuningTable, settings),
+    ...getNoteEvents(options, tuning, lengthSeconds),
+  ]);
   return { script, quality: settings.qualityMode, lengthSeconds, tailSeconds };
 }
 

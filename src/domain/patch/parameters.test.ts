@@ -15,7 +15,9 @@ test('ids, addresses, ranges and option order are those that stored data relies 
   const rows = PARAMETERS.map(({ address, id, min, max, options }) =>
     [address, id, `${min}..${max}`, ...options.map((option) => option.id)].join(' '),
   );
-  const releasedRows = readFileSync(`${__dirname}/fixtures/released-parameters.txt`, 'utf8').trim().split('\n');
+  const releasedRows = readFileSync(`${__dirname}/fixtures/released-parameters.txt`, 'utf8')
+    .trim()
+    .split('\n');
   expect(rows).toEqual(releasedRows);
 });
 
