@@ -1,4 +1,4 @@
-// Prints the Sound Anatomy of factory presets in ranked order: tsx dev/tools/print-anatomy.ts [NAME_REGEX]
+// Prints the Sound Anatomy of factory presets in ranked order: npm run print-anatomy -- [NAME_REGEX]
 import { describeSound } from '@/domain/anatomy/describeSound';
 import { arrangeCards, rankCards } from '@/domain/anatomy/ranking';
 import { FACTORY_PRESETS } from '@/domain/presets/factoryPresets';

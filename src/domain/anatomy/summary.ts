@@ -1,5 +1,6 @@
 // The one sentence at the top of the page: "A wide, mellow pad that swells in and lingers."
-import type { Claim } from './card';
+import type { Claim, OscillatorId } from './card';
+import { getActiveRoutes } from './model/inactivity';
 import { WAVEFORM_OPTIONS } from '../patch/parameterOptions';
 import {
   estimateBrightnessHz,
@@ -12,8 +13,7 @@ import { getTranspositionCents } from './model/spectrum';
 import { isRatioHarmonic } from './rules/crossModulation';
 import { isEffectNotable, nameRoom } from './rules/effects';
 import { getNoteShape } from './rules/envelopes';
-import { findMainLfoRole } from './rules/lfoRoles';
-import { isLfoWaiting } from './rules/lfos';
+import { findLfoRole, isLfoRouteFaint } from './rules/lfoRoles';
 import { isUnisonWide } from './rules/unison';
 import { joinList, type OptionalText } from './wording';
 
@@ -28,11 +28,19 @@ const MELLOW_HZ = 420;
 const BRIGHT_HZ = 850;
 const BASS_TRANSPOSITION_CENTS = -1000;
 const NOTABLE_AMOUNT = 0.12;
+const MIN_REEDY_POSITION = 0.1;
+const BREATHY_NOISE_RATIO = 0.2;
+const GRITTY_DRIVE_AMOUNT = 0.4;
+const STRONG_RESONANCE = 0.6;
+const NOTABLE_GLIDE_SECONDS = 0.03;
+const PUNCHY_SUSTAIN_LEVEL = 0.5;
 const MIN_ROOMY_DECAY_SECONDS = 1.5;
 const MAX_ADJECTIVE_COUNT = 2;
 const MAX_VERB_COUNT = 2;
 
-const WAVEFORM_ADJECTIVES: Record<(typeof WAVEFORM_OPTIONS)[number]['id'], string> = {
+type WaveformId = (typeof WAVEFORM_OPTIONS)[number]['id'];
+
+const WAVEFORM_ADJECTIVES: Record<WaveformId, string> = {
   sine: 'pure',
   triangle: 'soft',
   sawtooth: 'buzzy',
@@ -50,21 +58,34 @@ function isClangorous(model: SoundModel): boolean {
   return amount >= NOTABLE_AMOUNT && !isRatioHarmonic(model);
 }
 
+function getLeadOscillator({ typicalParams }: SoundModel): OscillatorId {
+  return typicalParams.osc1Level > 0 ? 'osc1' : 'osc2';
+}
+
+function getLeadWaveform(model: SoundModel): WaveformId {
+  return WAVEFORM_OPTIONS[model.params[`${getLeadOscillator(model)}Waveform`]].id;
+}
+
+function isBass(model: SoundModel): boolean {
+  return getTranspositionCents(model.params, getLeadOscillator(model)) <= BASS_TRANSPOSITION_CENTS;
+}
+
 function findCharacter(model: SoundModel): OptionalText {
   const params = model.typicalParams;
   const toneLevel = Math.max(params.osc1Level, params.osc2Level);
-  if (params.noiseLevel > 0 && params.noiseLevel >= 0.2 * toneLevel)
+  if (params.noiseLevel > 0 && params.noiseLevel >= BREATHY_NOISE_RATIO * toneLevel)
     return params.noiseLevel > toneLevel ? 'windy' : 'breathy';
   if (isClangorous(model)) return 'clanging';
   if (params.syncEnabled && params.osc2Level > 0) return 'tearing';
-  if (isEffectNotable(model, 'drive') && params.driveAmount >= 0.4) return 'gritty';
-  if (params.filterResonance >= 0.6) return 'resonant';
-  const oscillator = params.osc1Level > 0 ? 'osc1' : 'osc2';
-  const { id } = WAVEFORM_OPTIONS[params[`${oscillator}Waveform`]];
-  if (id === 'pulse' && params[`${oscillator}Position`] >= 0.1) return 'reedy';
+  if (isEffectNotable(model, 'drive') && params.driveAmount >= GRITTY_DRIVE_AMOUNT) return 'gritty';
+  if (params.filterResonance >= STRONG_RESONANCE) return 'resonant';
+  const id = getLeadWaveform(model);
+  if (id === 'pulse' && params[`${getLeadOscillator(model)}Position`] >= MIN_REEDY_POSITION) return 'reedy';
   if (id === 'sawtooth' && estimateBrightnessHz(model) < BRIGHT_HZ) return 'warm';
-  const isPlain = getRange(model, 'fmAmount').max + getRange(model, 'ringAmount').max === 0;
-  return isPlain || (id !== 'sine' && id !== 'triangle') ? WAVEFORM_ADJECTIVES[id] : 'chiming';
+  if (id !== 'sine' && id !== 'triangle') return WAVEFORM_ADJECTIVES[id];
+  if (getRange(model, 'fmAmount').max >= NOTABLE_AMOUNT) return isBass(model) ? 'wiry' : 'chiming';
+  const isColored = params.fmAmount + params.ringAmount + Math.min(params.osc1Level, params.osc2Level) > 0;
+  return isColored ? 'round' : WAVEFORM_ADJECTIVES[id];
 }
 
 function findNoun(model: SoundModel): string {
@@ -72,17 +93,20 @@ function findNoun(model: SoundModel): string {
   const { isSlow, isFading, isShort, isLingering } = getNoteShape(model);
   if (params.arpEnabled) return 'arpeggio';
   if ((isSlow || isLingering) && isPolyphonic(params)) return 'pad';
-  if (getTranspositionCents(params, params.osc1Level > 0 ? 'osc1' : 'osc2') <= BASS_TRANSPOSITION_CENTS)
-    return 'bass';
-  if (isShort) return 'pluck';
-  if (isFading) return isClangorous(model) ? 'bell' : 'struck tone';
+  if (isBass(model)) return 'bass';
+  const waveform = getLeadWaveform(model);
+  if (isShort || (isFading && (waveform === 'sawtooth' || waveform === 'pulse'))) return 'pluck';
+  const isBellLike = isClangorous(model) || waveform === 'glass' || findCharacter(model) === 'chiming';
+  if (isFading) return isBellLike ? 'bell' : 'struck tone';
   return isPolyphonic(params) ? 'tone' : 'lead';
 }
 
 function findMotionVerb(model: SoundModel): OptionalText {
-  const verbs = (['lfo1', 'lfo2'] as const)
-    .filter((lfo) => !isLfoWaiting(model, lfo))
-    .flatMap((lfo) => findMainLfoRole(model, lfo)?.verb ?? []);
+  const verbs = (['lfo1', 'lfo2'] as const).flatMap((lfo) =>
+    getActiveRoutes(model, lfo)
+      .filter((route) => !isLfoRouteFaint(model, route, lfo))
+      .flatMap((route) => findLfoRole(model, route, lfo)?.verb ?? []),
+  );
   return verbs.at(0);
 }
 
@@ -91,11 +115,12 @@ function findVerbs(model: SoundModel): OptionalText[] {
   const { isSlow, isFading, isShort, isLingering } = getNoteShape(model);
   const verbs = [
     isSlow && 'swells in',
-    params.glideSeconds >= 0.03 && 'slides between notes',
+    params.glideSeconds >= NOTABLE_GLIDE_SECONDS && 'slides between notes',
     findMotionVerb(model),
     isEffectNotable(model, 'phaser') && 'swirls',
     isEffectNotable(model, 'delay') && 'echoes',
     isLingering && 'lingers',
+    !isFading && !params.arpEnabled && params.env1SustainLevel < PUNCHY_SUSTAIN_LEVEL && !isSlow && 'hits hard, then settles',
     isFading && !params.arpEnabled && (isShort ? 'dies away quickly' : 'rings out'),
   ].filter(Boolean);
   const isRoomy = isEffectNotable(model, 'reverb') && params.reverbDecaySeconds >= MIN_ROOMY_DECAY_SECONDS;

@@ -22,9 +22,14 @@ export function joinSentences(...sentences: OptionalText[]): string {
 }
 
 /** "a, b and c" */
-export function joinList(items: readonly OptionalText[]): string {
+export function joinList(items: readonly OptionalText[], conjunction: 'and' | 'or' = 'and'): string {
   const texts = [...new Set(items.filter(Boolean))];
-  return [texts.slice(0, -1).join(', '), texts.at(-1)].filter(Boolean).join(' and ');
+  return [texts.slice(0, -1).join(', '), texts.at(-1)].filter(Boolean).join(` ${conjunction} `);
+}
+
+/** Keeps a line from breaking between a number and its unit. */
+export function bindUnits(text: string): string {
+  return text.replace(/(\d) (?=(k?Hz|m?s|dB|BPM|st|oct|cents?)\b)/g, '$1\u00A0');
 }
 
 export function capitalize(text: string): string {

@@ -20,7 +20,7 @@ import { useIsTouched } from './useIsTouched';
 import { useRankedCards } from './useRankedCards';
 
 const CARD_GAP = 10;
-const MIN_CARD_WIDTH = 330;
+const MIN_CARD_WIDTH = 312;
 const MAX_COLUMN_COUNT = 3;
 const FLOW_WIDTH = 361;
 const REORDERING = LinearTransition.duration(250);
@@ -108,7 +108,7 @@ export function AnatomyScreen(): ReactElement {
               </Text>
             )}
             <View style={styles.grid}>{controlCards.map(renderCard)}</View>
-            <Glossary isMeasured={isMeasured} />
+            {cards.length > 0 && <Glossary isMeasured={isMeasured} />}
           </View>
         </ScrollView>
       )}

@@ -9,6 +9,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { colors, spacing } from '@/components/theme';
 import type { AnatomyCard, CardTarget } from '@/domain/anatomy/card';
 import type { AnatomyInput } from '@/domain/anatomy/describeSound';
+import { bindUnits } from '@/domain/anatomy/wording';
 import type { ParameterValues } from '@/domain/patch/patch';
 
 import { CardThumbnail } from './CardThumbnail';
@@ -51,7 +52,7 @@ export const CardView = memo(function CardView({
             {title}
           </Text>
           <Text variant="secondary" color="textSecondary">
-            {body}
+            {bindUnits(body)}
           </Text>
         </View>
       </View>

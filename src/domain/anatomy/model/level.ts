@@ -40,21 +40,27 @@ function getLoudestSpectrum(model: SoundModel): Band[] {
 }
 
 /** The lowest and highest cutoff that the envelopes and LFOs bring about. */
-export function getCutoffRangeHz(model: SoundModel): { minHz: number; maxHz: number } {
+export function getCutoffRangeHz(model: SoundModel, minEnvelopeLevel: number = 0): { minHz: number; maxHz: number } {
   const cutoff = getRange(model, 'filterCutoffHz');
   const envOctaves = getRange(model, 'filterEnvOctaves');
-  const computeAt = (filterCutoffHz: number, filterEnvOctaves: number): number =>
-    computeCutoffHz({ ...model.params, filterCutoffHz, filterEnvOctaves }, 1);
+  const computeExtremes = (filterCutoffHz: number, filterEnvOctaves: number): number[] =>
+    [minEnvelopeLevel, 1].map((level) => computeCutoffHz({ ...model.params, filterCutoffHz, filterEnvOctaves }, level));
   return {
-    minHz: computeAt(cutoff.min, Math.min(0, envOctaves.min)),
-    maxHz: computeAt(cutoff.max, Math.max(0, envOctaves.max)),
+    minHz: Math.min(...computeExtremes(cutoff.min, envOctaves.min)),
+    maxHz: Math.max(...computeExtremes(cutoff.max, envOctaves.max)),
   };
+}
+
+/** As getCutoffRangeHz, without the instant before the envelopes have risen. */
+export function getHeldCutoffRangeHz(model: SoundModel): { minHz: number; maxHz: number } {
+  const levels = model.moments.map(({ filterEnvelopeLevel }) => filterEnvelopeLevel);
+  return getCutoffRangeHz(model, Math.min(...levels, getRange(model, 'env2SustainLevel').min));
 }
 
 /** The power gain at the most favorable cutoff. */
 function estimateFilterPowerGain(model: SoundModel, spectrum: readonly Band[]): number {
   const { filterType: type, filterResonance: resonance } = model.typicalParams;
-  const { minHz, maxHz } = getCutoffRangeHz(model);
+  const { minHz, maxHz } = getHeldCutoffRangeHz(model);
   const powers = Array.from({ length: CUTOFF_INTERVAL_COUNT + 1 }, (_, index) => {
     const cutoffHz = minHz * (maxHz / minHz) ** (index / CUTOFF_INTERVAL_COUNT);
     return sumPower(applyFilter(spectrum, { type, cutoffHz, resonance }));

@@ -1,140 +1,24 @@
-// What moving each control does to the sound, in a beginner's words.
+// Describes the move of a control from one value to another, in this patch.
 import { getSourceLabel, SOURCE_DESCRIPTIONS } from '../../patch/labels';
 import { PARAMETER_BY_ID, type ParameterId } from '../../patch/parameters';
+import { normalizeValue } from '../../patch/parameterValue';
 import type { ModulationSource } from '../../patch/patch';
 import type { Claim, ComparisonKind } from '../card';
+import { getActiveRoutes } from '../model/inactivity';
 import {
   estimateBrightnessHz,
-  fixParameters,
+  
   getFilterShape,
   isFilterOscillating,
   type FilterShape,
   type SoundModel,
 } from '../model/soundModel';
 import { formatParameter } from '../wording';
+import { compareValues } from './claims';
+import { getDestinationText } from './destinationTexts';
 import { compareBrightness } from './filter';
-import { findMainLfoRole, isTimbrePitch } from './lfoRoles';
-import { describePositionMove } from './oscillators';
-
-/** What the control is, what raising it does, and what lowering it does. */
-type DestinationText = readonly [name: string, raising: string, lowering: string];
-
-function describeOscillator(number: 1 | 2): Partial<Record<ParameterId, DestinationText>> {
-  const name = `Oscillator ${number}`;
-  const pitch: DestinationText = [`the pitch of ${name}`, `bends ${name} up`, `bends ${name} down`];
-  return {
-    [`osc${number}Position`]: [
-      `the wave shape of ${name}`,
-      `reshapes the wave of ${name}`,
-      `reshapes the wave of ${name}`,
-    ],
-    [`osc${number}Semitones`]: pitch,
-    [`osc${number}FineCents`]: pitch,
-    [`osc${number}Level`]: [`the level of ${name}`, `brings up ${name}`, `turns down ${name}`],
-    [`osc${number}Pan`]: [
-      `the left–right position of ${name}`,
-      `moves ${name} to the right`,
-      `moves ${name} to the left`,
-    ],
-  };
-}
-
-function describeEnvelope(number: 2 | 3, name: string): Partial<Record<ParameterId, DestinationText>> {
-  return {
-    [`env${number}AttackSeconds`]: [
-      `the rise time of ${name}`,
-      `slows the rise of ${name}`,
-      `quickens the rise of ${name}`,
-    ],
-    [`env${number}DecaySeconds`]: [`the fall time of ${name}`, `stretches ${name}`, `shortens ${name}`],
-    [`env${number}SustainLevel`]: [
-      `the held level of ${name}`,
-      `holds ${name} higher`,
-      `lets ${name} fall further`,
-    ],
-    [`env${number}ReleaseSeconds`]: [
-      `the release of ${name}`,
-      `slows the end of ${name}`,
-      `quickens the end of ${name}`,
-    ],
-  };
-}
-
-function describeLfo(number: 1 | 2): Partial<Record<ParameterId, DestinationText>> {
-  const name = `LFO ${number}`;
-  return {
-    [`lfo${number}RateHz`]: [`the speed of ${name}`, `speeds up ${name}`, `slows down ${name}`],
-    [`lfo${number}Depth`]: [
-      `the depth of ${name}`,
-      `deepens the motion of ${name}`,
-      `calms the motion of ${name}`,
-    ],
-    [`lfo${number}FadeInSeconds`]: [`the fade-in of ${name}`, `delays ${name}`, `brings ${name} in sooner`],
-  };
-}
-
-const DESTINATION_TEXTS: Partial<Record<ParameterId, DestinationText>> = {
-  ...describeOscillator(1),
-  ...describeOscillator(2),
-  ...describeEnvelope(2, 'the filter sweep'),
-  ...describeEnvelope(3, 'Env 3'),
-  ...describeLfo(1),
-  ...describeLfo(2),
-  noiseLevel: ['the noise level', 'adds breathy noise', 'takes away noise'],
-  unisonDetuneCents: [
-    'the detuning of the copies',
-    'detunes the copies further',
-    'pulls the copies into tune',
-  ],
-  unisonSpread: ['the stereo spread', 'spreads the copies wider', 'narrows the stereo spread'],
-  unisonBlend: ['the level of the outer copies', 'thickens the unison', 'thins the unison'],
-  fmAmount: ['the FM amount', 'adds FM overtones', 'takes away FM overtones'],
-  ringAmount: ['the ring modulation', 'adds ring modulation', 'takes away ring modulation'],
-  filterCutoffHz: ['the filter’s cutoff', 'moves the filter up', 'moves the filter down'],
-  filterResonance: ['the filter’s resonance', 'makes the filter ring more', 'makes the filter ring less'],
-  filterDrive: ['the filter’s drive', 'overdrives the filter', 'cleans up the filter'],
-  filterEnvOctaves: [
-    'the reach of the filter sweep',
-    'sends the filter sweep higher',
-    'sends the filter sweep lower',
-  ],
-  env1AttackSeconds: ['the attack', 'makes notes start more slowly', 'makes notes start faster'],
-  env1DecaySeconds: ['the decay', 'makes notes die away more slowly', 'makes notes die away sooner'],
-  env1SustainLevel: ['the held volume', 'keeps held notes louder', 'lets held notes fall away'],
-  env1ReleaseSeconds: [
-    'the release',
-    'lets notes linger after you let go',
-    'stops notes sooner after you let go',
-  ],
-  driveAmount: ['the distortion', 'distorts it harder', 'eases the distortion'],
-  driveTone: ['the tone of the distortion', 'sharpens the distortion', 'dulls the distortion'],
-  driveMix: ['the distortion mix', 'blends in distortion', 'blends out the distortion'],
-  phaserRateHz: ['the phaser’s speed', 'speeds up the phaser', 'slows the phaser'],
-  phaserDepth: ['the phaser’s depth', 'widens the phaser’s sweep', 'narrows the phaser’s sweep'],
-  phaserFeedback: ['the phaser’s feedback', 'sharpens the phaser', 'softens the phaser'],
-  phaserMix: ['the phaser mix', 'blends in the phaser’s swirl', 'blends out the phaser'],
-  chorusRateHz: ['the chorus speed', 'speeds up the chorus', 'slows the chorus'],
-  chorusDepth: ['the chorus depth', 'deepens the chorus', 'calms the chorus'],
-  chorusMix: ['the chorus mix', 'blends in a shimmering chorus', 'blends out the chorus'],
-  delayTimeSeconds: ['the echo time', 'spaces the echoes out', 'pulls the echoes closer'],
-  delayFeedback: ['the echo feedback', 'adds more repeats', 'leaves fewer repeats'],
-  delayTone: ['the tone of the echoes', 'sharpens the echoes', 'dulls the echoes'],
-  delayMix: ['the echo level', 'brings up the echoes', 'turns down the echoes'],
-  reverbSize: ['the size of the room', 'enlarges the room', 'shrinks the room'],
-  reverbDecaySeconds: ['the reverb time', 'lengthens the reverb', 'shortens the reverb'],
-  reverbDamping: ['the reverb’s damping', 'dulls the reverb', 'keeps more sparkle in the reverb'],
-  reverbMix: ['the reverb level', 'adds reverb', 'takes away reverb'],
-  compressorThresholdDb: ['the compressor’s threshold', 'eases the compression', 'compresses it harder'],
-  compressorRatio: ['the compressor’s ratio', 'compresses it harder', 'eases the compression'],
-  arpGate: [
-    'the length of the arpeggio’s notes',
-    'lengthens the arpeggio’s notes',
-    'clips the arpeggio’s notes shorter',
-  ],
-  ampVelocityAmount: ['the touch sensitivity', 'makes soft notes quieter', 'evens out soft and hard notes'],
-  glideSeconds: ['the glide time', 'slides more slowly between notes', 'slides faster between notes'],
-  masterGainDb: ['the volume', 'raises the volume', 'lowers the volume'],
-};
+import { findMainLfoRole, isPitchDestination, isTimbrePitch } from './lfoRoles';
+import { describePositionMove } from './waveforms';
 
 /** Raising and lowering the cutoff, where that is not known to make the sound brighter or darker. */
 const CUTOFF_ACTIONS: Record<FilterShape, readonly [raising: string, lowering: string]> = {
@@ -152,10 +36,13 @@ const RAISING_CLAIM_KINDS: Partial<Record<ParameterId, ComparisonKind>> = {
   unisonSpread: 'wider',
 };
 
-function getDestinationText(id: ParameterId): DestinationText {
-  const { name } = PARAMETER_BY_ID[id];
-  return DESTINATION_TEXTS[id] ?? [name, `raises ${name}`, `lowers ${name}`];
-}
+/** A macro that lengthens the reverb usually raises its mix from 0 too. */
+const AUDIBLE_REVERB = { reverbEnabled: 1, reverbMix: 0.25 };
+/** A fraction of a knob's travel. */
+const MIN_AUDIBLE_TRAVEL = 0.025;
+const MIN_AUDIBLE_SECONDS = 0.02;
+const MIN_AUDIBLE_BLEND = 0.1;
+
 
 export function nameDestination(id: ParameterId): string {
   return getDestinationText(id)[0];
@@ -202,32 +89,38 @@ function findSpecificAction(
     return describePositionMove(model, id === 'osc1Position' ? 'osc1' : 'osc2', start, end);
   }
   if (id === 'filterCutoffHz') return CUTOFF_ACTIONS[getFilterShape(model.params)][isRaised ? 0 : 1];
+  const envelopeRoute = id === 'env3DecaySeconds' ? getActiveRoutes(model, 'env3').at(0) : undefined;
+  if (envelopeRoute) return `${isRaised ? 'stretches' : 'shortens'} each note’s change in ${nameDestination(envelopeRoute.destination)}`;
   const role = section === 'lfo1' || section === 'lfo2' ? findMainLfoRole(model, section) : undefined;
-  if (role && id === `${section}Depth`)
-    return `${isRaised ? (start === 0 ? 'brings in' : 'deepens') : 'calms'} the ${role.noun}`;
+  if (role && (id === 'lfo1Depth' || id === 'lfo2Depth'))
+    return `${isRaised ? (model.params[id] === 0 ? 'brings in' : 'deepens') : 'calms'} the ${role.noun}`;
   if (role && id === `${section}RateHz`) return `${isRaised ? 'speeds up' : 'slows'} the ${role.noun}`;
   return undefined;
 }
 
+function isMoveNegligible(model: SoundModel, id: ParameterId, start: number, end: number): boolean {
+  const parameter = PARAMETER_BY_ID[id];
+  if (isPitchDestination(id)) return false;
+  if (id === 'unisonSpread' && model.params.unisonBlend < MIN_AUDIBLE_BLEND) return true;
+  if (parameter.section === 'env1' && parameter.unit === 'seconds' && Math.abs(end - start) < MIN_AUDIBLE_SECONDS) return true;
+  return Math.abs(normalizeValue(parameter, end) - normalizeValue(parameter, start)) < MIN_AUDIBLE_TRAVEL;
+}
+
 /** Describes control `id` going from the value `start` to the value `end`. */
 export function describeMove(model: SoundModel, id: ParameterId, start: number, end: number): Move {
-  const [, raising, lowering] = getDestinationText(id);
+  const [name, raising, lowering] = getDestinationText(id);
   const figures = `${formatParameter(id, start)} to ${formatParameter(id, end)}`;
-  const createClaim = (kind: ComparisonKind, subject: number, baseline: number): Claim => ({
-    kind,
-    subject: fixParameters(model, { [id]: subject }),
-    baseline: fixParameters(model, { [id]: baseline }),
-  });
+  if (isMoveNegligible(model, id, start, end)) return { action: `barely changes ${name}`, figures, claims: [] };
   const cutoffChange = id === 'filterCutoffHz' ? findCutoffChange(model, start, end) : null;
   if (cutoffChange) {
-    const action = cutoffChange === 'brighter' ? 'makes it brighter' : 'makes it darker';
-    return { action, figures, claims: [createClaim(cutoffChange, end, start)] };
+    const claim = compareValues(model, cutoffChange, { [id]: end }, { [id]: start });
+    return { action: `${cutoffChange === 'brighter' ? 'brightens' : 'darkens'} the tone`, figures, claims: [claim] };
   }
   const kind = RAISING_CLAIM_KINDS[id];
-  const claims = kind ? [createClaim(kind, Math.max(start, end), Math.min(start, end))] : [];
+  const subject = { [id]: Math.max(start, end), ...(id === 'reverbDecaySeconds' && AUDIBLE_REVERB) };
   return {
     action: findSpecificAction(model, id, start, end) ?? (end >= start ? raising : lowering),
     figures,
-    claims,
+    claims: kind ? [compareValues(model, kind, subject, { [id]: Math.min(start, end) })] : [],
   };
 }

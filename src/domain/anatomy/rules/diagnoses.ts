@@ -2,9 +2,9 @@
 import { formatDecibels } from '../../patch/formatValue';
 import { getSourceLabel, SECTION_LABELS } from '../../patch/labels';
 import { PARAMETER_BY_ID, PARAMETERS, type Parameter } from '../../patch/parameters';
-import { compareWith, type AnatomyCard, type Claim } from '../card';
+import { compareWith, type AnatomyCard, type Variant } from '../card';
 import { findParameterObstacle, findRouteObstacle, type Obstacle } from '../model/inactivity';
-import { estimateLevel, getCutoffRangeHz, SOURCE_LEVEL_IDS, type StageGains } from '../model/level';
+import { estimateLevel, getHeldCutoffRangeHz, SOURCE_LEVEL_IDS, type StageGains } from '../model/level';
 import {
   findRaisingSources,
   findSlotIndex,
@@ -54,7 +54,10 @@ function explainQuietSources(model: SoundModel): Explanation {
 }
 
 function explainQuietFilter(model: SoundModel): Explanation {
-  const { minHz, maxHz } = getCutoffRangeHz(model);
+  const { minHz, maxHz } = getHeldCutoffRangeHz(model);
+  const { filterEnvOctaves } = model.params;
+  const shape = getFilterShape(model.params);
+  const isEnvelopeCause = shape === 'lowpass' ? filterEnvOctaves <= -1 : shape === 'highpass' && filterEnvOctaves >= 1;
   const bodies = {
     lowpass: `It only lets through what is below ${formatRoughFrequency(maxHz)}, and nearly all of this sound is higher. Raise the Cutoff.`,
     highpass: `It only lets through what is above ${formatRoughFrequency(minHz)}, and nearly all of this sound is lower. Lower the Cutoff.`,
@@ -64,8 +67,8 @@ function explainQuietFilter(model: SoundModel): Explanation {
   return {
     partName: 'Filter',
     title: 'The filter blocks the sound',
-    body: bodies[getFilterShape(model.params)],
-    target: { parameterId: 'filterCutoffHz' },
+    body: joinSentences(bodies[shape], isEnvelopeCause && 'Or bring Env amount nearer to 0: the envelope pushes the filter there.'),
+    target: { parameterId: isEnvelopeCause ? 'filterEnvOctaves' : 'filterCutoffHz' },
   };
 }
 
@@ -142,7 +145,8 @@ export function diagnoseLevel(model: SoundModel): AnatomyCard[] {
 interface IdleSetting {
   name: string;
   obstacle: Obstacle;
-  claim: Claim;
+  /** The patch without this setting. */
+  removal: Variant;
   /** The matrix slot of a route. */
   slotIndex?: number;
 }
@@ -151,7 +155,7 @@ interface IdleSetting {
 function findIdleParameter(model: SoundModel, { id, name, default: defaultValue }: Parameter): IdleSetting[] {
   const obstacle = model.storedParams[id] === defaultValue ? null : findParameterObstacle(model, id);
   if (!obstacle || obstacle.remedyId?.endsWith('Enabled')) return [];
-  return [{ name, obstacle, claim: compareWith('noEffect', { params: { [id]: defaultValue } }) }];
+  return [{ name, obstacle, removal: { params: { [id]: defaultValue } } }];
 }
 
 function findIdleRoutes(model: SoundModel): IdleSetting[] {
@@ -161,10 +165,17 @@ function findIdleRoutes(model: SoundModel): IdleSetting[] {
     return {
       name: `${getSourceLabel(route.source, model.patch.macros)} → ${PARAMETER_BY_ID[route.destination].name}`,
       obstacle,
-      claim: compareWith('noEffect', { mutedRouteIndices: [routeIndex] }),
+      removal: { mutedRouteIndices: [routeIndex] },
       slotIndex: findSlotIndex(model, routeIndex),
     };
   });
+}
+
+function mergeVariants(variants: readonly Variant[]): Variant {
+  return {
+    params: Object.fromEntries(variants.flatMap(({ params = {} }) => Object.entries(params))),
+    mutedRouteIndices: variants.flatMap(({ mutedRouteIndices = [] }) => mutedRouteIndices),
+  };
 }
 
 function describeIdleGroup(model: SoundModel, settings: IdleSetting[]): AnatomyCard {
@@ -189,7 +200,7 @@ function describeIdleGroup(model: SoundModel, settings: IdleSetting[]): AnatomyC
     ),
     picture: { kind: 'noEffect' },
     target: remedyId ? { parameterId: remedyId } : { slotIndex: slotIndex ?? freeSlotIndex },
-    claims: settings.map(({ claim }) => claim),
+    claims: [compareWith('noEffect', mergeVariants(settings.map(({ removal }) => removal)))],
   };
 }
 

@@ -4,7 +4,7 @@ import { SECTION_LABELS } from '../../patch/labels';
 import { DELAY_DIVISION_OPTIONS } from '../../patch/parameterOptions';
 import { PARAMETER_BY_ID, type ParameterId } from '../../patch/parameters';
 import type { ParameterValues } from '../../patch/patch';
-import { compareWith, type AnatomyCard, type Claim, type ComparisonKind } from '../card';
+import type { AnatomyCard, ComparisonKind } from '../card';
 import { estimateLevel } from '../model/level';
 import { getRange, type SoundModel } from '../model/soundModel';
 import {
@@ -16,6 +16,7 @@ import {
   joinSentences,
   spellCount,
 } from '../wording';
+import { compareValues } from './claims';
 
 type SwitchedEffect = Exclude<EffectId, 'limiter'>;
 
@@ -149,7 +150,7 @@ function describeCompressor(model: SoundModel): EffectText {
   return {
     title: isReached ? 'The compressor evens the level' : 'The compressor waits for loud chords',
     body: joinSentences(
-      `Above ${formatParameter('compressorThresholdDb', params.compressorThresholdDb)}, it takes ${Number(params.compressorRatio.toFixed(1))} dB more input to get 1 dB louder.`,
+      `It turns the sound down whenever it rises above ${formatParameter('compressorThresholdDb', params.compressorThresholdDb)}, and lets only ${formatPercent(1 / params.compressorRatio)} of the excess through.`,
       isReached
         ? `It reacts in ${formatRoughDuration(params.compressorAttackSeconds)}, so loud and soft moments end up closer together.`
         : 'A single note hardly gets there.',
@@ -179,7 +180,7 @@ export function describeEffects(model: SoundModel): AnatomyCard[] {
     .map((effect) => {
       const { title, body, parameterId, claimKinds = [] } = EFFECT_RULES[effect](model);
       const bypass = { params: { [`${effect}Enabled`]: 0 } };
-      const claims: Claim[] = claimKinds.map((kind) => compareWith(kind, bypass));
+      const claims = claimKinds.map((kind) => compareValues(model, kind, { [`${effect}Enabled`]: 1 }, bypass.params));
       return {
         ruleId: effect,
         partName: SECTION_LABELS[effect],

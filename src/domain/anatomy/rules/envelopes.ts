@@ -12,6 +12,7 @@ import {
 } from '../model/soundModel';
 import { computeGateSeconds } from '../model/timing';
 import { formatRoughDuration, formatRoughFrequency, joinList, joinSentences } from '../wording';
+import { compareValues } from './claims';
 import { nameDestination } from './destinations';
 import { compareBrightness } from './filter';
 
@@ -34,7 +35,8 @@ export interface NoteShape {
 
 export function getNoteShape({ params }: SoundModel): NoteShape {
   const { attackSeconds, decaySeconds, sustainLevel, releaseSeconds } = getEnvelopeValues(params, 'env1');
-  const isFading = sustainLevel < FADED_SUSTAIN_LEVEL;
+  // After a very brief decay, a low sustain is heard as a quiet, steady note.
+  const isFading = sustainLevel < Math.min(FADED_SUSTAIN_LEVEL, Math.sqrt(decaySeconds) / 2);
   return {
     isSlow: attackSeconds >= SLOW_ATTACK_SECONDS && attackSeconds < computeGateSeconds(params),
     isFading,
@@ -67,11 +69,10 @@ export function describeAmpEnvelope(model: SoundModel): AnatomyCard[] {
     values.releaseSeconds <= 2 * GATE_ENVELOPE.env1ReleaseSeconds;
   const bypass = fixParameters(model, GATE_ENVELOPE);
   const claims: Claim[] = [];
-  if (shape.isSlow) claims.push(compareWith('slower', fixParameters(model, { env1AttackSeconds: 0.005 })));
+  if (shape.isSlow) claims.push(compareValues(model, 'slower', {}, { env1AttackSeconds: GATE_ENVELOPE.env1AttackSeconds }));
   if (shape.isLingering)
-    claims.push(compareWith('longer', fixParameters(model, { env1ReleaseSeconds: 0.05 })));
-  if (shape.isShort && !model.params.arpEnabled)
-    claims.push(compareWith('shorter', fixParameters(model, { env1SustainLevel: 1 })));
+    claims.push(compareValues(model, 'longer', { env1ReleaseSeconds: values.releaseSeconds }, { env1ReleaseSeconds: GATE_ENVELOPE.env1ReleaseSeconds }));
+  if (shape.isShort) claims.push(compareValues(model, 'shorter', {}, { env1SustainLevel: 1 }));
   return [
     {
       ruleId: 'env1',
@@ -150,7 +151,7 @@ function describeRoutedEnvelope(model: SoundModel, envelope: 'env2' | 'env3'): A
     {
       ruleId: envelope,
       partName: envelope === 'env2' ? 'Filter envelope' : 'Mod envelope',
-      title: `${name} times ${isBrief ? 'a quick' : 'a gradual'} change in each note`,
+      title: isBrief ? `${name} acts as each note begins` : `${name} unfolds as a note is held`,
       body: `It ${describeContour(values)}, and takes ${joinList(routes.map(({ destination }) => nameDestination(destination)))} with it.`,
       picture: { kind: 'envelope', envelope },
       target: { parameterId: `${envelope}DecaySeconds` },

@@ -1,6 +1,7 @@
 // What musicians call an LFO, by what it moves.
-import type { ParameterId } from '../../patch/parameters';
+import { PARAMETER_BY_ID, type ParameterId } from '../../patch/parameters';
 import type { Route } from '../../patch/routes';
+import { SEMITONE_CENTS } from '../../tuning/cents';
 import type { LfoId } from '../card';
 import { getActiveRoutes } from '../model/inactivity';
 import { getRange, type SoundModel } from '../model/soundModel';
@@ -17,6 +18,9 @@ export interface LfoRole {
 
 const VIBRATO_RATE_HZ = 3;
 const PULSE_RATE_HZ = 1;
+/** A fraction of a knob's travel, in each direction. */
+const MIN_NOTABLE_TRAVEL = 0.065;
+const MIN_NOTABLE_CENTS = 5;
 /** A route of this amount moves Semitones by one semitone. */
 const MAX_VIBRATO_SEMITONES_AMOUNT = 1 / 96;
 
@@ -64,7 +68,15 @@ export function findLfoRole(model: SoundModel, route: Route, lfo: LfoId): LfoRol
   if (id.endsWith('Pan'))
     return { noun: 'side-to-side sway', verb: 'sways', title: `${subject} sways left and right` };
   if (!id.endsWith('Position')) return null;
-  return { noun: 'tone motion', verb: 'keeps changing color', title: `${subject} keeps changing color` };
+  return { noun: 'color change', verb: 'keeps changing color', title: `${subject} keeps changing color` };
+}
+
+/** Whether the route, at the LFO's present depth, moves its destination too little to stand out. */
+export function isLfoRouteFaint(model: SoundModel, { destination, amount }: Route, lfo: LfoId): boolean {
+  const travel = Math.abs(amount) * getRange(model, `${lfo}Depth`).max;
+  if (!isPitchDestination(destination)) return travel < MIN_NOTABLE_TRAVEL;
+  const { min, max } = PARAMETER_BY_ID[destination];
+  return travel * (max - min) * (destination.endsWith('Semitones') ? SEMITONE_CENTS : 1) < MIN_NOTABLE_CENTS;
 }
 
 /** The role of the first route of `lfo` that has one. */

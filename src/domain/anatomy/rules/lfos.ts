@@ -6,7 +6,7 @@ import type { AnatomyCard, Gesture, LfoId } from '../card';
 import { getActiveRoutes } from '../model/inactivity';
 import { findRaisingSources, findRouteIndices, getRange, type SoundModel } from '../model/soundModel';
 import { computeLfoRateHz } from '../model/timing';
-import { describeRate, formatRoughDuration, joinSentences } from '../wording';
+import { describeRate, formatRoughDuration, joinList, joinSentences } from '../wording';
 import { nameSource } from './destinations';
 import { findMainLfoRole } from './lfoRoles';
 
@@ -36,7 +36,7 @@ export function isGesture(source: string): source is Gesture {
 /** "until you use the mod wheel" */
 export function describeWait(model: SoundModel, lfo: LfoId): string {
   const names = findRaisingSources(model, `${lfo}Depth`).map((source) => nameSource(model, source));
-  return `until you use ${names.length > 0 ? [...new Set(names)].join(' or ') : 'its Depth'}`;
+  return `until you use ${joinList(names, 'or') || 'its Depth'}`;
 }
 
 /** How Hear without mutes routes of `lfo`; a waiting LFO needs the gesture that brings it in. */
@@ -73,7 +73,7 @@ function describeLfo(model: SoundModel, lfo: LfoId): AnatomyCard[] {
       body: joinSentences(
         `It ${action} ${describeRate(rateHz)}${isSynced ? ` (${division.label} at ${formatValue(PARAMETER_BY_ID.tempoBpm, params.tempoBpm)})` : ''}.`,
         isLfoWaiting(model, lfo)
-          ? `It rests ${describeWait(model, lfo)}.`
+          ? 'Its Depth is at 0 until you bring it in.'
           : fadeInSeconds >= NOTABLE_FADE_IN_SECONDS &&
               `It fades in over the first ${formatRoughDuration(fadeInSeconds)} of a note.`,
       ),

@@ -12,124 +12,21 @@ import {
   capitalize,
   describeBeating,
   describeTransposition,
+  formatParameter,
   formatWholeCents,
   joinSentences,
   type OptionalText,
 } from '../wording';
+import { describeWaveform } from './waveforms';
 
-interface WaveformText {
-  /** With its article: "a buzzy sawtooth". */
-  name: string;
-  explanation: string;
-}
-
-const VOWELS = ['oo', 'oh', 'aw', 'ah', 'a', 'eh', 'ay', 'ee'];
 /** Two oscillators closer than this beat, rather than sound as an interval. */
 const MAX_BEATING_CENTS = 40;
 const MIN_AUDIBLE_CENTS = 0.5;
 const MIN_NOTABLE_PAN = 0.15;
 const MIN_NOTABLE_LEVEL_DIFFERENCE_DB = 3;
 const BREATH_NOISE_RATIO = 0.25;
-
-function chooseByPosition(position: number, texts: readonly string[]): string {
-  return texts[Math.round(position * (texts.length - 1))];
-}
-
-function describePulse(position: number): WaveformText {
-  if (position < 0.1) {
-    return {
-      name: 'a hollow square wave',
-      explanation: 'a square wave, which skips every second overtone, like a clarinet',
-    };
-  }
-  const width = formatPercent(0.5 - 0.45 * position);
-  return {
-    name: position < 0.6 ? 'a reedy pulse' : 'a thin, nasal pulse',
-    explanation: `a pulse wave, ${width} wide, which sounds ${position < 0.6 ? 'like a reed instrument' : 'pinched, like an oboe'}`,
-  };
-}
-
-export function describeWaveform(params: ParameterValues, oscillator: OscillatorId): WaveformText {
-  const position = params[`${oscillator}Position`];
-  const { id, label } = WAVEFORM_OPTIONS[params[`${oscillator}Waveform`]];
-  const describeTable = (name: string, results: readonly string[]): WaveformText => ({
-    name,
-    explanation: `the ${label} wave at position ${formatPercent(position)}: ${chooseByPosition(position, results)}`,
-  });
-  switch (id) {
-    case 'sine':
-      return { name: 'a pure sine', explanation: 'a sine, the simplest wave: one pitch with no overtones' };
-    case 'triangle':
-      return {
-        name: 'a soft triangle',
-        explanation: 'a triangle wave, whose few faint overtones make it flute-like',
-      };
-    case 'sawtooth':
-      return {
-        name: 'a buzzy sawtooth',
-        explanation: 'a sawtooth, which has every overtone, like a bowed string or brass',
-      };
-    case 'pulse':
-      return describePulse(position);
-    case 'harmonic':
-      return describeTable(position < 0.4 ? 'a round wave' : 'a rich wave', [
-        'nearly pure, with only its first overtones',
-        'a handful of low overtones',
-        'a dozen or more overtones, with a ring at the top',
-        'a full, bright stack of overtones',
-      ]);
-    case 'vocal':
-      return describeTable(`a sung “${chooseByPosition(position, VOWELS)}”`, [
-        'its overtones are grouped as a mouth groups them for that vowel',
-      ]);
-    case 'glass':
-      return describeTable('a glassy wave', [
-        'a pure tone with a few separate, chiming overtones',
-        'a pure tone with a few high, chiming overtones',
-        'a pure tone with a few very high, icy overtones',
-      ]);
-    case 'metallic':
-      return describeTable('a metallic wave', [
-        'small clusters of overtones, like a struck plate',
-        'wide, rough clusters of overtones, like a gong',
-      ]);
-    case 'organ':
-      return describeTable('an organ wave', [
-        'two or three pure tones stacked like soft flute pipes',
-        'several pure tones stacked like organ pipes',
-        'many pure tones stacked like a full organ',
-      ]);
-    case 'digital':
-      return describeTable('a stepped digital wave', [
-        'its stair steps add a fizz, like an old game console',
-        'its jagged steps buzz like an old game console',
-      ]);
-  }
-}
-
-/** What raising and lowering the position does to each waveform that has one. */
-const POSITION_ACTIONS: Partial<Record<string, readonly [raising: string, lowering: string]>> = {
-  pulse: ['makes the pulse more nasal', 'makes the pulse more hollow'],
-  harmonic: ['adds overtones', 'takes away overtones'],
-  glass: ['lifts the chiming overtones', 'lowers the chiming overtones'],
-  metallic: ['roughens the metal', 'smooths the metal'],
-  organ: ['adds organ pipes', 'takes away organ pipes'],
-  digital: ['makes the buzz harsher', 'makes the buzz smoother'],
-};
-
-export function describePositionMove(
-  model: SoundModel,
-  oscillator: OscillatorId,
-  start: number,
-  end: number,
-): string | undefined {
-  const { id } = WAVEFORM_OPTIONS[model.params[`${oscillator}Waveform`]];
-  if (getRange(model, `${oscillator}Level`).max === 0)
-    return `reshapes the wave of ${SECTION_LABELS[oscillator]}`;
-  if (id !== 'vocal') return POSITION_ACTIONS[id]?.[end >= start ? 0 : 1];
-  const [startVowel, endVowel] = [start, end].map((position) => chooseByPosition(position, VOWELS));
-  return startVowel === endVowel ? 'shades the vowel' : `turns “${startVowel}” into “${endVowel}”`;
-}
+const MIN_AUDIBLE_NOISE_LEVEL = 0.003;
+const DOMINANT_NOISE_RATIO = 2;
 
 /** The interval from oscillator 1 up to oscillator 2. */
 export function getOscillatorIntervalCents(params: ParameterValues): number {
@@ -143,12 +40,21 @@ function describePan(pan: number): OptionalText {
   );
 }
 
+/** The level of the louder oscillator, at its highest. */
+function getToneLevel(model: SoundModel): number {
+  return Math.max(getRange(model, 'osc1Level').max, getRange(model, 'osc2Level').max);
+}
+
+function isNoiseDominant(model: SoundModel): boolean {
+  return model.typicalParams.noiseLevel > DOMINANT_NOISE_RATIO * getToneLevel(model);
+}
+
 function describeLead(model: SoundModel, oscillator: OscillatorId): Pick<AnatomyCard, 'title' | 'body'> {
   const { name, explanation } = describeWaveform(model.typicalParams, oscillator);
   const cents = getTranspositionCents(model.params, oscillator);
   const isSynced = oscillator === 'osc2' && model.params.syncEnabled === 1;
   return {
-    title: `It starts as ${name}`,
+    title: isNoiseDominant(model) ? `${capitalize(name)} hides in the noise` : `It is built on ${name}`,
     body: joinSentences(
       `${SECTION_LABELS[oscillator]} plays ${explanation}.`,
       !isSynced &&
@@ -167,14 +73,16 @@ function describeLayer(model: SoundModel): Pick<AnatomyCard, 'title' | 'body'> {
     params.osc2Waveform === params.osc1Waveform
       ? `Oscillator 2 adds another ${WAVEFORM_OPTIONS[params.osc2Waveform].label.toLowerCase()} wave.`
       : `Oscillator 2 adds ${explanation}.`;
-  const level =
+  const isMoving = getRange(model, 'osc2Level').min < getRange(model, 'osc2Level').max;
+  const comparison =
     Math.abs(differenceDb) < MIN_NOTABLE_LEVEL_DIFFERENCE_DB
       ? 'about as loud'
       : `${Math.round(Math.abs(differenceDb))} dB ${differenceDb < 0 ? 'quieter' : 'louder'}`;
+  const level = isMoving ? `${comparison} at its peak` : comparison;
   if (params.syncEnabled || Math.abs(cents) < MIN_AUDIBLE_CENTS) {
     return {
       title: `${capitalize(name)} blends in`,
-      body: `${waveSentence} It has the same pitch as Oscillator 1 and is ${level}.`,
+      body: `${waveSentence} ${params.syncEnabled ? 'Hard sync ties it to the pitch of Oscillator 1, and it is' : 'It has the same pitch as Oscillator 1 and is'} ${level}.`,
     };
   }
   if (Math.abs(cents) <= MAX_BEATING_CENTS) {
@@ -223,32 +131,34 @@ export function describeOscillators(model: SoundModel): AnatomyCard[] {
     });
 }
 
-export function describeNoise(model: SoundModel): AnatomyCard[] {
+function describeNoiseRole(model: SoundModel): Pick<AnatomyCard, 'title' | 'body'> {
   const { min, max } = getRange(model, 'noiseLevel');
-  if (max === 0) return [];
-  const toneLevel = Math.max(getRange(model, 'osc1Level').max, getRange(model, 'osc2Level').max);
-  const isBurst =
-    min === 0 && model.moments.at(-1)?.params.noiseLevel === 0 && model.moments[1].params.noiseLevel > 0;
-  const steadyTitle =
-    max < BREATH_NOISE_RATIO * toneLevel ? 'A little noise adds breath' : 'Noise adds a rush of air';
+  const toneLevel = getToneLevel(model);
+  if (toneLevel === 0 || isNoiseDominant(model)) {
+    return {
+      title: 'It is built on noise',
+      body: `Noise, here at ${formatParameter('noiseLevel', max)}, is a hiss that holds every pitch at once. The filter decides which part of it you hear.`,
+    };
+  }
+  const [, early, , , late] = model.moments.map(({ params }) => params.noiseLevel);
+  const steadyTitle = max < BREATH_NOISE_RATIO * toneLevel ? 'A little noise adds breath' : 'Noise adds a rush of air';
+  return {
+    title: early > DOMINANT_NOISE_RATIO * late ? 'A puff of noise starts each note' : steadyTitle,
+    body: `A hiss with no pitch is mixed in, at ${min < max ? 'up to ' : ''}${formatPercent(max / toneLevel)} of the level of the tone. It passes through the same filter.`,
+  };
+}
+
+export function describeNoise(model: SoundModel): AnatomyCard[] {
+  if (getRange(model, 'noiseLevel').max < MIN_AUDIBLE_NOISE_LEVEL) return [];
   return [
     {
       ruleId: 'noise',
       partName: 'Noise',
-      title:
-        toneLevel === 0
-          ? 'It starts as pure noise'
-          : isBurst
-            ? 'A puff of noise starts each note'
-            : steadyTitle,
-      body:
-        toneLevel === 0
-          ? 'Noise is a hiss that holds every pitch at once. Any note that you hear is carved out of it by the filter.'
-          : `A hiss with no pitch is mixed in, at ${min < max ? 'up to ' : ''}${formatPercent(max / toneLevel)} of the level of the tone. It passes through the same filter.`,
+      ...describeNoiseRole(model),
       picture: { kind: 'sourceMix' },
       target: { parameterId: 'noiseLevel' },
       stage: 'osc',
-      bypass: toneLevel > 0 ? fixParameters(model, { noiseLevel: 0 }) : undefined,
+      bypass: getToneLevel(model) > 0 ? fixParameters(model, { noiseLevel: 0 }) : undefined,
     },
   ];
 }

@@ -13,7 +13,7 @@ import { computeValue, getRestingSources, isEnvelope, isLfo } from '../model/mod
 import { findSlotIndex, getRange, getReach, type SoundModel } from '../model/soundModel';
 import { capitalize, describeInterval, formatParameter, joinList, joinSentences } from '../wording';
 import { describeMove, nameDestination, nameSource, type Move } from './destinations';
-import { findLfoRole, isPitchDestination } from './lfoRoles';
+import { findLfoRole, isLfoRouteFaint, isPitchDestination } from './lfoRoles';
 import { createLfoAudition, describeWait, isGesture, isLfoWaiting } from './lfos';
 
 type RouteText = Pick<
@@ -72,7 +72,7 @@ function describeLfoRoute(model: SoundModel, route: Route, lfo: LfoId, sweep: Sw
   const title = findLfoRole(model, route, lfo)?.title ?? `${capitalize(nameDestination(id))} rises and falls`;
   const isWaiting = isLfoWaiting(model, lfo);
   return {
-    title: isWaiting ? `${title}, on demand` : title,
+    title: isWaiting ? `${title}, on demand` : `${title}${isLfoRouteFaint(model, route, lfo) ? ', faintly' : ''}`,
     body: joinSentences(
       `${nameSource(model, lfo)} ${isWaiting ? 'can move' : 'keeps moving'} ${nameDestination(id)} ${extent}.`,
       isWaiting && `Nothing moves ${describeWait(model, lfo)}.`,

@@ -1,13 +1,16 @@
 import { computeNoteLimit } from '../../graphs/unison';
 import { formatPercent } from '../../patch/formatValue';
 import { convertCentsToRatio } from '../../tuning/cents';
-import { compareWith, type AnatomyCard } from '../card';
-import { getRange, isPolyphonic, type SoundModel } from '../model/soundModel';
+import type { AnatomyCard } from '../card';
+import { getHeldCutoffRangeHz } from '../model/level';
+import { getFilterShape, getRange, isFilterOscillating, isPolyphonic, type SoundModel } from '../model/soundModel';
 import { getTranspositionCents } from '../model/spectrum';
 import { capitalize, describeBeating, formatWholeCents, joinSentences, spellCount } from '../wording';
+import { compareValues } from './claims';
 
 /** The pan of the outer copies times their weight, from which a listener hears width. */
 const MIN_WIDE_SPREAD = 0.25;
+const MAX_FAINT_NOISE_LEVEL = 0.05;
 const MIN_BEATING_CENTS = 1;
 /** With room for this many notes, the limit seldom matters. */
 const AMPLE_NOTE_COUNT = 6;
@@ -15,9 +18,12 @@ const AMPLE_NOTE_COUNT = 6;
 export function isUnisonWide(model: SoundModel): boolean {
   const { unisonVoiceCount, unisonSpread, unisonBlend, osc1Level, osc2Level, noiseLevel } =
     model.typicalParams;
-  // The noise is mono, and is not copied.
-  const isToneDominant = Math.max(osc1Level, osc2Level) > noiseLevel;
-  return unisonVoiceCount > 1 && unisonSpread * unisonBlend >= MIN_WIDE_SPREAD && isToneDominant;
+  // The noise and the filter's own tone are mono. Only a low-pass filter is sure to favor the oscillators.
+  const maxNoiseLevel = getFilterShape(model.params) === 'lowpass' ? Math.max(osc1Level, osc2Level) : MAX_FAINT_NOISE_LEVEL;
+  const isToneDominant = noiseLevel < maxNoiseLevel && !isFilterOscillating(model);
+  // Far below the note, the filter passes only a rumble that all copies share.
+  const isNotePassed = getHeldCutoffRangeHz(model).maxHz >= model.rootHz / 2;
+  return unisonVoiceCount > 1 && unisonSpread * unisonBlend >= MIN_WIDE_SPREAD && isToneDominant && isNotePassed;
 }
 
 export function describeUnison(model: SoundModel): AnatomyCard[] {
@@ -55,16 +61,9 @@ export function describeUnison(model: SoundModel): AnatomyCard[] {
       stage: 'unison',
       bypass,
       claims: isWide
-        ? [{ kind: 'wide' }, ...(isOtherwiseCentered(model) ? [compareWith('wider', bypass)] : [])]
+        ? [{ kind: 'wide' }, compareValues(model, 'wider', { unisonSpread }, bypass.params)]
         : [],
     },
   ];
 }
 
-/** Whether the sound is mono until it reaches the effects, apart from unison. */
-function isOtherwiseCentered(model: SoundModel): boolean {
-  return (['osc1Pan', 'osc2Pan'] as const).every((id) => {
-    const { min, max } = getRange(model, id);
-    return min === 0 && max === 0;
-  });
-}

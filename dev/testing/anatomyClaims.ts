@@ -1,0 +1,145 @@
+// Checks what Sound Anatomy asserts against audio from the real engine. It shares no estimate with the rules.
+import type { Claim, ComparisonKind, PropertyKind, Variant } from '@/domain/anatomy/card';
+import { describeSound, type AnatomyInput } from '@/domain/anatomy/describeSound';
+import { computeHoldSeconds, encodeVariant } from '@/domain/anatomy/phrase';
+import { measureMaxMomentaryLufs, SILENCE_LUFS } from '@/domain/audio/loudness';
+import { Limit } from '@/domain/engine/protocol';
+import { createChordEvents } from '@/domain/engine/script';
+import type { StereoAudio } from '@/services/synthEngine';
+
+import { renderPatch } from './renderPatch';
+import type { WasmModule } from '../engine/wasmModule';
+
+export interface ClaimResult {
+  kind: Claim['kind'];
+  /** The text that makes the claim, and what was measured. */
+  description: string;
+  isTrue: boolean;
+}
+
+type Measure = (audio: StereoAudio) => number;
+
+const SAMPLE_RATE_HZ = Limit.exportSampleRateHz;
+const TAIL_SECONDS = 2;
+const SHORT_TAIL_SECONDS = 0.3;
+const MAX_RESIDUAL_ENERGY_RATIO = 1e-3;
+const DECAY_DB = 60;
+const HOP_FRAME_COUNT = 240;
+const FINAL_HOP_COUNT = 40;
+/** How long before the end of the usual hold a note is released when its tail is measured. */
+const EARLY_RELEASE_SECONDS = 0.9;
+const ONSET_SECONDS = 0.03;
+
+function sumSquares(length: number, getValue: (index: number) => number): number {
+  let sum = 0;
+  for (let index = 0; index < length; index++) sum += getValue(index) ** 2;
+  return sum;
+}
+
+function measureEnergy({ left, right }: StereoAudio, start: number = 0, end: number = left.length): number {
+  return sumSquares(end - start, (index) => left[start + index]) + sumSquares(end - start, (index) => right[start + index]);
+}
+
+/** The RMS frequency, from the energy of the first difference. */
+function measureBrightnessHz(audio: StereoAudio): number {
+  const [left, right] = [audio.left, audio.right].map((samples) =>
+    sumSquares(samples.length - 1, (index) => samples[index + 1] - samples[index]),
+  );
+  return (Math.sqrt((left + right) / measureEnergy(audio)) * SAMPLE_RATE_HZ) / (2 * Math.PI);
+}
+
+/** 0 for mono, 0.5 for unrelated channels. */
+function measureWidth(audio: StereoAudio): number {
+  return sumSquares(audio.left.length, (index) => audio.left[index] - audio.right[index]) / (2 * measureEnergy(audio));
+}
+
+function measureOnsetFraction(audio: StereoAudio): number {
+  return measureEnergy(audio, 0, ONSET_SECONDS * SAMPLE_RATE_HZ) / measureEnergy(audio);
+}
+
+/** The mean time of the energy. */
+function measureCenterSeconds({ left, right }: StereoAudio): number {
+  let moment = 0;
+  for (let index = 0; index < left.length; index++) moment += index * (left[index] ** 2 + right[index] ** 2);
+  return moment / measureEnergy({ left, right }) / SAMPLE_RATE_HZ;
+}
+
+/** The time from the release until the level is DECAY_DB below its peak. It is extrapolated past the render. */
+function measureTailSeconds(audio: StereoAudio): number {
+  const energies = Array.from({ length: Math.floor(audio.left.length / HOP_FRAME_COUNT) }, (_, index) =>
+    measureEnergy(audio, index * HOP_FRAME_COUNT, (index + 1) * HOP_FRAME_COUNT),
+  );
+  const peak = Math.max(...energies);
+  const hopSeconds = HOP_FRAME_COUNT / SAMPLE_RATE_HZ;
+  const dropsDb = energies.slice(-Math.round(TAIL_SECONDS / hopSeconds)).map((energy) => 10 * Math.log10(peak / energy));
+  const finalDropDb = Math.min(...dropsDb.slice(-FINAL_HOP_COUNT));
+  if (finalDropDb < DECAY_DB) return (TAIL_SECONDS * DECAY_DB) / finalDropDb;
+  return hopSeconds * (1 + dropsDb.findLastIndex((dropDb) => dropDb < DECAY_DB));
+}
+
+/** The subject must exceed the baseline in this measure, by at least the factor. */
+const COMPARISONS: Record<Exclude<ComparisonKind, 'noEffect'>, { measure: Measure; minRatio: number }> = {
+  brighter: { measure: measureBrightnessHz, minRatio: 1.05 },
+  darker: { measure: (audio) => 1 / measureBrightnessHz(audio), minRatio: 1.05 },
+  wider: { measure: measureWidth, minRatio: 1.05 },
+  slower: { measure: (audio) => 1 / measureOnsetFraction(audio), minRatio: 1.05 },
+  longer: { measure: measureTailSeconds, minRatio: 1.05 },
+  shorter: { measure: (audio) => 1 / measureCenterSeconds(audio), minRatio: 1.05 },
+};
+
+/** For scale: a note of the init patch has -25 LUFS and 1250 Hz, and a sine on C3 has 131 Hz. */
+const PROPERTIES: Record<PropertyKind, { measure: Measure; min?: number; max?: number }> = {
+  silent: { measure: measureMaxMomentaryLufs, max: SILENCE_LUFS },
+  quiet: { measure: measureMaxMomentaryLufs, max: -40 },
+  dark: { measure: measureBrightnessHz, max: 600 },
+  bright: { measure: measureBrightnessHz, min: 600 },
+  wide: { measure: measureWidth, min: 0.01 },
+};
+
+function renderNote(wasm: WasmModule, input: AnatomyInput, variant: Variant, kind: Claim['kind']): StereoAudio {
+  const tailSeconds = kind === 'longer' ? TAIL_SECONDS : kind === 'noEffect' ? SHORT_TAIL_SECONDS : 0;
+  const lengthSeconds = computeHoldSeconds(input.patch) - (kind === 'longer' ? EARLY_RELEASE_SECONDS : 0);
+  return renderPatch(wasm, input.patch, {
+    tuning: input.tuning,
+    steps: [],
+    events: [{ timeSeconds: 0, message: encodeVariant(variant) }, ...createChordEvents([0], lengthSeconds)],
+    lengthSeconds,
+    tailSeconds,
+  });
+}
+
+function checkClaim(wasm: WasmModule, input: AnatomyInput, claim: Claim): { measured: number; isTrue: boolean } {
+  if (!('baseline' in claim)) {
+    const { measure, min = -Infinity, max = Infinity } = PROPERTIES[claim.kind];
+    const measured = measure(renderNote(wasm, input, {}, claim.kind));
+    return { measured, isTrue: measured >= min && measured <= max };
+  }
+  const [subject, baseline] = [claim.subject, claim.baseline].map((variant) => renderNote(wasm, input, variant, claim.kind));
+  if (claim.kind === 'noEffect') {
+    const residual = sumSquares(subject.left.length, (index) => subject.left[index] - baseline.left[index]);
+    const measured = residual === 0 ? 0 : residual / measureEnergy(subject);
+    // A setting can select another path through the engine, whose output differs by a fraction of a sample.
+    return { measured, isTrue: measured < MAX_RESIDUAL_ENERGY_RATIO };
+  }
+  const { measure, minRatio } = COMPARISONS[claim.kind];
+  const measured = measure(subject) / measure(baseline);
+  return { measured, isTrue: measured >= minRatio };
+}
+
+export function checkClaims(wasm: WasmModule, input: AnatomyInput): ClaimResult[] {
+  const { summary, diagnoses, cards } = describeSound(input);
+  const texts = [
+    { text: summary.text, claims: summary.claims },
+    ...[...diagnoses, ...cards].map(({ title, body, claims = [] }) => ({ text: `${title}: ${body}`, claims })),
+  ];
+  return texts.flatMap(({ text, claims }) =>
+    claims.map((claim) => {
+      const { measured, isTrue } = checkClaim(wasm, input, claim);
+      return { kind: claim.kind, description: `${claim.kind}=${measured.toPrecision(3)} for "${text}"`, isTrue };
+    }),
+  );
+}
+
+export function measureNoteLufs(wasm: WasmModule, input: AnatomyInput): number {
+  return measureMaxMomentaryLufs(renderNote(wasm, input, {}, 'quiet'));
+}
