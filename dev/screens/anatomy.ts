@@ -43,7 +43,11 @@ export const ANATOMY_STATES: ScreenState[] = [
   defineState('diagnoses', (actions) =>
     actions.setParameters({ filterCutoffHz: 30, unisonDetuneCents: 40, unisonSpread: 1 }),
   ),
-  { name: 'anatomy-silent', editSession: (actions) => actions.setParameter('osc1Level', 0), prepare: (page) => tap(page, 'tab-anatomy') },
+  {
+    name: 'anatomy-silent',
+    editSession: (actions) => actions.setParameter('osc1Level', 0),
+    prepare: (page) => tap(page, 'tab-anatomy'),
+  },
   {
     name: 'anatomy-plugin',
     path: '/?plugin',

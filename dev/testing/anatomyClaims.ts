@@ -37,7 +37,10 @@ function sumSquares(length: number, getValue: (index: number) => number): number
 }
 
 function measureEnergy({ left, right }: StereoAudio, start: number = 0, end: number = left.length): number {
-  return sumSquares(end - start, (index) => left[start + index]) + sumSquares(end - start, (index) => right[start + index]);
+  return (
+    sumSquares(end - start, (index) => left[start + index]) +
+    sumSquares(end - start, (index) => right[start + index])
+  );
 }
 
 /** The RMS frequency, from the energy of the first difference. */
@@ -50,7 +53,10 @@ function measureBrightnessHz(audio: StereoAudio): number {
 
 /** 0 for mono, 0.5 for unrelated channels. */
 function measureWidth(audio: StereoAudio): number {
-  return sumSquares(audio.left.length, (index) => audio.left[index] - audio.right[index]) / (2 * measureEnergy(audio));
+  return (
+    sumSquares(audio.left.length, (index) => audio.left[index] - audio.right[index]) /
+    (2 * measureEnergy(audio))
+  );
 }
 
 function measureOnsetFraction(audio: StereoAudio): number {
@@ -71,7 +77,9 @@ function measureTailSeconds(audio: StereoAudio): number {
   );
   const peak = Math.max(...energies);
   const hopSeconds = HOP_FRAME_COUNT / SAMPLE_RATE_HZ;
-  const dropsDb = energies.slice(-Math.round(TAIL_SECONDS / hopSeconds)).map((energy) => 10 * Math.log10(peak / energy));
+  const dropsDb = energies
+    .slice(-Math.round(TAIL_SECONDS / hopSeconds))
+    .map((energy) => 10 * Math.log10(peak / energy));
   const finalDropDb = Math.min(...dropsDb.slice(-FINAL_HOP_COUNT));
   if (finalDropDb < DECAY_DB) return (TAIL_SECONDS * DECAY_DB) / finalDropDb;
   return hopSeconds * (1 + dropsDb.findLastIndex((dropDb) => dropDb < DECAY_DB));
@@ -96,7 +104,12 @@ const PROPERTIES: Record<PropertyKind, { measure: Measure; min?: number; max?: n
   wide: { measure: measureWidth, min: 0.01 },
 };
 
-function renderNote(wasm: WasmModule, input: AnatomyInput, variant: Variant, kind: Claim['kind']): StereoAudio {
+function renderNote(
+  wasm: WasmModule,
+  input: AnatomyInput,
+  variant: Variant,
+  kind: Claim['kind'],
+): StereoAudio {
   const tailSeconds = kind === 'longer' ? TAIL_SECONDS : kind === 'noEffect' ? SHORT_TAIL_SECONDS : 0;
   const lengthSeconds = computeHoldSeconds(input.patch) - (kind === 'longer' ? EARLY_RELEASE_SECONDS : 0);
   return renderPatch(wasm, input.patch, {
@@ -108,13 +121,19 @@ function renderNote(wasm: WasmModule, input: AnatomyInput, variant: Variant, kin
   });
 }
 
-function checkClaim(wasm: WasmModule, input: AnatomyInput, claim: Claim): { measured: number; isTrue: boolean } {
+export function checkClaim(
+  wasm: WasmModule,
+  input: AnatomyInput,
+  claim: Claim,
+): { measured: number; isTrue: boolean } {
   if (!('baseline' in claim)) {
     const { measure, min = -Infinity, max = Infinity } = PROPERTIES[claim.kind];
     const measured = measure(renderNote(wasm, input, {}, claim.kind));
     return { measured, isTrue: measured >= min && measured <= max };
   }
-  const [subject, baseline] = [claim.subject, claim.baseline].map((variant) => renderNote(wasm, input, variant, claim.kind));
+  const [subject, baseline] = [claim.subject, claim.baseline].map((variant) =>
+    renderNote(wasm, input, variant, claim.kind),
+  );
   if (claim.kind === 'noEffect') {
     const residual = sumSquares(subject.left.length, (index) => subject.left[index] - baseline.left[index]);
     const measured = residual === 0 ? 0 : residual / measureEnergy(subject);
@@ -130,12 +149,19 @@ export function checkClaims(wasm: WasmModule, input: AnatomyInput): ClaimResult[
   const { summary, diagnoses, cards } = describeSound(input);
   const texts = [
     { text: summary.text, claims: summary.claims },
-    ...[...diagnoses, ...cards].map(({ title, body, claims = [] }) => ({ text: `${title}: ${body}`, claims })),
+    ...[...diagnoses, ...cards].map(({ title, body, claims = [] }) => ({
+      text: `${title}: ${body}`,
+      claims,
+    })),
   ];
   return texts.flatMap(({ text, claims }) =>
     claims.map((claim) => {
       const { measured, isTrue } = checkClaim(wasm, input, claim);
-      return { kind: claim.kind, description: `${claim.kind}=${measured.toPrecision(3)} for "${text}"`, isTrue };
+      return {
+        kind: claim.kind,
+        description: `${claim.kind}=${measured.toPrecision(3)} for "${text}"`,
+        isTrue,
+      };
     }),
   );
 }

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 
-import { isModulationDestination, PARAMETERS, type Parameter, type ParameterId } from '@/domain/patch/parameters';
+import {
+  isModulationDestination,
+  PARAMETERS,
+  type Parameter,
+  type ParameterId,
+} from '@/domain/patch/parameters';
 import { denormalizeValue } from '@/domain/patch/parameterValue';
 import { createPatch, MODULATION_SOURCES, type Patch } from '@/domain/patch/patch';
 
@@ -31,9 +36,15 @@ export function createRandomPatches(patchCount: number, seed: number): Patch[] {
   const amount = createFractionArbitrary(-0.4, 0.4);
   const target = fc.record({ paramId: destination, min: fc.constant(0), max: amount });
   const description = fc.record({
-    params: fc.record(Object.fromEntries(PARAMETERS.map((parameter) => [parameter.id, createValueArbitrary(parameter)]))),
-    modSlots: fc.array(fc.record({ source: fc.constantFrom(...MODULATION_SOURCES), destination, amount }), { maxLength: 5 }),
-    macros: fc.array(fc.record({ name: fc.constant('Shape'), targets: fc.array(target, { maxLength: 2 }) }), { maxLength: 2 }),
+    params: fc.record(
+      Object.fromEntries(PARAMETERS.map((parameter) => [parameter.id, createValueArbitrary(parameter)])),
+    ),
+    modSlots: fc.array(fc.record({ source: fc.constantFrom(...MODULATION_SOURCES), destination, amount }), {
+      maxLength: 5,
+    }),
+    macros: fc.array(fc.record({ name: fc.constant('Shape'), targets: fc.array(target, { maxLength: 2 }) }), {
+      maxLength: 2,
+    }),
   });
   return fc.sample(fc.noBias(description), { numRuns: patchCount, seed }).map(createPatch);
 }

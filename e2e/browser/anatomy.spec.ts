@@ -46,7 +46,15 @@ test('Go to control outlines the control, and the way back shows the edit', asyn
 });
 
 test('a stage of the signal flow scrolls to its card', async ({ page }) => {
-  await openAnatomy(page, (actions) => actions.setParameters({ filterCutoffHz: 500, unisonVoiceCount: 3, env1AttackSeconds: 0.4, reverbEnabled: 1, reverbMix: 0.02 }));
+  await openAnatomy(page, (actions) =>
+    actions.setParameters({
+      filterCutoffHz: 500,
+      unisonVoiceCount: 3,
+      env1AttackSeconds: 0.4,
+      reverbEnabled: 1,
+      reverbMix: 0.02,
+    }),
+  );
   await tap(page, 'flow-fx');
   await expect(page.getByTestId('anatomy-card-reverb')).toBeInViewport({ ratio: 0.9 });
 });

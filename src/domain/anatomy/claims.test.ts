@@ -1,11 +1,11 @@
 // What the cards assert, checked against audio from the real engine.
 import { loadWasmModule } from '@dev/engine/nodeEngine';
-import { checkClaims, measureNoteLufs } from '@dev/testing/anatomyClaims';
+import { checkClaim, checkClaims, measureNoteLufs } from '@dev/testing/anatomyClaims';
 import { createAnatomyInput, createPresetInput } from '@dev/testing/anatomyInputs';
 import { createRandomPatches } from '@dev/testing/randomPatch';
 
-import { FACTORY_PRESETS } from '../presets/factoryPresets';
 import { describeSound } from './describeSound';
+import { FACTORY_PRESETS } from '../presets/factoryPresets';
 
 const RANDOM_PATCH_COUNT = 60;
 const SEED = 1;
@@ -26,26 +26,63 @@ test.each(FACTORY_PRESETS)('the claims about $name are true', (preset) => {
   expect(findFalseClaims(createPresetInput(preset))).toEqual([]);
 });
 
-test.each(randomInputs.map((input, index) => ({ input, index })))('the claims about random patch $index are true', ({ input }) => {
-  expect(findFalseClaims(input)).toEqual([]);
+test.each(randomInputs.map((input, index) => ({ input, index })))(
+  'the claims about random patch $index are true',
+  ({ input }) => {
+    expect(findFalseClaims(input)).toEqual([]);
+  },
+);
+
+test.each(['darker', 'brighter', 'wider', 'slower', 'longer', 'shorter'])(
+  'the check rejects %s for two equal sounds',
+  (kind) => {
+    const input = createAnatomyInput({ params: { unisonVoiceCount: 3 } });
+    expect(checkClaim(wasm, input, { kind, subject: {}, baseline: {} }).isTrue).toBe(false);
+  },
+);
+
+test.each([
+  { kind: 'silent' },
+  { kind: 'quiet' },
+  { kind: 'dark' },
+  { kind: 'wide' },
+  { kind: 'noEffect', subject: {}, baseline: { params: { filterCutoffHz: 5000 } } },
+])('the check rejects $kind for the init patch', (claim) => {
+  expect(checkClaim(wasm, createAnatomyInput(), claim).isTrue).toBe(false);
 });
 
 test('the presets and random patches make every kind of claim about audible sound', () => {
   const kinds = [...FACTORY_PRESETS.map(createPresetInput), ...randomInputs].flatMap(getClaimKinds);
   expect(kinds).toEqual(
-    expect.arrayContaining(['darker', 'brighter', 'wider', 'slower', 'longer', 'shorter', 'noEffect', 'quiet', 'dark', 'bright', 'wide']),
+    expect.arrayContaining([
+      'darker',
+      'brighter',
+      'wider',
+      'slower',
+      'longer',
+      'shorter',
+      'noEffect',
+      'quiet',
+      'dark',
+      'bright',
+      'wide',
+    ]),
   );
 });
 
-test.each([...FACTORY_PRESETS.map(createPresetInput), ...randomInputs].map((input, index) => ({ input, index })).filter(({ index }) => index % 6 === 0))(
-  'sound $index with its sources off is called silent only if it renders silence',
-  ({ input }) => {
-    const { params, modSlots } = input.patch;
-    const mutedInput = createAnatomyInput({ params: { ...params, osc1Level: 0, osc2Level: 0, noiseLevel: 0 }, modSlots });
-    const isCalledSilent = getClaimKinds(mutedInput).includes('silent');
-    expect(isCalledSilent).toBe(measureNoteLufs(wasm, mutedInput) < -100);
-  },
-);
+test.each(
+  [...FACTORY_PRESETS.map(createPresetInput), ...randomInputs]
+    .map((input, index) => ({ input, index }))
+    .filter(({ index }) => index % 6 === 0),
+)('sound $index with its sources off is called silent only if it renders silence', ({ input }) => {
+  const { params, modSlots } = input.patch;
+  const mutedInput = createAnatomyInput({
+    params: { ...params, osc1Level: 0, osc2Level: 0, noiseLevel: 0 },
+    modSlots,
+  });
+  const isCalledSilent = getClaimKinds(mutedInput).includes('silent');
+  expect(isCalledSilent).toBe(measureNoteLufs(wasm, mutedInput) < -100);
+});
 
 test.each([
   ['quiet-filter', { filterCutoffHz: 25 }],

@@ -1,10 +1,10 @@
 import { createAnatomyInput, createPresetInput } from '@dev/testing/anatomyInputs';
 import { createRandomPatches } from '@dev/testing/randomPatch';
 
+import { describeSound } from './describeSound';
 import { mapParameters } from '../patch/parameters';
 import { FACTORY_PRESETS } from '../presets/factoryPresets';
 import { BUILT_IN_TUNINGS } from '../tuning/builtInTunings';
-import { describeSound } from './describeSound';
 
 function getAllCards(input) {
   const { diagnoses, cards } = describeSound(input);
@@ -12,7 +12,9 @@ function getAllCards(input) {
 }
 
 function getText(ruleId, description, tuningId?) {
-  const card = getAllCards(createAnatomyInput(description, tuningId)).find((candidate) => candidate.ruleId === ruleId);
+  const card = getAllCards(createAnatomyInput(description, tuningId)).find(
+    (candidate) => candidate.ruleId === ruleId,
+  );
   return card && `${card.title}. ${card.body}`;
 }
 
@@ -26,20 +28,28 @@ describe('cards state the numbers of the patch', () => {
     // 130.81 Hz × (2^(10/1200) − 1) = 0.758 Hz
     ['osc2', { osc2Level: 0.8, osc2FineCents: 10 }, /10 cents sharp.*once every 1\.3 s/],
     ['noise', { noiseLevel: 0.4 }, /50% of the level of the tone/],
-    ['unison', { unisonVoiceCount: 7, unisonDetuneCents: 20 }, /seven times, up to 40 cents apart.*two notes at once/],
-    ['fm', { fmAmount: 0.2, osc2Octave: 1 }, /2 times per cycle.*in tune with the note/],
-    ['fm', { fmAmount: 0.2, osc2Semitones: 6 }, /1\.41 times per cycle.*as in a bell/],
+    [
+      'unison',
+      { unisonVoiceCount: 7, unisonDetuneCents: 20 },
+      /seven times, up to 40 cents apart.*two notes at once/,
+    ],
+    ['fm', { fmAmount: 0.2, osc2Octave: 1 }, /2 times per vibration.*in tune with the note/],
+    ['fm', { fmAmount: 0.2, osc2Semitones: 6 }, /1\.41 times per vibration.*as in a bell/],
     ['ring', { ringAmount: 1, osc2Semitones: 6 }, /adds metal.*100%/],
     ['sync', { syncEnabled: 1, osc2Level: 1, osc2Semitones: 7 }, /a fifth above/],
     ['filter', { filterCutoffHz: 1200, filterResonance: 0.7 }, /above 1\.2 kHz.*Resonance at 70%/],
     ['env1', { env1AttackSeconds: 0.42, env1ReleaseSeconds: 2.4 }, /swells, then lingers.*420 ms.*2\.4 s/],
-    ['env2', { filterCutoffHz: 500, filterEnvOctaves: 3, env2SustainLevel: 1 / 3 }, /from 500 Hz to 4 kHz.*settles at 1 kHz/],
+    [
+      'env2',
+      { filterCutoffHz: 500, filterEnvOctaves: 3, env2SustainLevel: 1 / 3 },
+      /from 500 Hz to 4 kHz.*settles at 1 kHz/,
+    ],
     ['drive', { driveEnabled: 1, driveAmount: 0.5 }, /18 dB/],
     ['phaser', { phaserEnabled: 1, phaserDepth: 0.4 }, /from 400 Hz to 1\.6 kHz/],
     ['chorus', { chorusEnabled: 1 }, /12 cents/],
     ['delay', { delayEnabled: 1, delayDivision: '1/4', tempoBpm: 100 }, /after 600 ms/],
     ['reverb', { reverbEnabled: 1, reverbDecaySeconds: 8 }, /vast space.*8 s/],
-    ['compressor', { compressorEnabled: 1 }, /−24\.0 dB.*25%/],
+    ['compressor', { compressorEnabled: 1 }, /−24 dB.*25%/],
     ['limiter', { masterGainDb: 12, limiterCeilingDb: -12 }, /ceiling of −12\.0 dB/],
     ['arp', { arpEnabled: 1, arpOctaveCount: 2 }, /two octaves.*8 times a second/],
     ['voice', { voiceMode: 'legato', glideSeconds: 0.2 }, /slides to the new pitch over 200 ms/],
@@ -54,12 +64,16 @@ describe('cards state the numbers of the patch', () => {
 
   test('a synced LFO has the rate that the tempo gives it', () => {
     const modSlots = [{ source: 'lfo2', destination: 'osc1Pan', amount: 0.5 }];
-    expect(getText('lfo2', { params: { lfo2Division: '1/8', tempoBpm: 90 }, modSlots })).toMatch(/3 times a second/);
+    expect(getText('lfo2', { params: { lfo2Division: '1/8', tempoBpm: 90 }, modSlots })).toMatch(
+      /3 times a second/,
+    );
   });
 
   test('a macro lists each target with its range', () => {
     const macros = [{ name: 'Space', targets: [{ paramId: 'reverbMix', min: 0, max: 0.5 }] }];
-    expect(getText('macro1', { params: { reverbEnabled: 1 }, macros })).toMatch(/“Space”.*adds reverb \(25% to 75%\)/);
+    expect(getText('macro1', { params: { reverbEnabled: 1 }, macros })).toMatch(
+      /“Space”.*adds reverb \(25% to 75%\)/,
+    );
   });
 
   test('a part is described where a macro has moved it', () => {
@@ -85,7 +99,9 @@ describe('interactions', () => {
 
   test('an arpeggio can end its notes before the attack does', () => {
     // A sixteenth at 120 BPM with a gate of 60% lasts 75 ms.
-    expect(getText('attack-arp', { params: { arpEnabled: 1, env1AttackSeconds: 0.3 } })).toMatch(/75 ms.*only 25%/);
+    expect(getText('attack-arp', { params: { arpEnabled: 1, env1AttackSeconds: 0.3 } })).toMatch(
+      /75 ms.*only 25%/,
+    );
   });
 
   test('detuning that blurs the steps of 31-EDO does not blur those of 12-TET', () => {
@@ -116,9 +132,9 @@ describe('diagnoses', () => {
   });
 
   test('a route to an effect that is off leads to its switch', () => {
-    expect(getDiagnoses({ modSlots: [{ source: 'lfo1', destination: 'delayMix', amount: 0.3 }] })).toMatchObject([
-      { title: 'LFO 1 → Delay mix does nothing', target: { parameterId: 'delayEnabled' } },
-    ]);
+    expect(
+      getDiagnoses({ modSlots: [{ source: 'lfo1', destination: 'delayMix', amount: 0.3 }] }),
+    ).toMatchObject([{ title: 'LFO 1 → Delay mix does nothing', target: { parameterId: 'delayEnabled' } }]);
   });
 
   test('a setting that a macro can bring in is not idle', () => {
@@ -143,7 +159,12 @@ test('the init patch suggests what to try', () => {
 
 test('the signal flow marks the stages in use', () => {
   const { flow } = describeSound(createAnatomyInput({ params: { filterCutoffHz: 800, reverbEnabled: 1 } }));
-  expect(flow.filter(({ isActive }) => isActive).map(({ stage }) => stage)).toEqual(['osc', 'filter', 'amp', 'fx']);
+  expect(flow.filter(({ isActive }) => isActive).map(({ stage }) => stage)).toEqual([
+    'osc',
+    'filter',
+    'amp',
+    'fx',
+  ]);
 });
 
 test('each factory preset has its own summary', () => {
@@ -164,7 +185,9 @@ describe('any patch in any tuning', () => {
     { params: mapParameters(({ max }) => max) },
     { params: { ...mapParameters(({ min }) => min), osc1Level: 1 } },
   ];
-  const inputs = patches.map((patch, index) => createAnatomyInput(patch, BUILT_IN_TUNINGS[index % BUILT_IN_TUNINGS.length].id));
+  const inputs = patches.map((patch, index) =>
+    createAnatomyInput(patch, BUILT_IN_TUNINGS[index % BUILT_IN_TUNINGS.length].id),
+  );
   const cardSets = inputs.map(getAllCards);
 
   test('has text without a failed computation in it', () => {
@@ -173,6 +196,8 @@ describe('any patch in any tuning', () => {
   });
 
   test('has unique rule ids', () => {
-    expect(cardSets.filter((cards) => new Set(cards.map(({ ruleId }) => ruleId)).size < cards.length)).toEqual([]);
+    expect(
+      cardSets.filter((cards) => new Set(cards.map(({ ruleId }) => ruleId)).size < cards.length),
+    ).toEqual([]);
   });
 });

@@ -120,7 +120,11 @@ function findVerbs(model: SoundModel): OptionalText[] {
     isEffectNotable(model, 'phaser') && 'swirls',
     isEffectNotable(model, 'delay') && 'echoes',
     isLingering && 'lingers',
-    !isFading && !params.arpEnabled && params.env1SustainLevel < PUNCHY_SUSTAIN_LEVEL && !isSlow && 'hits hard, then settles',
+    !isFading &&
+      !params.arpEnabled &&
+      params.env1SustainLevel < PUNCHY_SUSTAIN_LEVEL &&
+      !isSlow &&
+      'hits hard, then settles',
     isFading && !params.arpEnabled && (isShort ? 'dies away quickly' : 'rings out'),
   ].filter(Boolean);
   const isRoomy = isEffectNotable(model, 'reverb') && params.reverbDecaySeconds >= MIN_ROOMY_DECAY_SECONDS;

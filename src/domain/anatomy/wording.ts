@@ -1,5 +1,5 @@
 // Phrases that several rules share.
-import { formatDuration, formatValue } from '../patch/formatValue';
+import { formatDuration, formatNumber, formatPercent, formatValue } from '../patch/formatValue';
 import { PARAMETER_BY_ID, type ParameterId } from '../patch/parameters';
 import { convertCentsToRatio, OCTAVE_CENTS, SEMITONE_CENTS } from '../tuning/cents';
 
@@ -13,6 +13,8 @@ const INTERVAL_NAMES: Partial<Record<number, string>> = {
 };
 /** An interval this close to a whole number of semitones is named after it. */
 const NAMED_INTERVAL_TOLERANCE_CENTS = 15;
+
+const MIN_AUDIBLE_LEVEL = 0.003;
 
 /** A false or empty part is left out. */
 export type OptionalText = string | false | undefined;
@@ -29,7 +31,7 @@ export function joinList(items: readonly OptionalText[], conjunction: 'and' | 'o
 
 /** Keeps a line from breaking between a number and its unit. */
 export function bindUnits(text: string): string {
-  return text.replace(/(\d) (?=(k?Hz|m?s|dB|BPM|st|oct|cents?)\b)/g, '$1\u00A0');
+  return text.replace(/(\d) (?=(k?Hz|m?s|dB|BPM|cents?)\b)/g, '$1\u00A0');
 }
 
 export function capitalize(text: string): string {
@@ -59,13 +61,33 @@ export function formatWholeCents(cents: number): string {
   return roundedCents === 1 ? '1 cent' : `${roundedCents} cents`;
 }
 
-/** Formats a computed value, which has more digits than a reader needs. */
+function formatWholeDecibels(decibels: number): string {
+  return `${formatNumber(decibels, 0)} dB`;
+}
+
+/** Formats a computed value with few digits, and with its unit spelled out. */
 export function formatParameter(id: ParameterId, value: number): string {
   const parameter = PARAMETER_BY_ID[id];
-  if (parameter.unit === 'hertz') return formatRoughFrequency(value);
-  if (parameter.unit === 'level' && value === 0) return 'silence';
-  const isFraction = parameter.unit === 'percent';
-  return formatValue(parameter, isFraction ? Number(value.toFixed(2)) : roundToTwoDigits(value));
+  switch (parameter.unit) {
+    case 'percent':
+      return formatPercent(value);
+    case 'level':
+      return value < MIN_AUDIBLE_LEVEL ? 'silence' : formatWholeDecibels(20 * Math.log10(value));
+    case 'decibels':
+      return formatWholeDecibels(value);
+    case 'hertz':
+      return id.endsWith('RateHz') ? describeRate(value) : formatRoughFrequency(value);
+    case 'cents':
+      return `${formatNumber(value, 0)} cents`;
+    case 'semitones':
+      return `${formatNumber(value, 0)} semitones`;
+    case 'octaves':
+      return `${formatNumber(value, 1)} octaves`;
+    case 'pan':
+      return formatValue(parameter, value).replace(/L$/, 'left').replace(/R$/, 'right').toLowerCase();
+    default:
+      return formatValue(parameter, roundToTwoDigits(value));
+  }
 }
 
 /** "5.5 times a second", "about once a second", "once every 3.2 s" */

@@ -3,7 +3,7 @@ import type { ParameterRange, Unit } from './parameterDefinition';
 const MINUS_SIGN = '−';
 
 /** Formats with a typographic minus sign. A value that rounds to zero has no sign. */
-function formatNumber(value: number, fractionDigitCount: number, hasPlusSign = false): string {
+export function formatNumber(value: number, fractionDigitCount: number, hasPlusSign = false): string {
   const digits = Math.abs(value).toFixed(fractionDigitCount);
   if (Number(digits) === 0) return digits;
   if (value < 0) return MINUS_SIGN + digits;

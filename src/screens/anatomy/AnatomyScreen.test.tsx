@@ -1,4 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { NO_OVERRIDES, encodeOverrides } from '@/domain/engine/messages';
 import { MessageType } from '@/domain/engine/protocol';
@@ -10,7 +12,6 @@ import { renderAudio } from '@dev/engine/offlineRender';
 import { fireLayout, renderWithInstrument } from '@dev/testing/renderWithInstrument';
 import { createTestInstrument } from '@dev/testing/testInstrument';
 import { createTestServices } from '@dev/testing/testServices';
-import { useState } from 'react';
 
 import { AnatomyScreen } from './AnatomyScreen';
 
@@ -33,11 +34,10 @@ async function openAnatomy() {
   engine.stopPlayback = () => (playback.isPlaying = false);
   const instrument = createTestInstrument(services);
   instrument.session.actions.setParameters(PARAMS);
-  const tab = {};
+  const onRender = jest.fn();
   function Tab() {
     const [isVisible, setIsVisible] = useState(true);
-    // eslint-disable-next-line react-hooks/immutability -- Hands the setter to the test.
-    tab.setIsVisible = setIsVisible;
+    onRender(setIsVisible);
     return (
       <VisibilityContext value={isVisible}>
         <AnatomyScreen />
@@ -50,7 +50,7 @@ async function openAnatomy() {
     ...instrument.session,
     services,
     playback,
-    hide: () => act(() => tab.setIsVisible(false)),
+    hide: () => act(() => onRender.mock.lastCall[0](false)),
     getOverrides: () => engine.messages.findLast(([type]) => type === MessageType.setOverrides) ?? CLEARED,
   };
 }
@@ -59,12 +59,12 @@ function getOrder() {
   return screen.getAllByTestId(/anatomy-card-(filter|reverb)/).map(({ props }) => props.testID);
 }
 
-function fireButton(eventName) {
-  fireEvent(screen.getByTestId('hear-without-reverb'), eventName);
+function getHoldHandlers() {
+  return getByGestureTestId('hear-without-reverb-hold').handlers;
 }
 
 async function holdButton() {
-  fireButton('longPress');
+  act(() => getHoldHandlers().onStart());
   await advance(0);
 }
 
@@ -130,14 +130,14 @@ test.each([
 test('releasing restores the part', async () => {
   const { getOverrides } = await openAnatomy();
   await holdButton();
-  fireButton('pressOut');
+  act(() => getHoldHandlers().onFinalize());
   expect(getOverrides()).toEqual(CLEARED);
 });
 
 test('a release before the gain is measured leaves no override', async () => {
   const { getOverrides, playback } = await openAnatomy();
-  fireButton('longPress');
-  fireButton('pressOut');
+  act(() => getHoldHandlers().onStart());
+  act(() => getHoldHandlers().onFinalize());
   await advance(0);
   expect([getOverrides(), playback.isPlaying]).toEqual([CLEARED, false]);
 });
@@ -155,9 +155,12 @@ test.each([
 
 test('a tap, as from a screen reader, bypasses the part for one phrase', async () => {
   const { getOverrides } = await openAnatomy();
-  fireButton('press');
+  fireEvent.press(screen.getByTestId('hear-without-reverb'));
   await advance(2000);
   const overridesDuringPhrase = getOverrides();
   await advance(500);
-  expect([overridesDuringPhrase, getOverrides()]).toEqual([expect.arrayContaining([PARAMETER_BY_ID.reverbEnabled.address]), CLEARED]);
+  expect([overridesDuringPhrase, getOverrides()]).toEqual([
+    expect.arrayContaining([PARAMETER_BY_ID.reverbEnabled.address]),
+    CLEARED,
+  ]);
 });

@@ -1,10 +1,12 @@
 import { useCallback, useMemo, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import type { ScrollView } from 'react-native-gesture-handler';
 import Animated, { LinearTransition, useReducedMotion } from 'react-native-reanimated';
 
 import { useLayoutClass } from '@/components/common/LayoutRoot';
 import { Text } from '@/components/common/Text';
 import { useSize } from '@/components/common/useSize';
+import { ControlScrollView } from '@/components/knob/ControlScrollView';
 import { spacing } from '@/components/theme';
 import type { AnatomyCard, CardTarget } from '@/domain/anatomy/card';
 import { describeSound, type FlowStage } from '@/domain/anatomy/describeSound';
@@ -86,7 +88,7 @@ export function AnatomyScreen(): ReactElement {
   return (
     <View testID="anatomy-screen" style={styles.fill} onLayout={handleLayout}>
       {width > 0 && (
-        <ScrollView ref={scrollViewRef} testID="anatomy-scroll" {...touchHandlers}>
+        <ControlScrollView ref={scrollViewRef} testID="anatomy-scroll" {...touchHandlers}>
           <View ref={contentRef} collapsable={false} style={styles.content}>
             <View style={[styles.header, isHeaderRow && styles.headerRow]}>
               <Text
@@ -110,7 +112,7 @@ export function AnatomyScreen(): ReactElement {
             <View style={styles.grid}>{controlCards.map(renderCard)}</View>
             {cards.length > 0 && <Glossary isMeasured={isMeasured} />}
           </View>
-        </ScrollView>
+        </ControlScrollView>
       )}
     </View>
   );

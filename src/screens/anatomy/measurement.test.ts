@@ -14,7 +14,12 @@ const renderer = { renderAudio: async (request) => renderAudio(wasm, request) };
 
 function renderPhrase(input, card, variant) {
   const script = createPhraseScript(input, variant, card);
-  return renderAudio(wasm, { script, quality: 'liveSafe', lengthSeconds: computeHoldSeconds(input.patch), tailSeconds: 0 });
+  return renderAudio(wasm, {
+    script,
+    quality: 'liveSafe',
+    lengthSeconds: computeHoldSeconds(input.patch),
+    tailSeconds: 0,
+  });
 }
 
 async function rank(params, ruleIds) {

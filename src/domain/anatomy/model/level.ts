@@ -40,11 +40,16 @@ function getLoudestSpectrum(model: SoundModel): Band[] {
 }
 
 /** The lowest and highest cutoff that the envelopes and LFOs bring about. */
-export function getCutoffRangeHz(model: SoundModel, minEnvelopeLevel: number = 0): { minHz: number; maxHz: number } {
+export function getCutoffRangeHz(
+  model: SoundModel,
+  minEnvelopeLevel: number = 0,
+): { minHz: number; maxHz: number } {
   const cutoff = getRange(model, 'filterCutoffHz');
   const envOctaves = getRange(model, 'filterEnvOctaves');
   const computeExtremes = (filterCutoffHz: number, filterEnvOctaves: number): number[] =>
-    [minEnvelopeLevel, 1].map((level) => computeCutoffHz({ ...model.params, filterCutoffHz, filterEnvOctaves }, level));
+    [minEnvelopeLevel, 1].map((level) =>
+      computeCutoffHz({ ...model.params, filterCutoffHz, filterEnvOctaves }, level),
+    );
   return {
     minHz: Math.min(...computeExtremes(cutoff.min, envOctaves.min)),
     maxHz: Math.max(...computeExtremes(cutoff.max, envOctaves.max)),

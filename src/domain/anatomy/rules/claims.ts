@@ -14,7 +14,12 @@ const NEUTRAL_VALUES: Partial<Record<ComparisonKind, Values>> = {
 };
 
 /** The claim that the patch is `kind` with the values `subject`, compared with the values `baseline`. */
-export function compareValues(model: SoundModel, kind: ComparisonKind, subject: Values, baseline: Values): Claim {
+export function compareValues(
+  model: SoundModel,
+  kind: ComparisonKind,
+  subject: Values,
+  baseline: Values,
+): Claim {
   const commonValues = { ...NEUTRAL_VALUES[kind], ...subject };
   return {
     kind,

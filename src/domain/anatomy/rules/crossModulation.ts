@@ -33,7 +33,7 @@ function getModulatorHz({ params, rootHz }: SoundModel): number {
 
 function describeRatio(model: SoundModel): string {
   const ratio = Number(getFrequencyRatio(model).toPrecision(3));
-  return ratio === 1 ? 'once per cycle of its wave' : `${ratio} times per cycle of its wave`;
+  return ratio === 1 ? 'once per vibration' : `${ratio} times per vibration`;
 }
 
 function describeAmount({ min, max }: Range): string {
@@ -51,9 +51,9 @@ export function describeFm(model: SoundModel): AnatomyCard[] {
       partName: 'FM',
       title: isSlow ? 'FM shakes the pitch' : isRatioHarmonic(model) ? harmonicTitle : 'FM makes it clang',
       body: isSlow
-        ? `Oscillator 2 bends Oscillator 1 ${describeRate(getModulatorHz(model))}, by ${describeAmount(amount)}. That is slow enough to hear as a flutter.`
+        ? `Oscillator 2 bends Oscillator 1’s pitch ${describeRate(getModulatorHz(model))}, by ${describeAmount(amount)}. That is slow enough to hear as a flutter.`
         : joinSentences(
-            `Oscillator 2 shakes the pitch of Oscillator 1 ${describeRatio(model)} (FM amount ${describeAmount(amount)}).`,
+            `Oscillator 2 shakes Oscillator 1’s pitch ${describeRatio(model)}, with FM amount at ${describeAmount(amount)}.`,
             isRatioHarmonic(model)
               ? 'That is too fast to hear as a wobble. You hear extra overtones, in tune with the note.'
               : 'That is no whole number, so the tones it adds fall between the overtones, as in a bell.',
@@ -80,7 +80,7 @@ export function describeRing(model: SoundModel): AnatomyCard[] {
       title: `Ring modulation ${isSlow ? 'makes it throb' : isRatioHarmonic(model) ? 'recolors it' : 'adds metal'}`,
       body: isSlow
         ? `Oscillator 2 turns Oscillator 1 up and down ${describeRate(getModulatorHz(model))}, by ${describeAmount(amount)}.`
-        : `Oscillator 2 turns Oscillator 1 up and down ${describeRatio(model)} (Ring amount ${describeAmount(amount)}). That makes new tones above and below, ${result}.`,
+        : `Oscillator 2 turns Oscillator 1 up and down ${describeRatio(model)}, with Ring amount at ${describeAmount(amount)}. That makes new tones above and below, ${result}.`,
       picture: { kind: 'sourceMix' },
       target: { parameterId: 'ringAmount' },
       stage: 'fm',

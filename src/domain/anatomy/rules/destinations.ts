@@ -7,7 +7,6 @@ import type { Claim, ComparisonKind } from '../card';
 import { getActiveRoutes } from '../model/inactivity';
 import {
   estimateBrightnessHz,
-  
   getFilterShape,
   isFilterOscillating,
   type FilterShape,
@@ -42,7 +41,6 @@ const AUDIBLE_REVERB = { reverbEnabled: 1, reverbMix: 0.25 };
 const MIN_AUDIBLE_TRAVEL = 0.025;
 const MIN_AUDIBLE_SECONDS = 0.02;
 const MIN_AUDIBLE_BLEND = 0.1;
-
 
 export function nameDestination(id: ParameterId): string {
   return getDestinationText(id)[0];
@@ -90,7 +88,8 @@ function findSpecificAction(
   }
   if (id === 'filterCutoffHz') return CUTOFF_ACTIONS[getFilterShape(model.params)][isRaised ? 0 : 1];
   const envelopeRoute = id === 'env3DecaySeconds' ? getActiveRoutes(model, 'env3').at(0) : undefined;
-  if (envelopeRoute) return `${isRaised ? 'stretches' : 'shortens'} each note’s change in ${nameDestination(envelopeRoute.destination)}`;
+  if (envelopeRoute)
+    return `${isRaised ? 'stretches' : 'shortens'} each note’s change in ${nameDestination(envelopeRoute.destination)}`;
   const role = section === 'lfo1' || section === 'lfo2' ? findMainLfoRole(model, section) : undefined;
   if (role && (id === 'lfo1Depth' || id === 'lfo2Depth'))
     return `${isRaised ? (model.params[id] === 0 ? 'brings in' : 'deepens') : 'calms'} the ${role.noun}`;
@@ -102,7 +101,12 @@ function isMoveNegligible(model: SoundModel, id: ParameterId, start: number, end
   const parameter = PARAMETER_BY_ID[id];
   if (isPitchDestination(id)) return false;
   if (id === 'unisonSpread' && model.params.unisonBlend < MIN_AUDIBLE_BLEND) return true;
-  if (parameter.section === 'env1' && parameter.unit === 'seconds' && Math.abs(end - start) < MIN_AUDIBLE_SECONDS) return true;
+  if (
+    parameter.section === 'env1' &&
+    parameter.unit === 'seconds' &&
+    Math.abs(end - start) < MIN_AUDIBLE_SECONDS
+  )
+    return true;
   return Math.abs(normalizeValue(parameter, end) - normalizeValue(parameter, start)) < MIN_AUDIBLE_TRAVEL;
 }
 
@@ -110,11 +114,16 @@ function isMoveNegligible(model: SoundModel, id: ParameterId, start: number, end
 export function describeMove(model: SoundModel, id: ParameterId, start: number, end: number): Move {
   const [name, raising, lowering] = getDestinationText(id);
   const figures = `${formatParameter(id, start)} to ${formatParameter(id, end)}`;
-  if (isMoveNegligible(model, id, start, end)) return { action: `barely changes ${name}`, figures, claims: [] };
+  if (isMoveNegligible(model, id, start, end))
+    return { action: `barely changes ${name}`, figures, claims: [] };
   const cutoffChange = id === 'filterCutoffHz' ? findCutoffChange(model, start, end) : null;
   if (cutoffChange) {
     const claim = compareValues(model, cutoffChange, { [id]: end }, { [id]: start });
-    return { action: `${cutoffChange === 'brighter' ? 'brightens' : 'darkens'} the tone`, figures, claims: [claim] };
+    return {
+      action: `${cutoffChange === 'brighter' ? 'brightens' : 'darkens'} the tone`,
+      figures,
+      claims: [claim],
+    };
   }
   const kind = RAISING_CLAIM_KINDS[id];
   const subject = { [id]: Math.max(start, end), ...(id === 'reverbDecaySeconds' && AUDIBLE_REVERB) };

@@ -57,7 +57,8 @@ function explainQuietFilter(model: SoundModel): Explanation {
   const { minHz, maxHz } = getHeldCutoffRangeHz(model);
   const { filterEnvOctaves } = model.params;
   const shape = getFilterShape(model.params);
-  const isEnvelopeCause = shape === 'lowpass' ? filterEnvOctaves <= -1 : shape === 'highpass' && filterEnvOctaves >= 1;
+  const isEnvelopeCause =
+    shape === 'lowpass' ? filterEnvOctaves <= -1 : shape === 'highpass' && filterEnvOctaves >= 1;
   const bodies = {
     lowpass: `It only lets through what is below ${formatRoughFrequency(maxHz)}, and nearly all of this sound is higher. Raise the Cutoff.`,
     highpass: `It only lets through what is above ${formatRoughFrequency(minHz)}, and nearly all of this sound is lower. Lower the Cutoff.`,
@@ -67,7 +68,10 @@ function explainQuietFilter(model: SoundModel): Explanation {
   return {
     partName: 'Filter',
     title: 'The filter blocks the sound',
-    body: joinSentences(bodies[shape], isEnvelopeCause && 'Or bring Env amount nearer to 0: the envelope pushes the filter there.'),
+    body: joinSentences(
+      bodies[shape],
+      isEnvelopeCause && 'Or bring Env amount nearer to 0: the envelope pushes the filter there.',
+    ),
     target: { parameterId: isEnvelopeCause ? 'filterEnvOctaves' : 'filterCutoffHz' },
   };
 }

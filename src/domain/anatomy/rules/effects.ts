@@ -6,7 +6,7 @@ import { PARAMETER_BY_ID, type ParameterId } from '../../patch/parameters';
 import type { ParameterValues } from '../../patch/patch';
 import type { AnatomyCard, ComparisonKind } from '../card';
 import { estimateLevel } from '../model/level';
-import { getRange, type SoundModel } from '../model/soundModel';
+import { getRange, isPolyphonic, type SoundModel } from '../model/soundModel';
 import {
   describeRate,
   formatParameter,
@@ -65,7 +65,8 @@ function describeDrive({ typicalParams: params }: SoundModel): EffectText {
   return {
     title: isHeavy ? 'Drive makes it snarl' : 'Drive adds a little grit',
     body: joinSentences(
-      `The sound is pushed ${Math.round(36 * params.driveAmount)} dB too loud, so its peaks flatten, as in a guitar amp. Chords get rougher than single notes.`,
+      `The sound is pushed ${Math.round(36 * params.driveAmount)} dB too loud, so its peaks flatten, as in a guitar amp.`,
+      isPolyphonic(params) && !params.arpEnabled && 'Chords get rougher than single notes.',
       params.driveTone < DARK_TONE &&
         `Tone trims the fizz above ${formatRoughFrequency(computeToneHz(params.driveTone))}.`,
       params.driveMix < 1 && `${formatPercent(1 - params.driveMix)} stays clean.`,
@@ -180,7 +181,9 @@ export function describeEffects(model: SoundModel): AnatomyCard[] {
     .map((effect) => {
       const { title, body, parameterId, claimKinds = [] } = EFFECT_RULES[effect](model);
       const bypass = { params: { [`${effect}Enabled`]: 0 } };
-      const claims = claimKinds.map((kind) => compareValues(model, kind, { [`${effect}Enabled`]: 1 }, bypass.params));
+      const claims = claimKinds.map((kind) =>
+        compareValues(model, kind, { [`${effect}Enabled`]: 1 }, bypass.params),
+      );
       return {
         ruleId: effect,
         partName: SECTION_LABELS[effect],
@@ -204,7 +207,7 @@ export function describeLimiter(model: SoundModel): AnatomyCard[] {
       ruleId: 'limiter',
       partName: 'Limiter',
       title: 'The limiter holds the peaks down',
-      body: `With Volume at ${formatValue(PARAMETER_BY_ID.masterGainDb, masterGainDb)}, even one note can reach the ceiling of ${formatValue(PARAMETER_BY_ID.limiterCeilingDb, limiterCeilingDb)}. Chords get squeezed instead of louder.`,
+      body: `With Volume at ${formatValue(PARAMETER_BY_ID.masterGainDb, masterGainDb)}, even one note can reach the ceiling of ${formatValue(PARAMETER_BY_ID.limiterCeilingDb, limiterCeilingDb)}. Anything louder is squeezed to fit.`,
       picture: { kind: 'effect', effect: 'limiter' },
       target: { parameterId: 'limiterCeilingDb' },
       stage: 'fx',

@@ -69,9 +69,17 @@ export function describeAmpEnvelope(model: SoundModel): AnatomyCard[] {
     values.releaseSeconds <= 2 * GATE_ENVELOPE.env1ReleaseSeconds;
   const bypass = fixParameters(model, GATE_ENVELOPE);
   const claims: Claim[] = [];
-  if (shape.isSlow) claims.push(compareValues(model, 'slower', {}, { env1AttackSeconds: GATE_ENVELOPE.env1AttackSeconds }));
+  if (shape.isSlow)
+    claims.push(compareValues(model, 'slower', {}, { env1AttackSeconds: GATE_ENVELOPE.env1AttackSeconds }));
   if (shape.isLingering)
-    claims.push(compareValues(model, 'longer', { env1ReleaseSeconds: values.releaseSeconds }, { env1ReleaseSeconds: GATE_ENVELOPE.env1ReleaseSeconds }));
+    claims.push(
+      compareValues(
+        model,
+        'longer',
+        { env1ReleaseSeconds: values.releaseSeconds },
+        { env1ReleaseSeconds: GATE_ENVELOPE.env1ReleaseSeconds },
+      ),
+    );
   if (shape.isShort) claims.push(compareValues(model, 'shorter', {}, { env1SustainLevel: 1 }));
   return [
     {

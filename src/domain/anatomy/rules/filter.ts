@@ -72,6 +72,13 @@ function getLowpassTitle(brightnessRatio: number, isDarker: boolean): string {
     : 'The filter softens the top';
 }
 
+function findResonanceTitle(model: SoundModel, isChangeStated: boolean): string | undefined {
+  if (isFilterOscillating(model)) return 'The filter sings by itself';
+  if (getFilterShape(model.params) !== 'lowpass' || model.typicalParams.filterResonance < STRONG_RESONANCE)
+    return undefined;
+  return isChangeStated ? 'The filter darkens it and rings' : 'The filter rings at its edge';
+}
+
 function describeOpenFilter(model: SoundModel): AnatomyCard {
   return {
     ruleId: 'filter',
@@ -93,10 +100,11 @@ export function describeFilter(model: SoundModel): AnatomyCard[] {
   const change = isFilterOscillating(model) ? null : compareBrightness(filteredHz, unfilteredHz);
   const slope = FILTER_TYPE_OPTIONS[params.filterType].id === 'lowpass12' ? 'gently fades' : 'cuts';
   const shape = getFilterShape(params);
+  const isResonant = model.typicalParams.filterResonance >= STRONG_RESONANCE;
   const [title, explanation] = {
     lowpass: [
       getLowpassTitle(filteredHz / unfilteredHz, change === 'darker'),
-      `${slope} the overtones above ${cutoff}${change === 'darker' ? '' : ', but this sound has few to lose'}`,
+      `${slope} the overtones above ${cutoff}${change === 'darker' || isResonant ? '' : ', but this sound has few to lose'}`,
     ],
     highpass: [
       change === 'brighter' ? 'The filter thins it out' : 'The filter clears the low end',
@@ -115,7 +123,7 @@ export function describeFilter(model: SoundModel): AnatomyCard[] {
     {
       ruleId: 'filter',
       partName: 'Filter',
-      title: isFilterOscillating(model) ? 'The filter sings by itself' : title,
+      title: findResonanceTitle(model, isChangeStated) ?? title,
       body: joinSentences(`${atRest} ${explanation}.`, describeResonance(model), describeTracking(model)),
       picture: { kind: 'filter' },
       target: { parameterId: 'filterCutoffHz' },

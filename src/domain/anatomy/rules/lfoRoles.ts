@@ -58,7 +58,7 @@ export function findLfoRole(model: SoundModel, route: Route, lfo: LfoId): LfoRol
   if (id === 'filterCutoffHz') {
     return isFast
       ? { noun: 'filter wobble', verb: 'wobbles', title: 'The filter wobbles' }
-      : { noun: 'filter sweep', verb: 'slowly shifts color', title: 'The filter sweeps slowly' };
+      : { noun: 'filter sweep', verb: 'slowly shifts color', title: 'The filter drifts up and down' };
   }
   if (id === 'masterGainDb' || id === 'osc1Level' || id === 'osc2Level') {
     return isFast

@@ -141,7 +141,8 @@ function describeNoiseRole(model: SoundModel): Pick<AnatomyCard, 'title' | 'body
     };
   }
   const [, early, , , late] = model.moments.map(({ params }) => params.noiseLevel);
-  const steadyTitle = max < BREATH_NOISE_RATIO * toneLevel ? 'A little noise adds breath' : 'Noise adds a rush of air';
+  const steadyTitle =
+    max < BREATH_NOISE_RATIO * toneLevel ? 'A little noise adds breath' : 'Noise adds a rush of air';
   return {
     title: early > DOMINANT_NOISE_RATIO * late ? 'A puff of noise starts each note' : steadyTitle,
     body: `A hiss with no pitch is mixed in, at ${min < max ? 'up to ' : ''}${formatPercent(max / toneLevel)} of the level of the tone. It passes through the same filter.`,

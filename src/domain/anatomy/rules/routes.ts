@@ -72,7 +72,9 @@ function describeLfoRoute(model: SoundModel, route: Route, lfo: LfoId, sweep: Sw
   const title = findLfoRole(model, route, lfo)?.title ?? `${capitalize(nameDestination(id))} rises and falls`;
   const isWaiting = isLfoWaiting(model, lfo);
   return {
-    title: isWaiting ? `${title}, on demand` : `${title}${isLfoRouteFaint(model, route, lfo) ? ', faintly' : ''}`,
+    title: isWaiting
+      ? `${title}, on demand`
+      : `${title}${isLfoRouteFaint(model, route, lfo) ? ', faintly' : ''}`,
     body: joinSentences(
       `${nameSource(model, lfo)} ${isWaiting ? 'can move' : 'keeps moving'} ${nameDestination(id)} ${extent}.`,
       isWaiting && `Nothing moves ${describeWait(model, lfo)}.`,

@@ -3,7 +3,13 @@ import { formatPercent } from '../../patch/formatValue';
 import { convertCentsToRatio } from '../../tuning/cents';
 import type { AnatomyCard } from '../card';
 import { getHeldCutoffRangeHz } from '../model/level';
-import { getFilterShape, getRange, isFilterOscillating, isPolyphonic, type SoundModel } from '../model/soundModel';
+import {
+  getFilterShape,
+  getRange,
+  isFilterOscillating,
+  isPolyphonic,
+  type SoundModel,
+} from '../model/soundModel';
 import { getTranspositionCents } from '../model/spectrum';
 import { capitalize, describeBeating, formatWholeCents, joinSentences, spellCount } from '../wording';
 import { compareValues } from './claims';
@@ -19,11 +25,14 @@ export function isUnisonWide(model: SoundModel): boolean {
   const { unisonVoiceCount, unisonSpread, unisonBlend, osc1Level, osc2Level, noiseLevel } =
     model.typicalParams;
   // The noise and the filter's own tone are mono. Only a low-pass filter is sure to favor the oscillators.
-  const maxNoiseLevel = getFilterShape(model.params) === 'lowpass' ? Math.max(osc1Level, osc2Level) : MAX_FAINT_NOISE_LEVEL;
+  const maxNoiseLevel =
+    getFilterShape(model.params) === 'lowpass' ? Math.max(osc1Level, osc2Level) : MAX_FAINT_NOISE_LEVEL;
   const isToneDominant = noiseLevel < maxNoiseLevel && !isFilterOscillating(model);
   // Far below the note, the filter passes only a rumble that all copies share.
   const isNotePassed = getHeldCutoffRangeHz(model).maxHz >= model.rootHz / 2;
-  return unisonVoiceCount > 1 && unisonSpread * unisonBlend >= MIN_WIDE_SPREAD && isToneDominant && isNotePassed;
+  return (
+    unisonVoiceCount > 1 && unisonSpread * unisonBlend >= MIN_WIDE_SPREAD && isToneDominant && isNotePassed
+  );
 }
 
 export function describeUnison(model: SoundModel): AnatomyCard[] {
@@ -66,4 +75,3 @@ export function describeUnison(model: SoundModel): AnatomyCard[] {
     },
   ];
 }
-

@@ -113,4 +113,3 @@ export function describePositionMove(
   const [startVowel, endVowel] = [start, end].map((position) => chooseByPosition(position, VOWELS));
   return startVowel === endVowel ? 'shades the vowel' : `turns “${startVowel}” into “${endVowel}”`;
 }
-

@@ -129,7 +129,7 @@ export const BASS_PRESETS: readonly Preset[] = [
       voiceMode: 'legato',
       masterGainDb: 4.5,
     },
-    envelopes: { env1: [0.006, 1, 1, 0.2] },
+    envelopes: { env1: [0.006, 0.3, 1, 0.2] },
     modSlots: [
       ['lfo1', 'osc1Position', 0.6],
       ['lfo2', 'filterCutoffHz', 4000],

@@ -149,7 +149,7 @@ export const LEAD_PRESETS: readonly Preset[] = [
       voiceMode: 'legato',
       masterGainDb: 4,
     },
-    envelopes: { env1: [0.05, 0.5, 1, 0.4] },
+    envelopes: { env1: [0.05, 0.3, 1, 0.4] },
     modSlots: [
       ['lfo1', 'osc1FineCents', 45],
       ['lfo2', 'osc1Level', 0.2],

@@ -159,7 +159,7 @@ export const PAD_PRESETS: readonly Preset[] = [
       reverbMix: 0.4,
       masterGainDb: -3.5,
     },
-    envelopes: { env1: [0.18, 1, 1, 1.3] },
+    envelopes: { env1: [0.18, 0.3, 1, 1.3] },
     modSlots: [
       ['lfo1', 'osc1Position', 0.38],
       ['lfo2', 'osc1FineCents', 20],
@@ -215,7 +215,7 @@ export const PAD_PRESETS: readonly Preset[] = [
       reverbMix: 0.25,
       masterGainDb: 0.5,
     },
-    envelopes: { env1: [0.14, 1, 1, 1.1] },
+    envelopes: { env1: [0.14, 0.3, 1, 1.1] },
     modSlots: [
       ['lfo1', 'osc2Position', 0.8],
       ['lfo2', 'osc1FineCents', 19],
@@ -277,7 +277,7 @@ export const PAD_PRESETS: readonly Preset[] = [
       reverbMix: 0.4,
       masterGainDb: 4,
     },
-    envelopes: { env1: [0.3, 1, 1, 3], env3: [2.5, 6, 0.3, 3] },
+    envelopes: { env1: [0.3, 0.3, 1, 3], env3: [2.5, 6, 0.3, 3] },
     modSlots: [
       ['env3', 'osc1Position', 0.75],
       ['lfo1', 'filterCutoffHz', 2400],

@@ -35,7 +35,7 @@ export const TEXTURE_PRESETS: readonly Preset[] = [
       reverbMix: 0.32,
       masterGainDb: 4,
     },
-    envelopes: { env1: [0.35, 1, 1, 3.5] },
+    envelopes: { env1: [0.35, 0.3, 1, 3.5] },
     modSlots: [
       ['lfo1', 'filterCutoffHz', 1750],
       ['lfo2', 'osc1Pan', 0.5],
@@ -89,7 +89,7 @@ export const TEXTURE_PRESETS: readonly Preset[] = [
       compressorReleaseSeconds: 0.6,
       masterGainDb: 12,
     },
-    envelopes: { env1: [0.4, 1, 1, 2.5] },
+    envelopes: { env1: [0.4, 0.3, 1, 2.5] },
     modSlots: [
       ['lfo1', 'filterCutoffHz', 523.25],
       ['lfo2', 'noiseLevel', 1],
@@ -148,7 +148,7 @@ export const TEXTURE_PRESETS: readonly Preset[] = [
       tempoBpm: 96,
       masterGainDb: 7.5,
     },
-    envelopes: { env1: [0.04, 1, 1, 1.5] },
+    envelopes: { env1: [0.04, 0.3, 1, 1.5] },
     modSlots: [
       ['lfo1', 'filterCutoffHz', 3600],
       ['lfo1', 'osc1Pan', 0.7],
