@@ -7,13 +7,15 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 interface ChipProps extends Omit<TouchableProps, 'children'> {
   isSelected: boolean;
+  /** For a column, which sets the chip's width. */
+  isStretched?: boolean;
 }
 
 /** One of a row of exclusive choices. */
-export function Chip({ label, isSelected, ...props }: ChipProps): ReactElement {
+export function Chip({ label, isSelected, isStretched = false, ...props }: ChipProps): ReactElement {
   return (
     <Touchable role="radio" label={label} aria-checked={isSelected} {...props}>
-      <View style={[styles.pill, isSelected && styles.selected]}>
+      <View style={[styles.pill, isStretched && styles.stretched, isSelected && styles.selected]}>
         <Text variant="button" color={isSelected ? 'background' : 'textSecondary'} numberOfLines={1}>
           {label}
         </Text>
@@ -31,5 +33,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
     backgroundColor: colors.control,
   },
+  stretched: { paddingHorizontal: spacing.xs },
   selected: { backgroundColor: colors.text },
 });

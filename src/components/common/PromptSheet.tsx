@@ -45,6 +45,7 @@ export function PromptSheet({
       title={title}
       onClose={onClose}
       testID={testID}
+      hasTextField
       hasUnsavedInput={text !== initialValue}
       footer={<SheetActions confirmLabel={confirmLabel} onConfirm={handleSubmit} onCancel={onClose} />}
     >

@@ -21,6 +21,8 @@ export interface SheetProps {
   onClose: () => void;
   /** While true, a tap outside the sheet does not close it. */
   hasUnsavedInput?: boolean;
+  /** A short, wide sheet then has `footer` in its title row, since the software keyboard leaves no other room. */
+  hasTextField?: boolean;
   /** Buttons that stay visible while the content scrolls. */
   footer?: ReactNode;
   testID?: string;
@@ -42,6 +44,7 @@ function SheetLayer({
   title,
   onClose,
   hasUnsavedInput = false,
+  hasTextField = false,
   footer,
   testID,
   children,
@@ -56,8 +59,7 @@ function SheetLayer({
   }));
   useBackButton(onClose);
 
-  // The software keyboard leaves a phone in landscape no height for a footer.
-  const hasFooterInTitle = isShort && width >= MAX_SHEET_WIDTH;
+  const hasFooterInTitle = hasTextField && isShort && width >= MAX_SHEET_WIDTH;
   const paddingBottom = isTablet ? spacing.lg : Math.max(insets.bottom, isShort ? spacing.sm : spacing.lg);
   return (
     <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
@@ -118,7 +120,7 @@ const styles = StyleSheet.create({
   shortTitleRow: { paddingVertical: 0 },
   title: { flex: 1 },
   titleActions: {
-    width: 280,
+    width: 240,
     flexDirection: 'row',
     gap: spacing.sm,
     marginVertical: 6,

@@ -2,7 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { computeScrollIndex, createRange, type KeyboardGeometry } from '@/domain/keyboard/geometry';
+import { createRange } from '@/domain/arrays';
+import { computeScrollIndex, type KeyboardGeometry } from '@/domain/keyboard/geometry';
 import { clamp } from '@/domain/math';
 import { formatStepName, type LabeledScale } from '@/domain/tuning/labels';
 

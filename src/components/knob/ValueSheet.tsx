@@ -63,6 +63,7 @@ export function ValueSheet({ control, color, onClose, children }: ValueSheetProp
     <Sheet
       title={name}
       testID="value-sheet"
+      hasTextField
       hasUnsavedInput={typedText !== null}
       onClose={onClose}
       footer={

@@ -1,7 +1,7 @@
 // A generalized Bosanquet lattice. Moving along one axis adds `largeStep` steps and along the other,
 // 60 degrees clockwise, `smallStep`, so an interval has one shape everywhere. The lattice is rotated
 // until the octave is horizontal. Lengths are in key widths.
-import { createRange } from './geometry';
+import { createRange } from '../arrays';
 import { computeLetterIntervals, type KeyboardScale } from './keyboardScale';
 import type { Point } from '../geometry';
 import { computeGreatestCommonDivisor } from '../math';

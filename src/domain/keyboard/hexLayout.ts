@@ -1,13 +1,6 @@
 // Fits a hexagonal lattice into the keyboard, as one horizontal band or as a stack of bands.
-import {
-  computeScrollIndex,
-  createRange,
-  findBest,
-  listDivisors,
-  type Key,
-  type KeyboardGeometry,
-  type LayoutRequest,
-} from './geometry';
+import { computeScrollIndex, type Key, type KeyboardGeometry, type LayoutRequest } from './geometry';
+import { createRange, findBest, listDivisors } from '../arrays';
 import { createColumnLattice, createLetterLattice, listHexagonCorners, type HexLattice } from './hexLattice';
 import { clamp } from '../math';
 

@@ -1,13 +1,6 @@
 // Seven long keys per octave. The steps between two of them are raised keys, stacked in ascending order.
-import {
-  computeScrollIndex,
-  createRange,
-  findBest,
-  listDivisors,
-  type Key,
-  type KeyboardGeometry,
-  type LayoutRequest,
-} from './geometry';
+import { computeScrollIndex, type Key, type KeyboardGeometry, type LayoutRequest } from './geometry';
+import { createRange, findBest, listDivisors } from '../arrays';
 import { computeLetterIntervals, type KeyboardScale } from './keyboardScale';
 
 const NATURAL_COUNT = 7;

@@ -1,13 +1,6 @@
 // Rows of equal keys that ascend left to right, then bottom to top.
-import {
-  computeScrollIndex,
-  createRange,
-  findBest,
-  listDivisors,
-  type Key,
-  type KeyboardGeometry,
-  type LayoutRequest,
-} from './geometry';
+import { computeScrollIndex, type Key, type KeyboardGeometry, type LayoutRequest } from './geometry';
+import { createRange, findBest, listDivisors } from '../arrays';
 import type { Size } from '../geometry';
 
 const MIN_KEY_SIZE: Size = { width: 28, height: 28 };

@@ -2,7 +2,8 @@
 import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { type, type ArkErrors } from 'arktype';
 
-import { getNameError, getTagsError, normalizeName } from './preset';
+import { getNameError, getTagsError } from './preset';
+import { normalizeName } from '../name';
 import {
   PRESET_FILE_FORMAT,
   PRESET_FILE_VERSION,

@@ -1,4 +1,5 @@
-import { appendNameSuffix, getNameError, normalizeName, parseTags } from './preset';
+import { appendNameSuffix, getNameError, parseTags } from './preset';
+import { normalizeName } from '../name';
 
 test('a name of 40 emoji is valid', () => {
   expect(getNameError('🎹'.repeat(40))).toBeNull();

@@ -1,3 +1,4 @@
+import { countCodePoints, findNameError, normalizeName } from '../name';
 import type { Patch } from '../patch/patch';
 import { foldText } from '../searchText';
 import type { TuningSource } from '../tuning/tuning';
@@ -32,23 +33,9 @@ export interface LibraryPreset extends Preset {
 export const PRESET_FILTERS = ['factory', 'user', 'favorites', 'trash'] as const;
 export type PresetFilter = (typeof PRESET_FILTERS)[number];
 
-export function countCodePoints(text: string): number {
-  return [...text].length;
-}
-
-/** Composes accents, and reduces each run of white space or control characters to one space. */
-export function normalizeName(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(/[\s\u0000-\u001f]+/g, ' ')
-    .trim();
-}
-
 /** Returns the user's explanation of why a normalized name is invalid, or null. */
 export function getNameError(name: string): string | null {
-  if (name === '') return 'Give the sound a name.';
-  const length = countCodePoints(name);
-  return length > MAX_NAME_LENGTH ? `Use at most ${MAX_NAME_LENGTH} characters. This has ${length}.` : null;
+  return findNameError(name, 'sound', MAX_NAME_LENGTH);
 }
 
 /** Appends `suffix`, and shortens `name` if the result would be too long. */

@@ -1,5 +1,6 @@
 // The New tuning form: typed text in, a .scl text or an error per field out.
 
+import { formatCount } from '../formatCount';
 import { areCentsEqual, formatCents, OCTAVE_CENTS } from './cents';
 import { describePitchError, quoteText } from './scala/describeScalaError';
 import { formatScale } from './scala/formatScale';
@@ -88,7 +89,7 @@ function buildEqualDivision(draft: TuningDraft): DraftScale | DraftError {
   const isOctave = areCentsEqual(period.cents, OCTAVE_CENTS);
   const isShortRatio = !period.notation.includes('.') && period.notation.length <= MAX_PERIOD_NOTATION_LENGTH;
   const periodName = isShortRatio ? period.notation : formatCents(period.cents);
-  const description = `${stepCount} equal ${stepCount === 1 ? 'division' : 'divisions'} of ${isOctave ? 'the octave' : periodName}`;
+  const description = `${formatCount(stepCount, 'equal division')} of ${isOctave ? 'the octave' : periodName}`;
   return {
     sclText: formatScale(description, generateEqualDivision(stepCount, period)),
     suggestedName: isOctave ? `${stepCount}-EDO` : `${stepCount}-ED ${periodName}`,

@@ -1,3 +1,5 @@
+import { findNameError, normalizeName } from '../name';
+
 export const MAX_TUNING_NAME_LENGTH = 60;
 
 const UNTITLED_NAME = 'Untitled tuning';
@@ -14,7 +16,5 @@ export function deriveTuningName(fileName: string): string {
 
 /** The error to show beside a name field, or null if `name` is valid. */
 export function validateTuningName(name: string): string | null {
-  const characterCount = [...name.trim()].length;
-  if (characterCount === 0) return 'Give the tuning a name.';
-  return characterCount > MAX_TUNING_NAME_LENGTH ? `Use at most ${MAX_TUNING_NAME_LENGTH} characters.` : null;
+  return findNameError(normalizeName(name), 'tuning', MAX_TUNING_NAME_LENGTH);
 }

@@ -176,8 +176,8 @@ describe('macros', () => {
   });
 
   test.each([
-    ['  ', 'Enter a name.'],
-    ['Thirteen long', 'Use at most 12 characters.'],
+    ['  ', 'Give the macro a name.'],
+    ['Thirteen long', 'Use at most 12 characters. This has 13.'],
   ])('the name "%s" is refused', async (name, expectedMessage) => {
     await renderCards(['macros']);
     renameMacro(name);

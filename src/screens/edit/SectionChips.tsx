@@ -68,6 +68,7 @@ export function SectionChips({
             key={chip}
             label={chip}
             isSelected={chip === selectedChip}
+            isStretched={isColumn}
             testID={`chip-${chip.toLowerCase()}`}
             onPress={() => onSelect(chip)}
             onLayout={({ nativeEvent: { layout } }) =>

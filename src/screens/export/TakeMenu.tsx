@@ -8,7 +8,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 import { PromptSheet } from '@/components/common/PromptSheet';
 import { useToast } from '@/components/common/Toast';
-import { normalizeName } from '@/domain/presets/preset';
+import { normalizeName } from '@/domain/name';
 import { getTakeNameError, type Take } from '@/domain/take/take';
 import { useLibrary } from '@/session/useLibrary';
 import { useRecorderState, useTakeControllers } from '@/session/useTakes';

@@ -6,6 +6,7 @@ import { Button } from '@/components/common/Button';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { IconButton } from '@/components/common/IconButton';
 import { useFilePicker } from '@/components/common/useFilePicker';
+import { formatCount } from '@/domain/formatCount';
 import { useLibrary } from '@/session/useLibrary';
 import { emptyTrash, listPresetIds } from '@/storage/presets';
 
@@ -43,7 +44,7 @@ export function EmptyTrashButton(): ReactElement {
       {trashedCount !== null && (
         <ConfirmSheet
           title="Empty trash?"
-          message={`${trashedCount === 1 ? 'One sound' : `${trashedCount} sounds`} will be deleted for good.`}
+          message={`${formatCount(trashedCount, 'sound')} will be deleted for good.`}
           confirmLabel="Empty trash"
           onConfirm={() => library.write(emptyTrash)}
           onClose={() => setTrashedCount(null)}

@@ -9,13 +9,8 @@ import type { ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 import { PromptSheet } from '@/components/common/PromptSheet';
-import {
-  getNameError,
-  getTagsError,
-  normalizeName,
-  parseTags,
-  type LibraryPreset,
-} from '@/domain/presets/preset';
+import { normalizeName } from '@/domain/name';
+import { getNameError, getTagsError, parseTags, type LibraryPreset } from '@/domain/presets/preset';
 import { useLibrary } from '@/session/useLibrary';
 import { useSessionActions } from '@/session/useSession';
 import { deleteTrashedPreset, updatePreset, type PresetChanges } from '@/storage/presets';

@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { PromptSheet } from '@/components/common/PromptSheet';
 import { SettingRow } from '@/components/common/SettingRow';
 import { Toggle } from '@/components/common/Toggle';
-import { getNameError, normalizeName } from '@/domain/presets/preset';
+import { normalizeName } from '@/domain/name';
+import { getNameError } from '@/domain/presets/preset';
 import { formatTuningLabel } from '@/domain/tuning/pitch';
 import { useSession } from '@/session/useSession';
 

@@ -4,6 +4,7 @@ import { Notice } from '@/components/common/Notice';
 import { Sheet } from '@/components/common/Sheet';
 import { useToast } from '@/components/common/Toast';
 import { createFileName } from '@/domain/fileName';
+import { formatCount } from '@/domain/formatCount';
 import type { LibraryPreset } from '@/domain/presets/preset';
 import {
   formatPresetFile,
@@ -49,13 +50,16 @@ async function readPresetFile(file: PickedFile): Promise<PresetFileContent | Fai
   }
 }
 
-function formatCount(count: number, noun: string): string[] {
-  return count === 0 ? [] : [`${count} ${noun}${count === 1 ? '' : 's'}`];
+function formatNonzeroCount(count: number, noun: string): string[] {
+  return count === 0 ? [] : [formatCount(count, noun)];
 }
 
 function describeImport(counts: readonly ImportCounts[]): string {
   const sum = (key: keyof ImportCounts): number => counts.reduce((total, count) => total + count[key], 0);
-  const parts = [...formatCount(sum('presetCount'), 'sound'), ...formatCount(sum('tuningCount'), 'tuning')];
+  const parts = [
+    ...formatNonzeroCount(sum('presetCount'), 'sound'),
+    ...formatNonzeroCount(sum('tuningCount'), 'tuning'),
+  ];
   return parts.length === 0 ? 'Your library already has all of that' : `Imported ${parts.join(' and ')}`;
 }
 

@@ -14,10 +14,21 @@ export function MacroKnobs({ style, ...knobProps }: MacroKnobsProps): ReactEleme
   return (
     <View role="group" aria-label="Macros" style={[styles.row, style]}>
       {MACRO_IDS.map((id) => (
-        <ParameterKnob key={id} id={id} color="macro" style={styles.knob} {...knobProps} />
+        <ParameterKnob
+          key={id}
+          id={id}
+          color="macro"
+          style={knobProps.isHorizontal ? styles.horizontalKnob : styles.knob}
+          {...knobProps}
+        />
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row' }, knob: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  knob: { flex: 1 },
+  // A short name leaves its spare width to the longer ones.
+  horizontalKnob: { flexGrow: 1, flexShrink: 1 },
+});

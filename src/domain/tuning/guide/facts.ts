@@ -1,6 +1,7 @@
 // What the guide card says about any tuning, computed from its pitches and its mapping.
 
 import { roundToSemitone } from './intervals';
+import { formatCount } from '../../formatCount';
 import { formatCents, formatCentsOffset } from '../cents';
 import { listPitchNotations } from '../exportTuning';
 import type { KeyboardMapping } from '../keyboardMapping';
@@ -42,7 +43,7 @@ export interface StepFacts {
 const MAX_RATIO_LENGTH = 15;
 
 export function formatStepCount(stepCount: number): string {
-  return stepCount === 1 ? '1 step' : `${stepCount} steps`;
+  return formatCount(stepCount, 'step');
 }
 
 function formatStepSize(scale: Scale): string {
@@ -109,7 +110,7 @@ export function describeKeyboard(tuning: MappedScale): string {
     return 'C3 is step 0, and an octave takes the usual 12 keys. The A key sounds at the reference pitch, and the other notes are tuned around it.';
   }
   const stepCount = getStepCount(tuning);
-  const keyCountText = stepCount === 1 ? '1 key' : `${stepCount} keys`;
+  const keyCountText = formatCount(stepCount, 'key');
   const repetition = isOctaveScale(tuning)
     ? `so an octave takes ${keyCountText}`
     : `and the scale repeats after ${keyCountText}, at ${formatCents(getPeriodCents(tuning))} instead of an octave`;

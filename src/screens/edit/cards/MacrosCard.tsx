@@ -12,11 +12,11 @@ import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { MacroAssignmentSheet } from '@/components/knob/MacroAssignmentSheet';
 import { colors, radius, spacing } from '@/components/theme';
+import { findNameError, normalizeName } from '@/domain/name';
 import { formatPercent } from '@/domain/patch/formatValue';
 import { addMacroTarget, isMacroFull, removeMacroTarget } from '@/domain/patch/macroTargets';
 import { PARAMETER_BY_ID, type ParameterId } from '@/domain/patch/parameters';
 import { MACRO_IDS, MAX_MACRO_NAME_LENGTH, type MacroTarget } from '@/domain/patch/patch';
-import { countCodePoints, normalizeName } from '@/domain/presets/preset';
 import { selectPatch } from '@/session/sessionState';
 import { useSession, useSessionActions } from '@/session/useSession';
 
@@ -27,13 +27,6 @@ import { SectionCard } from '../SectionCard';
 const TABS = MACRO_IDS.map((_, macroIndex) => ({ value: macroIndex, label: `${macroIndex + 1}` }));
 
 type OpenSheet = { kind: 'name' } | { kind: 'destination' } | { kind: 'range'; id: ParameterId };
-
-function findNameError(name: string): string | null {
-  if (name === '') return 'Enter a name.';
-  return countCodePoints(name) > MAX_MACRO_NAME_LENGTH
-    ? `Use at most ${MAX_MACRO_NAME_LENGTH} characters.`
-    : null;
-}
 
 interface TargetRowProps {
   target: MacroTarget;
@@ -77,7 +70,7 @@ function MacroEditor({ macroIndex }: { macroIndex: number }): ReactElement {
   const closeSheet = (): void => setOpenSheet(null);
   const submitName = (text: string): string | null => {
     const name = normalizeName(text);
-    const error = findNameError(name);
+    const error = findNameError(name, 'macro', MAX_MACRO_NAME_LENGTH);
     if (error === null) {
       editPatch(({ macros }) => {
         macros[macroIndex].name = name;

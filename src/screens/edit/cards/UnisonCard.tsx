@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { UnisonGraph } from '@/components/graphs/UnisonGraph';
+import { formatCount } from '@/domain/formatCount';
 import { computeNoteLimit, getUnisonValues } from '@/domain/graphs/unison';
 import { SECTION_LABELS } from '@/domain/patch/labels';
 import { VOICE_MODE_OPTIONS } from '@/domain/patch/parameterOptions';
@@ -10,10 +11,6 @@ import { ControlGrid, KnobCell } from '../controls/ControlGrid';
 import { ParameterStepper } from '../controls/ParameterStepper';
 import { GraphFrame, SectionCard } from '../SectionCard';
 import { usePatchValues } from '../usePatchValues';
-
-function formatVoiceCount(voiceCount: number): string {
-  return voiceCount === 1 ? '1 voice' : `${voiceCount} voices`;
-}
 
 function LiveUnisonGraph(): ReactElement {
   const values = usePatchValues(getUnisonValues);
@@ -36,7 +33,9 @@ export function UnisonCard(): ReactElement {
   return (
     <SectionCard
       title={SECTION_LABELS.unison}
-      headerControls={<ParameterStepper id="unisonVoiceCount" formatText={formatVoiceCount} />}
+      headerControls={
+        <ParameterStepper id="unisonVoiceCount" formatText={(count) => formatCount(count, 'voice')} />
+      }
     >
       <LiveUnisonGraph />
       <ControlGrid>

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 import { PromptSheet } from '@/components/common/PromptSheet';
 import { useToast } from '@/components/common/Toast';
+import { normalizeName } from '@/domain/name';
 import { exportMapping, exportScale, type ExportedFile } from '@/domain/tuning/exportTuning';
 import type { Tuning } from '@/domain/tuning/tuning';
 import { validateTuningName } from '@/domain/tuning/tuningName';
@@ -32,7 +33,7 @@ export function TuningMenu({ tuning, onDeleted }: TuningMenuProps): ReactElement
   const closeSheet = (): void => setSheet(null);
 
   const submitName = (text: string): string | null => {
-    const name = text.trim();
+    const name = normalizeName(text);
     const error = validateTuningName(name);
     if (error !== null) return error;
     if (!library.write((database) => updateTuning(database, { ...tuning, name })))

@@ -10,6 +10,7 @@ import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
 import { useToast } from '@/components/common/Toast';
 import { spacing } from '@/components/theme';
+import { normalizeName } from '@/domain/name';
 import { INITIAL_DRAFT, isDraftEdited, type TuningDraft } from '@/domain/tuning/draft';
 import { createScaleRun } from '@/domain/tuning/guide/audition';
 import { validateTuningName } from '@/domain/tuning/tuningName';
@@ -70,7 +71,7 @@ export function NewTuningPage({ form, onChange, onClose }: NewTuningPageProps): 
   };
   const saveTuning = (): void => {
     if (tuning === null) return;
-    const savedTuning = { ...tuning, id: createUuid(), name: name.trim() || tuning.name };
+    const savedTuning = { ...tuning, id: createUuid(), name: normalizeName(name) || tuning.name };
     // The shell reports a failed write, and the form keeps its text.
     if (!library.write((database) => insertTuning(database, savedTuning))) return;
     setTuning(savedTuning);
