@@ -22,7 +22,13 @@ const DOUBLE_TAP_INTERVAL_MS = 280;
 const TAP_MAX_DISTANCE = 10;
 /** Fraction of the dial's height that is empty below the track. */
 const DIAL_BOTTOM_GAP = 0.12;
-export const DIAL_HEIGHT_IN_COLUMN = DEFAULT_DIAL_SIZE * (1 - DIAL_BOTTOM_GAP);
+
+/** In whole points, so that the measured heights of Edit's rows add up to their positions. */
+function getBottomGap(size: number): number {
+  return Math.round(size * DIAL_BOTTOM_GAP);
+}
+
+export const DIAL_HEIGHT_IN_COLUMN = DEFAULT_DIAL_SIZE - getBottomGap(DEFAULT_DIAL_SIZE);
 
 export interface KnobAppearance {
   color?: ColorName;
@@ -114,7 +120,7 @@ export function Knob({
         <View
           testID={`${testID}-dial`}
           collapsable={false}
-          style={[styles.dialTarget, !isHorizontal && { marginBottom: -size * DIAL_BOTTOM_GAP }]}
+          style={[styles.dialTarget, !isHorizontal && { marginBottom: -getBottomGap(size) }]}
         >
           <View style={[styles.dial, isOverridden && styles.overridden]}>
             <Dial

@@ -29,6 +29,6 @@ export function MacroKnobs({ style, ...knobProps }: MacroKnobsProps): ReactEleme
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   knob: { flex: 1 },
-  // A short name leaves its spare width to the longer ones.
-  horizontalKnob: { flexGrow: 1, flexShrink: 1 },
+  // A short name leaves its spare width to the longer ones, as does the blank edge of a dial.
+  horizontalKnob: { flexGrow: 1, flexShrink: 1, marginLeft: -4 },
 });
