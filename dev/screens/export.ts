@@ -1,12 +1,21 @@
 import type { Page } from '@playwright/test';
 
+import { MessageType } from '@/domain/engine/protocol';
+import type { Recording } from '@/domain/take/take';
 import { getBuiltInTuning } from '@/domain/tuning/builtInTunings';
 import type { Database } from '@/services/services';
 import type { SessionActions } from '@/session/sessionStore';
 import { renameTake, saveTake } from '@/storage/takes';
 
 import type { ScreenState } from './screenState';
-import { limitStorage, openExport, recordNote, refuseTakeWrites, typeSeconds } from '../testing/exportDriver';
+import {
+  exhaustStorageDuringExport,
+  limitStorage,
+  openExport,
+  recordNote,
+  refuseTakeWrites,
+  typeSeconds,
+} from '../testing/exportDriver';
 import { createFingers } from '../testing/keyboardDriver';
 import { tap } from '../testing/previewDriver';
 import { createTestRecording, type TestNote } from '../testing/testTakes';
@@ -46,6 +55,22 @@ function addTakes(database: Database): void {
     saveTake(database, createTestRecording(notes, 0, options));
   });
   renameTake(database, '0', 'Ten minutes on the harmonic seventh, v2');
+}
+
+/** Over a bass note, a second note rises by an octave and falls by a fifth. */
+function createGlideRecording(): Recording {
+  const events = Array.from({ length: 115 }, (_, index) => ({
+    timeSeconds: 1 + index / 60 + (index > 72 ? 1.5 : 0),
+    message: [MessageType.noteBend, 1, 1200 - (Math.abs(index - 72) * 1200) / 72, 0],
+  }));
+  return createTestRecording(
+    [
+      [0, 0, 6],
+      [7, 0.3, 5.5],
+    ],
+    6,
+    { events },
+  );
 }
 
 const selectTuning = (actions: SessionActions): void => actions.setTuning(TUNING);
@@ -111,5 +136,17 @@ export const EXPORT_STATES: ScreenState[] = [
   {
     ...createExportState('storage-full', (page) => tap(page, 'export-start')),
     beforeOpen: (page) => limitStorage(page, 4.2e6),
+  },
+  {
+    ...createExportState('storage-ran-out', async (page) => {
+      await tap(page, 'take-row-1', 'export-start');
+      await page.getByTestId('export-error').waitFor();
+    }),
+    beforeOpen: exhaustStorageDuringExport,
+  },
+  {
+    name: 'export-glide',
+    editLibrary: (database) => saveTake(database, createGlideRecording()),
+    prepare: openExport,
   },
 ];

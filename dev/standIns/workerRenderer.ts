@@ -13,16 +13,19 @@ export function createWorkerRenderer(call: RemoteCall<RenderWorker>): OfflineRen
   return { renderAudio: (request) => call('renderAudio', request) };
 }
 
+async function getFreeByteCount(): Promise<number> {
+  const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+  return quota - usage;
+}
+
 /** Exports into `exportedFiles`, which maps a file's URI to its content. */
 export function createWorkerExporter(
   call: RemoteCall<RenderWorker>,
   exportedFiles: Map<string, File>,
 ): WavExporter {
   return {
-    getFreeByteCount: async () => {
-      const { quota = 0, usage = 0 } = await navigator.storage.estimate();
-      return quota - usage;
-    },
+    getFreeByteCount,
+    deleteExport: (fileName) => exportedFiles.delete(fileName),
     deleteExports: () => exportedFiles.clear(),
     startExport: (request: RenderRequest, fileName: string) => {
       let progress = 0;
@@ -36,7 +39,9 @@ export function createWorkerExporter(
           parts.push(chunk.bytes);
           progress = chunk.progress;
         }
-        exportedFiles.set(fileName, new File(parts, fileName, { type: 'audio/wav' }));
+        const file = new File(parts, fileName, { type: 'audio/wav' });
+        if (file.size > (await getFreeByteCount())) return { status: 'storageFull' };
+        exportedFiles.set(fileName, file);
         return { status: 'finished', fileUri: fileName };
       }
 

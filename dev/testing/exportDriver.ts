@@ -24,6 +24,14 @@ export async function limitStorage(page: Page, freeByteCount: number): Promise<v
   );
 }
 
+/** Makes storage run out once an export has passed its storage check. Call it before the page loads. */
+export async function exhaustStorageDuringExport(page: Page): Promise<void> {
+  await page.addInitScript(`{
+    const quotas = [1e12];
+    navigator.storage.estimate = async () => ({ quota: quotas.pop() ?? 0, usage: 0 });
+  }`);
+}
+
 /** Makes every write of a take fail, as it does on full storage. */
 export function refuseTakeWrites(database: Database): void {
   database.run(sql`create trigger refuse_takes before insert on takes begin select raise(fail, 'full'); end`);

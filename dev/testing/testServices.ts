@@ -61,6 +61,7 @@ export async function createTestServices(): Promise<TestServices> {
           cancel: ignore,
           result: Promise.resolve({ status: 'cancelled' }),
         }),
+        deleteExport: ignore,
         deleteExports: ignore,
       },
       shareFile: async () => {},

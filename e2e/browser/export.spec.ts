@@ -7,6 +7,7 @@ import { getBuiltInTuning } from '@/domain/tuning/builtInTunings';
 import { saveTake } from '@/storage/takes';
 import { findPartialsHz, measurePitchHz, measureRms } from '@dev/testing/audioAnalysis';
 import {
+  exhaustStorageDuringExport,
   limitStorage,
   openExport,
   recordNote,
@@ -184,4 +185,12 @@ test('too little storage is reported before the render starts', async ({ page })
   await openWithTakes(page);
   await tap(page, 'export-start');
   await expect(page.getByTestId('export-error')).toContainText('needs 173.7 MB, and 100.0 MB is free');
+});
+
+test('storage that runs out during a render is reported', async ({ page }) => {
+  await exhaustStorageDuringExport(page);
+  await openApp(page);
+  await openExport(page);
+  await tap(page, 'export-source-notes', 'export-start');
+  await expect(page.getByTestId('export-error')).toContainText('Storage ran out');
 });

@@ -55,6 +55,8 @@ export interface WavExporter {
   getFreeByteCount: () => Promise<number>;
   /** Streams a 48 kHz, 24-bit stereo WAV into the export directory. */
   startExport: (request: RenderRequest, fileName: string) => ExportJob;
+  /** Deletes the finished export of that name. */
+  deleteExport: (fileName: string) => void;
   /** Empties the export directory. */
   deleteExports: () => void;
 }

@@ -22,6 +22,7 @@ function createTestExporter(capacityByteCount = Infinity) {
     shareFile,
     wavExporter: {
       getFreeByteCount: async () => capacityByteCount - fileNames.length * BYTE_COUNT,
+      deleteExport: (fileName) => fileNames.splice(fileNames.indexOf(fileName), 1),
       deleteExports: () => fileNames.splice(0),
       startExport: (request, fileName) => {
         let endJob;
@@ -105,6 +106,17 @@ test('cancel during the storage check starts no job', async () => {
   exporter.cancelExport();
   await start;
   expect(exporter.jobs).toEqual([]);
+});
+
+test('cancel just after the render has ended deletes the file', async () => {
+  const exporter = createTestExporter();
+  await exporter.startJob();
+  exporter.fileNames.push(exporter.jobs[0].fileName);
+  const end = exporter.endJob({ status: 'finished', fileUri: 'file:///export.wav' });
+  exporter.cancelExport();
+  await end;
+  expect(exporter.getState()).toEqual({ status: 'idle' });
+  expect(exporter.fileNames).toEqual([]);
 });
 
 test('a second export leaves the first file for the app that received it', async () => {

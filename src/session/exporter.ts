@@ -74,6 +74,11 @@ export function createExporter(services: StandaloneServices): Exporter {
     const result = await job.result.finally(() => clearInterval(progressTimer));
     switch (result.status) {
       case 'finished':
+        if (isCancelled) {
+          // The render ended before the cancellation reached it.
+          wavExporter.deleteExport(fileName);
+          return { status: 'idle' };
+        }
         fileNames.add(fileName);
         return { status: 'finished', fileName, fileUri: result.fileUri, byteCount, hasShareFailed: false };
       case 'cancelled':

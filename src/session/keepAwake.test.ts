@@ -7,6 +7,7 @@ afterEach(() => jest.clearAllTimers());
 
 function startPolling() {
   const telemetry = new Float32Array(TELEMETRY_LENGTH);
+  telemetry[TELEMETRY_OFFSETS.playbackSeconds] = -1;
   const setKeepAwake = jest.fn();
   keepAwakeWhilePlaying({ readTelemetry: (target) => target.set(telemetry) }, setKeepAwake);
   return { telemetry, setKeepAwake };
@@ -32,4 +33,11 @@ test('a MIDI message keeps the screen on until the timeout', () => {
   expect(setKeepAwake.mock.calls).toEqual([[true]]);
   jest.advanceTimersByTime(KEEP_AWAKE_POLL_INTERVAL_MS);
   expect(setKeepAwake).toHaveBeenLastCalledWith(false);
+});
+
+test('a playing take keeps the screen on', () => {
+  const { telemetry, setKeepAwake } = startPolling();
+  telemetry[TELEMETRY_OFFSETS.playbackSeconds] = 12;
+  jest.advanceTimersByTime(KEEP_AWAKE_POLL_INTERVAL_MS);
+  expect(setKeepAwake.mock.calls).toEqual([[true]]);
 });

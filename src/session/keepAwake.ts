@@ -7,7 +7,7 @@ export const KEEP_AWAKE_POLL_INTERVAL_MS = 1000;
 /** Long enough for a pause between two pieces. */
 export const KEEP_AWAKE_TIMEOUT_MS = 5 * 60 * 1000;
 
-/** Keeps the screen on while notes sound or MIDI arrives, and for KEEP_AWAKE_TIMEOUT_MS afterwards. */
+/** Keeps the screen on while notes sound, a take plays or MIDI arrives, and for KEEP_AWAKE_TIMEOUT_MS afterwards. */
 export function keepAwakeWhilePlaying(
   engine: SynthEngine,
   setKeepAwake: (isEnabled: boolean) => void,
@@ -22,7 +22,9 @@ export function keepAwakeWhilePlaying(
     // The message counts reveal notes that started and ended between two polls.
     const messageCounts = readMessageCounts();
     const isPlaying =
-      getTelemetryField(telemetry, 'voiceCount')[0] > 0 || messageCounts !== previousMessageCounts;
+      getTelemetryField(telemetry, 'voiceCount')[0] > 0 ||
+      getTelemetryField(telemetry, 'playbackSeconds')[0] >= 0 ||
+      messageCounts !== previousMessageCounts;
     previousMessageCounts = messageCounts;
 
     const wasAwake = remainingMs > 0;

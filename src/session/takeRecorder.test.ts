@@ -12,7 +12,7 @@ import { createTestInstrument } from '@dev/testing/testInstrument';
 import { createTestServices } from '@dev/testing/testServices';
 
 import { sendSession } from './engineSync';
-import { RECORDING_POLL_INTERVAL_MS } from './takeRecorder';
+import { CHECKPOINT_INTERVAL_SECONDS, RECORDING_POLL_INTERVAL_MS } from './takeRecorder';
 
 const wasm = loadWasmModule();
 
@@ -164,7 +164,25 @@ test('a take whose write fails is kept until a retry succeeds', async () => {
   consoleWarn.mockRestore();
 });
 
+test('a take in progress is stored at each checkpoint interval, so that a crash keeps it', async () => {
+  const recorder = await recordOneNote();
+  await recorder.advanceAudio(CHECKPOINT_INTERVAL_SECONDS);
+  expect(listNoteCounts(recorder)).toEqual([1]);
+  await recorder.playNote();
+  expect(listNoteCounts(recorder)).toEqual([1]);
+  await recorder.advanceAudio(CHECKPOINT_INTERVAL_SECONDS);
+  expect(listNoteCounts(recorder)).toEqual([2]);
+});
+
 describe('the background', () => {
+  test('has no periodic checkpoint', async () => {
+    const recorder = await recordOneNote();
+    await recorder.sendLifecycleEvent('background');
+    await recorder.playNote();
+    await recorder.advanceAudio(CHECKPOINT_INTERVAL_SECONDS);
+    expect(listNoteCounts(recorder)).toEqual([1]);
+  });
+
   test('is entered with a checkpoint that is a complete script', async () => {
     const recorder = await recordOneNote();
     await recorder.sendLifecycleEvent('background');

@@ -15,6 +15,8 @@ import { selectSoundNames, type SessionState } from './sessionState';
 
 /** The engine's buffer holds 2 s of the densest MIDI input. */
 export const RECORDING_POLL_INTERVAL_MS = 200;
+/** A crash in the foreground loses at most this much of a take. */
+export const CHECKPOINT_INTERVAL_SECONDS = 5;
 
 export type EndReason = 'stopped' | 'timeLimit' | 'interrupted';
 
@@ -29,6 +31,8 @@ export type RecordingOutcome =
 
 export interface RecorderState {
   isRecording: boolean;
+  /** The take whose events are being collected. It may be stored already, as a checkpoint. */
+  draftId: string | null;
   /** Whole seconds. */
   elapsedSeconds: number;
   /** Takes that ended in the background or whose write failed, newest first. */
@@ -53,6 +57,7 @@ export function createTakeRecorder(
 ): TakeRecorder {
   const store = createStore<RecorderState>(() => ({
     isRecording: false,
+    draftId: null,
     elapsedSeconds: 0,
     unsavedRecordings: [],
     outcome: null,
@@ -61,6 +66,7 @@ export function createTakeRecorder(
   let draft: TakeDraft | null = null;
   /** Start commands whose event has not been read yet. They wait while the audio output is stopped. */
   let pendingStartCount = 0;
+  let checkpointSeconds = 0;
   let isInBackground = false;
   let pollTimer: ReturnType<typeof setInterval> | undefined;
 
@@ -103,6 +109,7 @@ export function createTakeRecorder(
     const recording = draft?.createRecording(durationSeconds) ?? null;
     const endReason = getEndReason(durationSeconds);
     draft = null;
+    store.setState({ draftId: null });
     if (pendingStartCount === 0) {
       clearInterval(pollTimer);
       store.setState({ isRecording: false });
@@ -114,19 +121,37 @@ export function createTakeRecorder(
     if (!isInBackground) saveRecordings();
   }
 
+  function startDraft(): void {
+    const draftId = createUuid();
+    draft = createTakeDraft(draftId, Date.now(), () => selectSoundNames(sessionStore.getState()));
+    checkpointSeconds = 0;
+    store.setState({ draftId });
+  }
+
+  /** Stores the take so far. A failure is not reported, since the finished take is written again. */
+  function writeCheckpoint(): void {
+    checkpointSeconds = readRecordingSeconds();
+    const checkpoint = draft?.createRecording(checkpointSeconds);
+    if (checkpoint) library.writeSilently((database) => saveTake(database, checkpoint));
+  }
+
   function handleEvent(event: ScriptEvent): void {
     const [type, value] = event.message;
     if (type === MessageType.setRecording) {
       if (value === 0) return finishTake(event.timeSeconds);
       pendingStartCount--;
-      draft = createTakeDraft(createUuid(), Date.now(), () => selectSoundNames(sessionStore.getState()));
+      startDraft();
     }
     draft?.addEvent(event);
   }
 
   async function pollEngine(): Promise<void> {
     for (const event of decodeScript(await engine.readRecording())) handleEvent(event);
-    if (pendingStartCount === 0) store.setState({ elapsedSeconds: Math.floor(readRecordingSeconds()) });
+    if (pendingStartCount > 0) return;
+    const recordingSeconds = readRecordingSeconds();
+    store.setState({ elapsedSeconds: Math.floor(recordingSeconds) });
+    if (!isInBackground && recordingSeconds >= checkpointSeconds + CHECKPOINT_INTERVAL_SECONDS)
+      writeCheckpoint();
   }
 
   function startRecording(): void {
@@ -144,17 +169,16 @@ export function createTakeRecorder(
   }
 
   /** The last write before the background, where iOS ends a process that holds a database lock. */
-  async function writeCheckpoint(): Promise<void> {
+  async function saveBeforeBackground(): Promise<void> {
     await pollEngine();
     saveRecordings();
-    const checkpoint = draft?.createRecording(readRecordingSeconds());
-    if (checkpoint) writeRecording(checkpoint);
+    writeCheckpoint();
   }
 
   function handleLifecycleEvent(event: LifecycleEvent): void {
     if (event === 'audioInterrupted') return void pollEngine();
     isInBackground = event === 'background';
-    if (isInBackground) void writeCheckpoint();
+    if (isInBackground) void saveBeforeBackground();
     else saveRecordings();
   }
 

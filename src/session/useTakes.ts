@@ -24,12 +24,15 @@ export function useRecorderState<Value>(selector: (state: RecorderState) => Valu
 export function useTakes(): Take[] {
   const storedTakes = useLibraryQuery(listTakes, NO_TAKES);
   const unsavedRecordings = useRecorderState((state) => state.unsavedRecordings);
+  const draftId = useRecorderState((state) => state.draftId);
   return useMemo(
     () => [
       ...unsavedRecordings.map((recording) => ({ ...recording, name: 'Unsaved take' })),
-      // An unsaved take supersedes its checkpoint.
-      ...storedTakes.filter((take) => !unsavedRecordings.some(({ id }) => id === take.id)),
+      // The checkpoint of a take that is unsaved, or is still being recorded, is not listed.
+      ...storedTakes.filter(
+        (take) => take.id !== draftId && !unsavedRecordings.some(({ id }) => id === take.id),
+      ),
     ],
-    [storedTakes, unsavedRecordings],
+    [storedTakes, unsavedRecordings, draftId],
   );
 }

@@ -1,5 +1,5 @@
 // After a change, run `npx drizzle-kit generate` to add a migration. Times are Unix milliseconds.
-import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Patch } from '@/domain/patch/patch';
 import type { PresetTuning } from '@/domain/presets/preset';
@@ -42,9 +42,21 @@ export const takes = sqliteTable('takes', {
   durationSeconds: real('duration_seconds').notNull(),
   /** JSON: what the list shows without reading the script. */
   summary: text('summary').notNull(),
-  /** Base64 of the script's little-endian float64 words. */
+  /** The events after the take's last batch: Base64 of little-endian float64 words. */
   script: text('script').notNull(),
 });
+
+/** The start of a long take's script, in parts, so that a checkpoint writes only the new events. */
+export const takeBatches = sqliteTable(
+  'take_batches',
+  {
+    takeId: text('take_id').notNull(),
+    batchIndex: integer('batch_index').notNull(),
+    /** Encoded as `takes.script` is. */
+    script: text('script').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.takeId, table.batchIndex] })],
+);
 
 export const properties = sqliteTable('properties', {
   key: text('key').primaryKey(),

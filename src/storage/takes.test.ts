@@ -6,8 +6,8 @@ import { createTestRecording } from '@dev/testing/testTakes';
 
 import { openDatabase } from './database';
 import takeRow from './fixtures/take-v1.json';
-import { takes } from './schema';
-import { listTakes, readTakeScript, saveTake } from './takes';
+import { takeBatches, takes } from './schema';
+import { deleteTake, listTakes, readTakeScript, saveTake } from './takes';
 
 const C3_HZ = 440 * 2 ** (-21 / 12);
 
@@ -16,8 +16,40 @@ const createDatabase = async () => openDatabase((await createMemoryDatabase()).o
 test('a script is stored exactly, the NaN of an unmapped key included', async () => {
   const database = await createDatabase();
   const script = Float64Array.of(9, 1 / 3, NaN, -0).subarray(1);
-  saveTake(database, { ...createTestRecording([[0, 0, 1]], 1), script });
+  saveTake(database, { ...createTestRecording([[0, 0, 1]], 1), scriptEnd: script });
   expect([...readTakeScript(database, 'take')]).toEqual([1 / 3, NaN, -0]);
+});
+
+describe('a take with a checkpoint', () => {
+  const createRecording = (batchValues, endValue) => ({
+    ...createTestRecording([[0, 0, 1]], 1),
+    scriptBatches: batchValues.map((value) => Float64Array.of(value)),
+    scriptEnd: Float64Array.of(endValue),
+  });
+
+  async function storeCheckpoint() {
+    const database = await createDatabase();
+    saveTake(database, createRecording([1, 2], -1));
+    return database;
+  }
+
+  test('gains the new batches and a new end', async () => {
+    const database = await storeCheckpoint();
+    saveTake(database, createRecording([1, 2, 3], -2));
+    expect([...readTakeScript(database, 'take')]).toEqual([1, 2, 3, -2]);
+  });
+
+  test('does not write the stored batches again', async () => {
+    const database = await storeCheckpoint();
+    saveTake(database, createRecording([0, 0], -1));
+    expect([...readTakeScript(database, 'take')]).toEqual([1, 2, -1]);
+  });
+
+  test('is deleted with its batches', async () => {
+    const database = await storeCheckpoint();
+    deleteTake(database, 'take');
+    expect(database.select().from(takeBatches).all()).toEqual([]);
+  });
 });
 
 // The row was recorded by the engine: a sine plays step 7 of 12-TET for 1 s, then step 11 of 19-EDO

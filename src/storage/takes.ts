@@ -1,11 +1,11 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
-import { desc, eq } from 'drizzle-orm';
+import { count, desc, eq } from 'drizzle-orm';
 
-import type { Script } from '@/domain/engine/script';
+import { joinScripts, type Script } from '@/domain/engine/script';
 import { createTakeName, type Recording, type Take, type TakeSummary } from '@/domain/take/take';
 import type { Database } from '@/services/services';
 
-import { takes } from './schema';
+import { takeBatches, takes } from './schema';
 
 /** Newest first. Reads no script. */
 export function listTakes(database: Database): Take[] {
@@ -18,30 +18,55 @@ export function listTakes(database: Database): Take[] {
     .map((row) => ({ ...row, summary: JSON.parse(row.summary) as TakeSummary }));
 }
 
-export function readTakeScript(database: Database, id: string): Script | null {
-  const [row] = database.select({ script: takes.script }).from(takes).where(eq(takes.id, id)).all();
-  return row ? new Float64Array(fromBase64(row.script, { format: 'arraybuffer' })) : null;
+/** Every supported processor is little-endian. */
+function convertScriptToBase64(script: Script): string {
+  return toBase64(new Uint8Array(script.buffer, script.byteOffset, script.byteLength));
 }
 
-/** Inserts `recording`, or replaces the content of its checkpoint. Returns the take's name. */
+function convertBase64ToScript(text: string): Script {
+  return new Float64Array(fromBase64(text, { format: 'arraybuffer' }));
+}
+
+export function readTakeScript(database: Database, id: string): Script | null {
+  const takeRows = database.select({ script: takes.script }).from(takes).where(eq(takes.id, id)).all();
+  if (takeRows.length === 0) return null;
+  const batchRows = database
+    .select({ script: takeBatches.script })
+    .from(takeBatches)
+    .where(eq(takeBatches.takeId, id))
+    .orderBy(takeBatches.batchIndex)
+    .all();
+  return joinScripts([...batchRows, ...takeRows].map(({ script }) => convertBase64ToScript(script)));
+}
+
+function insertNewBatches(database: Database, { id, scriptBatches }: Recording): void {
+  const [{ storedCount }] = database
+    .select({ storedCount: count() })
+    .from(takeBatches)
+    .where(eq(takeBatches.takeId, id))
+    .all();
+  for (let batchIndex = storedCount; batchIndex < scriptBatches.length; batchIndex++) {
+    const script = convertScriptToBase64(scriptBatches[batchIndex]);
+    database.insert(takeBatches).values({ takeId: id, batchIndex, script }).run();
+  }
+}
+
+/** Inserts `recording`, or extends its checkpoint. Returns the take's name. */
 export function saveTake(database: Database, recording: Recording): string {
-  const { id, createdAt, durationSeconds, summary, script } = recording;
+  const { id, createdAt, durationSeconds, summary, scriptEnd } = recording;
   const rows = database.select({ id: takes.id, name: takes.name }).from(takes).all();
   const name = rows.find((row) => row.id === id)?.name ?? createTakeName(rows.map((row) => row.name));
-  // Every supported processor is little-endian.
-  const scriptBytes = new Uint8Array(script.buffer, script.byteOffset, script.byteLength);
-  deleteTake(database, id);
+  const content = {
+    durationSeconds,
+    summary: JSON.stringify(summary),
+    script: convertScriptToBase64(scriptEnd),
+  };
   database
     .insert(takes)
-    .values({
-      id,
-      name,
-      createdAt,
-      durationSeconds,
-      summary: JSON.stringify(summary),
-      script: toBase64(scriptBytes),
-    })
+    .values({ id, name, createdAt, ...content })
+    .onConflictDoUpdate({ target: takes.id, set: content })
     .run();
+  insertNewBatches(database, recording);
   return name;
 }
 
@@ -50,5 +75,6 @@ export function renameTake(database: Database, id: string, name: string): void {
 }
 
 export function deleteTake(database: Database, id: string): void {
+  database.delete(takeBatches).where(eq(takeBatches.takeId, id)).run();
   database.delete(takes).where(eq(takes.id, id)).run();
 }

@@ -47,6 +47,16 @@ export function decodeScript(script: Script): ScriptEvent[] {
   return events;
 }
 
+export function joinScripts(scripts: readonly Script[]): Script {
+  const joinedScript = new Float64Array(scripts.reduce((sum, { length }) => sum + length, 0));
+  let offset = 0;
+  for (const script of scripts) {
+    joinedScript.set(script, offset);
+    offset += script.length;
+  }
+  return joinedScript;
+}
+
 /** Returns the events at time 0 that load a sound. */
 export function createSetupEvents(
   patch: Patch,

@@ -1,44 +1,68 @@
-import type { RollNote } from './pianoRoll';
+import type { NoteSegment } from './pianoRoll';
 import { MessageType } from '../engine/protocol';
 import type { ScriptEvent } from '../engine/script';
 import { convertRatioToCents } from '../tuning/cents';
 import { computePeriodFraction, computeStepCents, type Scale } from '../tuning/scale';
 
 export interface NoteTracker {
-  /** In order of their start, each at the pitch that it started with. */
-  notes: readonly RollNote[];
+  /** In order of their start. */
+  segments: readonly NoteSegment[];
+  getNoteCount: () => number;
   addEvent: (event: ScriptEvent) => void;
 }
 
+interface HeldNote {
+  /** Above the tuning's root. */
+  unbentCents: number;
+  /** The bend with which `segment` started. */
+  bendCents: number;
+  segment: NoteSegment;
+}
+
+/** A smaller change of bend starts no segment, so that a light vibrato is drawn as one bar. */
+const MIN_SEGMENT_BEND_CENTS = 30;
 const UNPREPARED_NOTE = { bendCents: 0, frequencyHz: 0 };
 
 /** Collects the notes of a recorded script, in which a tuning precedes the first note. */
 export function createNoteTracker(): NoteTracker {
-  const notes: RollNote[] = [];
-  const heldNoteById = new Map<number, RollNote>();
+  const segments: NoteSegment[] = [];
+  const heldNoteById = new Map<number, HeldNote>();
+  let noteCount = 0;
   let rootFrequencyHz = 1;
   let scale: Scale = { degreeCents: [] };
   let preparedNote = UNPREPARED_NOTE;
+
+  function endNote(endSeconds: number, noteId: number): void {
+    const note = heldNoteById.get(noteId);
+    if (note !== undefined) note.segment.endSeconds = endSeconds;
+    heldNoteById.delete(noteId);
+  }
+
+  function startSegment(startSeconds: number, noteId: number, unbentCents: number, bendCents: number): void {
+    endNote(startSeconds, noteId);
+    const segment = {
+      startSeconds,
+      endSeconds: Infinity,
+      pitchCents: convertRatioToCents(rootFrequencyHz) + unbentCents + bendCents,
+      periodFraction: computePeriodFraction(scale, unbentCents + bendCents),
+    };
+    segments.push(segment);
+    heldNoteById.set(noteId, { unbentCents, bendCents, segment });
+  }
 
   function startNote(startSeconds: number, noteId: number, step: number): void {
     const { bendCents, frequencyHz } = preparedNote;
     preparedNote = UNPREPARED_NOTE;
     const unbentCents =
       frequencyHz > 0 ? convertRatioToCents(frequencyHz / rootFrequencyHz) : computeStepCents(scale, step);
-    const note = {
-      startSeconds,
-      endSeconds: Infinity,
-      pitchCents: convertRatioToCents(rootFrequencyHz) + unbentCents + bendCents,
-      periodFraction: computePeriodFraction(scale, unbentCents + bendCents),
-    };
-    notes.push(note);
-    heldNoteById.set(noteId, note);
+    noteCount++;
+    startSegment(startSeconds, noteId, unbentCents, bendCents);
   }
 
-  function endNote(endSeconds: number, noteId: number): void {
+  function bendNote(timeSeconds: number, noteId: number, bendCents: number): void {
     const note = heldNoteById.get(noteId);
-    if (note !== undefined) note.endSeconds = endSeconds;
-    heldNoteById.delete(noteId);
+    if (note === undefined || Math.abs(bendCents - note.bendCents) < MIN_SEGMENT_BEND_CENTS) return;
+    startSegment(timeSeconds, noteId, note.unbentCents, bendCents);
   }
 
   function addEvent({ timeSeconds, message }: ScriptEvent): void {
@@ -54,16 +78,17 @@ export function createNoteTracker(): NoteTracker {
         preparedNote = { bendCents, frequencyHz };
         break;
       }
-      case MessageType.noteOn: {
-        const [, noteId, step] = message;
-        startNote(timeSeconds, noteId, step);
+      case MessageType.noteOn:
+        startNote(timeSeconds, message[1], message[2]);
         break;
-      }
+      case MessageType.noteBend:
+        bendNote(timeSeconds, message[1], message[2]);
+        break;
       case MessageType.noteOff:
         endNote(timeSeconds, message[1]);
         break;
     }
   }
 
-  return { notes, addEvent };
+  return { segments, getNoteCount: () => noteCount, addEvent };
 }

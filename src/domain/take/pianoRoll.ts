@@ -5,8 +5,11 @@ export const ROLL_COLUMN_COUNT = 240;
 export const ROLL_ROW_COUNT = 32;
 /** A narrower pitch range is centered, so that a small interval does not span the whole height. */
 const MIN_RANGE_CENTS = 1200;
+/** Bounds the number of colors, each of which is drawn as one path. */
+const FRACTION_DIGIT_COUNT = 2;
 
-export interface RollNote {
+/** A note, or the part of a bent note that stays near one pitch. */
+export interface NoteSegment {
   startSeconds: number;
   /** Infinity while the note is held. */
   endSeconds: number;
@@ -19,10 +22,10 @@ export interface RollNote {
 /** Row 0 is the lowest pitch; `endColumn` is exclusive. */
 export type RollBar = [row: number, startColumn: number, endColumn: number, periodFraction: number];
 
-/** `notes` must be in order of their start. Notes that share a cell merge into the earlier one's bar. */
-export function createRollBars(notes: readonly RollNote[], durationSeconds: number): RollBar[] {
-  const minCents = notes.reduce((min, { pitchCents }) => Math.min(min, pitchCents), Infinity);
-  const maxCents = notes.reduce((max, { pitchCents }) => Math.max(max, pitchCents), -Infinity);
+/** `segments` must be in order of their start. Those that share a cell merge into the earlier one's bar. */
+export function createRollBars(segments: readonly NoteSegment[], durationSeconds: number): RollBar[] {
+  const minCents = segments.reduce((min, { pitchCents }) => Math.min(min, pitchCents), Infinity);
+  const maxCents = segments.reduce((max, { pitchCents }) => Math.max(max, pitchCents), -Infinity);
   const rangeCents = Math.max(maxCents - minCents, MIN_RANGE_CENTS);
   const bottomCents = (minCents + maxCents - rangeCents) / 2;
   const computeColumn = (seconds: number): number =>
@@ -30,7 +33,7 @@ export function createRollBars(notes: readonly RollNote[], durationSeconds: numb
 
   const bars: RollBar[] = [];
   const lastBarByRow = new Map<number, RollBar>();
-  for (const { startSeconds, endSeconds, pitchCents, periodFraction } of notes) {
+  for (const { startSeconds, endSeconds, pitchCents, periodFraction } of segments) {
     const row = Math.round(((pitchCents - bottomCents) / rangeCents) * (ROLL_ROW_COUNT - 1));
     const startColumn = Math.min(computeColumn(startSeconds), ROLL_COLUMN_COUNT - 1);
     const endColumn = Math.max(computeColumn(endSeconds), startColumn + 1);
@@ -38,7 +41,12 @@ export function createRollBars(notes: readonly RollNote[], durationSeconds: numb
     if (lastBar !== undefined && startColumn < lastBar[2]) {
       lastBar[2] = Math.max(lastBar[2], endColumn);
     } else {
-      const bar: RollBar = [row, startColumn, endColumn, Number(periodFraction.toFixed(3))];
+      const bar: RollBar = [
+        row,
+        startColumn,
+        endColumn,
+        Number(periodFraction.toFixed(FRACTION_DIGIT_COUNT)),
+      ];
       bars.push(bar);
       lastBarByRow.set(row, bar);
     }

@@ -1,5 +1,5 @@
 import type { RollBar } from './pianoRoll';
-import type { Script } from '../engine/script';
+import { joinScripts, type Script } from '../engine/script';
 import { getNameError } from '../presets/preset';
 
 /** What a list shows of a take, so that it never reads a script. It is stored as JSON. */
@@ -22,7 +22,14 @@ export interface Take {
 
 /** A take with its script. It gets its name when it is first stored. */
 export interface Recording extends Omit<Take, 'name'> {
-  script: Script;
+  /** The start of the script. A later recording of the same take only appends to this list. */
+  scriptBatches: readonly Script[];
+  /** The events after the last batch. */
+  scriptEnd: Script;
+}
+
+export function joinRecordingScript({ scriptBatches, scriptEnd }: Recording): Script {
+  return joinScripts([...scriptBatches, scriptEnd]);
 }
 
 /** Returns "Take N", with N above the number of every such name in `existingNames`. */

@@ -1,7 +1,7 @@
 import { createTestRecording } from '@dev/testing/testTakes';
 
 import { createRollBars, ROLL_COLUMN_COUNT, ROLL_ROW_COUNT } from './pianoRoll';
-import { createTakeName, describeTake } from './take';
+import { createTakeName, describeTake, joinRecordingScript } from './take';
 import { encodeTuning } from '../engine/messages';
 import { MessageType } from '../engine/protocol';
 import { decodeScript } from '../engine/script';
@@ -76,6 +76,28 @@ test.each([
   ).toEqual([0.25, 0]);
 });
 
+describe('a bent note', () => {
+  const recordBend = (bendCents) =>
+    createTestRecording([[0, 0, 4]], 4, {
+      events: [{ timeSeconds: 1, message: [MessageType.noteBend, 0, bendCents, 0] }],
+    });
+
+  test('continues at its new pitch', () => {
+    expect(recordBend(1800).summary.bars).toEqual([
+      [0, 0, ROLL_COLUMN_COUNT / 4, 0],
+      [ROLL_ROW_COUNT - 1, ROLL_COLUMN_COUNT / 4, ROLL_COLUMN_COUNT, 0.5],
+    ]);
+  });
+
+  test('counts as one note', () => {
+    expect(recordBend(1800).summary.noteCount).toBe(1);
+  });
+
+  test('stays one bar under a light vibrato', () => {
+    expect(recordBend(20).summary.bars).toHaveLength(1);
+  });
+});
+
 describe('a take of 20,000 notes', () => {
   const notes = Array.from({ length: 20000 }, (_, index) => [
     (index * 7) % 12,
@@ -89,7 +111,9 @@ describe('a take of 20,000 notes', () => {
   });
 
   test('keeps every note in its script', () => {
-    const noteOns = decodeScript(recording.script).filter(({ message }) => message[0] === MessageType.noteOn);
+    const noteOns = decodeScript(joinRecordingScript(recording)).filter(
+      ({ message }) => message[0] === MessageType.noteOn,
+    );
     expect(noteOns.map(({ message }) => message[2])).toEqual(notes.map(([step]) => step));
   });
 

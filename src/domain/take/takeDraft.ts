@@ -17,20 +17,9 @@ export interface TakeDraft {
   createRecording: (endSeconds: number) => Recording | null;
 }
 
-function joinScripts(scripts: readonly Script[]): Script {
-  const joinedScript = new Float64Array(scripts.reduce((sum, { length }) => sum + length, 0));
-  let offset = 0;
-  for (const script of scripts) {
-    joinedScript.set(script, offset);
-    offset += script.length;
-  }
-  return joinedScript;
-}
-
 /** `getSoundNames` is called at the first note. */
 export function createTakeDraft(id: string, createdAt: number, getSoundNames: () => SoundNames): TakeDraft {
   const noteTracker = createNoteTracker();
-  const { notes } = noteTracker;
   const batches: Script[] = [];
   const unpackedEvents: ScriptEvent[] = [];
   let lastEventSeconds = 0;
@@ -39,7 +28,7 @@ export function createTakeDraft(id: string, createdAt: number, getSoundNames: ()
   function addEvent(event: ScriptEvent): void {
     lastEventSeconds = event.timeSeconds;
     noteTracker.addEvent(event);
-    if (notes.length > 0) soundNames ??= getSoundNames();
+    if (noteTracker.getNoteCount() > 0) soundNames ??= getSoundNames();
     unpackedEvents.push(event);
     if (unpackedEvents.length === BATCH_EVENT_COUNT) batches.push(encodeScript(unpackedEvents.splice(0)));
   }
@@ -52,8 +41,13 @@ export function createTakeDraft(id: string, createdAt: number, getSoundNames: ()
       id,
       createdAt,
       durationSeconds,
-      summary: { ...soundNames, noteCount: notes.length, bars: createRollBars(notes, durationSeconds) },
-      script: joinScripts([...batches, encodeScript([...unpackedEvents, endEvent])]),
+      summary: {
+        ...soundNames,
+        noteCount: noteTracker.getNoteCount(),
+        bars: createRollBars(noteTracker.segments, durationSeconds),
+      },
+      scriptBatches: [...batches],
+      scriptEnd: encodeScript([...unpackedEvents, endEvent]),
     };
   }
 

@@ -1,4 +1,4 @@
-import { Paths } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 
 import type { ExportJob, ExportResult, RenderRequest, WavExporter } from '@/services/synthEngine';
 
@@ -33,6 +33,7 @@ export function createWavExporter(binding: Synth): WavExporter {
   return {
     getFreeByteCount: async () => Paths.availableDiskSpace,
     startExport: (request, fileName) => startExport(binding, request, fileName),
+    deleteExport: (fileName) => new File(getCacheDirectory(EXPORT_DIRECTORY_NAME), fileName).delete(),
     deleteExports: () => {
       const directory = getCacheDirectory(EXPORT_DIRECTORY_NAME);
       if (directory.exists) directory.delete();

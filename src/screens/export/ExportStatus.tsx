@@ -1,5 +1,5 @@
 import Share from 'lucide-react-native/icons/share';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -14,8 +14,16 @@ import { useTakeControllers } from '@/session/useTakes';
 
 type StateWithStatus<Status> = Extract<ExportState, { status: Status }>;
 
+/** Cancel appears where Export WAV was, so it must not receive the second tap of a double tap. */
+export const DOUBLE_TAP_INTERVAL_MS = 300;
+
 function ProgressCard({ progress }: StateWithStatus<'rendering'>): ReactElement {
   const { exporter } = useTakeControllers();
+  const [canCancel, setCanCancel] = useState(false);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setCanCancel(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
   const percent = Math.floor(progress * 100);
   return (
     <Card style={styles.card}>
@@ -37,7 +45,7 @@ function ProgressCard({ progress }: StateWithStatus<'rendering'>): ReactElement 
       >
         <View style={[styles.bar, { width: `${progress * 100}%` }]} />
       </View>
-      <Button label="Cancel" testID="export-cancel" onPress={exporter.cancelExport} />
+      <Button label="Cancel" disabled={!canCancel} testID="export-cancel" onPress={exporter.cancelExport} />
     </Card>
   );
 }

@@ -42,7 +42,8 @@ export function TakeCard({ take, lengthSeconds }: { take: Take; lengthSeconds: n
             {`${describeTake(take)} · ${soundName} · ${tuningName}`}
           </Text>
         </View>
-        <TakeMenu take={take} />
+        {/* The key closes an open sheet, which would otherwise act on a take that has just been stored. */}
+        <TakeMenu key={take.id} take={take} />
       </View>
       <TakeTimeline
         take={take}
