@@ -5,7 +5,7 @@ import { WAVEFORM_OPTIONS } from '../patch/parameterOptions';
 import {
   estimateBrightnessHz,
   getRange,
-  isFilterOscillating,
+  isBrightnessUncertain,
   isPolyphonic,
   type SoundModel,
 } from './model/soundModel';
@@ -133,10 +133,10 @@ function findVerbs(model: SoundModel): OptionalText[] {
   return [params.arpEnabled ? 'runs through your chord' : 'lasts as long as you hold it'];
 }
 
-/** Returns no word where drive or a whistling filter makes the estimate unreliable. */
+/** Returns no word where drive or a sharp resonance makes the estimate unreliable. */
 function describeBrightness(model: SoundModel): { word?: string; claims: Claim[] } {
   const isDriven = model.params.driveEnabled === 1 && getRange(model, 'driveMix').max > 0;
-  if (isDriven || isFilterOscillating(model)) return { claims: [] };
+  if (isDriven || isBrightnessUncertain(model)) return { claims: [] };
   const brightnessHz = estimateBrightnessHz(model);
   if (brightnessHz >= BRIGHT_HZ) return { word: 'bright', claims: [{ kind: 'bright' }] };
   if (brightnessHz >= MELLOW_HZ) return { claims: [] };

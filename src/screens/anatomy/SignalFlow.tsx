@@ -3,10 +3,14 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
+import { useLayoutClass } from '@/components/common/LayoutRoot';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { colors, radius } from '@/components/theme';
 import type { FlowStage } from '@/domain/anatomy/describeSound';
+
+/** Below this width, the labels need smaller type to fit at the largest text size. */
+const NARROW_WIDTH_LIMIT = 380;
 
 interface SignalFlowProps {
   flow: readonly FlowStage[];
@@ -15,6 +19,7 @@ interface SignalFlowProps {
 
 /** The stages that a note passes through. One that this sound does not use is dashed. */
 export function SignalFlow({ flow, onSelect }: SignalFlowProps): ReactElement {
+  const { width } = useLayoutClass();
   return (
     <View testID="signal-flow" style={styles.row}>
       {flow.map((item, index) => (
@@ -27,7 +32,11 @@ export function SignalFlow({ flow, onSelect }: SignalFlowProps): ReactElement {
             onPress={() => onSelect(item)}
           >
             <View style={[styles.chip, !item.isActive && styles.unused]}>
-              <Text variant="label" color={item.isActive ? 'text' : 'textTertiary'} numberOfLines={1}>
+              <Text
+                variant={width < NARROW_WIDTH_LIMIT ? 'caption' : 'label'}
+                color={item.isActive ? 'text' : 'textTertiary'}
+                numberOfLines={1}
+              >
                 {item.label}
               </Text>
             </View>

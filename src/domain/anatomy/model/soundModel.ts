@@ -56,6 +56,7 @@ const SPANS_AFTER_ATTACK = [
   { centerSeconds: 0.7, lengthSeconds: 0.56 },
 ];
 const FILTER_VELOCITY_OCTAVE_COUNT = 4;
+const SHARP_PEAK_RESONANCE = 0.75;
 const LADDER_OSCILLATION_RESONANCE = 0.9;
 
 function createMoments(patch: RoutedPatch, params: ParameterValues): Moment[] {
@@ -165,6 +166,11 @@ export function isFilterOscillating(model: SoundModel): boolean {
     FILTER_TYPE_OPTIONS[model.params.filterType].id === 'ladder' &&
     getRange(model, 'filterResonance').max > LADDER_OSCILLATION_RESONANCE
   );
+}
+
+/** A sharp resonant peak is narrower than the bands of the spectrum estimate, which can then be far off. */
+export function isBrightnessUncertain(model: SoundModel): boolean {
+  return getRange(model, 'filterResonance').max >= SHARP_PEAK_RESONANCE;
 }
 
 export function isPolyphonic({ voiceMode }: ParameterValues): boolean {

@@ -8,7 +8,7 @@ import { getActiveRoutes } from '../model/inactivity';
 import {
   estimateBrightnessHz,
   getFilterShape,
-  isFilterOscillating,
+  isBrightnessUncertain,
   type FilterShape,
   type SoundModel,
 } from '../model/soundModel';
@@ -64,7 +64,7 @@ export interface Move {
 }
 
 function findCutoffChange(model: SoundModel, startHz: number, endHz: number): 'darker' | 'brighter' | null {
-  if (getFilterShape(model.params) !== 'lowpass' || isFilterOscillating(model)) return null;
+  if (getFilterShape(model.params) !== 'lowpass' || isBrightnessUncertain(model)) return null;
   const change = compareBrightness(
     estimateBrightnessHz(model, { filterCutoffHz: endHz }),
     estimateBrightnessHz(model, { filterCutoffHz: startHz }),

@@ -8,6 +8,7 @@ import {
   findRouteIndices,
   fixParameters,
   getFilterShape,
+  isBrightnessUncertain,
   type SoundModel,
 } from '../model/soundModel';
 import { computeGateSeconds } from '../model/timing';
@@ -129,6 +130,8 @@ function describeFilterSweep(model: SoundModel): AnatomyCard | null {
   const bypass = fixParameters(model, { filterEnvOctaves: 0 });
   const isBrighter =
     getFilterShape(params) === 'lowpass' &&
+    peakHz > startHz &&
+    !isBrightnessUncertain(model) &&
     compareBrightness(estimateBrightnessHz(model), estimateBrightnessHz(model, bypass.params)) === 'brighter';
   return {
     ruleId: 'env2',

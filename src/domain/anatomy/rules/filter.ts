@@ -8,6 +8,7 @@ import {
   fixParameters,
   getFilterShape,
   getRange,
+  isBrightnessUncertain,
   isFilterOscillating,
   type SoundModel,
 } from '../model/soundModel';
@@ -97,7 +98,7 @@ export function describeFilter(model: SoundModel): AnatomyCard[] {
   const cutoff = formatRoughFrequency(params.filterCutoffHz);
   const atRest = maxHz > minHz * MIN_BRIGHTNESS_RATIO ? 'At rest, it' : 'It';
   const [filteredHz, unfilteredHz] = [estimateBrightnessHz(model), computeBrightnessHz(model.sourceSpectrum)];
-  const change = isFilterOscillating(model) ? null : compareBrightness(filteredHz, unfilteredHz);
+  const change = isBrightnessUncertain(model) ? null : compareBrightness(filteredHz, unfilteredHz);
   const slope = FILTER_TYPE_OPTIONS[params.filterType].id === 'lowpass12' ? 'gently fades' : 'cuts';
   const shape = getFilterShape(params);
   const isResonant = model.typicalParams.filterResonance >= STRONG_RESONANCE;
