@@ -194,3 +194,9 @@ test('storage that runs out during a render is reported', async ({ page }) => {
   await tap(page, 'export-source-notes', 'export-start');
   await expect(page.getByTestId('export-error')).toContainText('Storage ran out');
 });
+
+test('the file size is in view on the smallest phone', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openWithTakes(page);
+  await expect(page.getByText('173.7 MB')).toBeInViewport();
+});

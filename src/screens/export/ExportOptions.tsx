@@ -11,12 +11,7 @@ import { Touchable } from '@/components/common/Touchable';
 import { colors, radius, spacing } from '@/components/theme';
 import { QUALITY_MODES, type QualityMode } from '@/domain/engine/protocol';
 import { QUALITY_LABELS } from '@/domain/engine/qualityLabels';
-import {
-  computeWavByteCount,
-  formatMegabytes,
-  LENGTH_RANGE_SECONDS,
-  TAIL_RANGE_SECONDS,
-} from '@/domain/take/exportFormat';
+import { LENGTH_RANGE_SECONDS, TAIL_RANGE_SECONDS } from '@/domain/take/exportFormat';
 
 import { SecondsRow } from './SecondsRow';
 import type { ExportForm } from './useExportForm';
@@ -70,7 +65,7 @@ export function ExportOptions({ form }: { form: ExportForm }): ReactElement {
         </SettingRow>
       </Card>
       <Text variant="secondary" color="textSecondary" testID="export-format">
-        {`WAV · 48 kHz · 24-bit · stereo · ${formatMegabytes(computeWavByteCount(lengthSeconds, tailSeconds))}`}
+        WAV · 48 kHz · 24-bit · stereo
       </Text>
       {isChoosingQuality && (
         <MenuSheet

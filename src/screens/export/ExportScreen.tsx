@@ -11,6 +11,7 @@ import { PageTitle } from '@/components/common/PageTitle';
 import { Segmented } from '@/components/common/Segmented';
 import { RecordButton } from '@/components/RecordButton';
 import { spacing } from '@/components/theme';
+import { computeWavByteCount, formatMegabytes } from '@/domain/take/exportFormat';
 import { useRecorderState, useTakeControllers, useTakes } from '@/session/useTakes';
 
 import { ExportOptions } from './ExportOptions';
@@ -84,7 +85,7 @@ export function ExportScreen(): ReactElement {
   const options = <ExportOptions form={form} />;
   const startButton = (
     <Button
-      label="Export WAV"
+      label={`Export WAV · ${formatMegabytes(computeWavByteCount(form.lengthSeconds, form.tailSeconds))}`}
       variant="primary"
       disabled={!form.canExport}
       testID="export-start"

@@ -38,7 +38,7 @@ export function TakeCard({ take, lengthSeconds }: { take: Take; lengthSeconds: n
           <Text role="heading" variant="heading" numberOfLines={1} testID="take-name">
             {take.name}
           </Text>
-          <Text variant="secondary" color="textSecondary" numberOfLines={1} testID="take-details">
+          <Text variant="secondary" color="textSecondary" numberOfLines={2} testID="take-details">
             {`${describeTake(take)} · ${soundName} · ${tuningName}`}
           </Text>
         </View>
