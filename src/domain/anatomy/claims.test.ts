@@ -92,9 +92,19 @@ test.each([
   ['quiet-volume', { masterGainDb: -40 }],
   ['quiet-sources', { osc1Level: 0.02 }],
   ['quiet-sources', { osc1Waveform: 'sine', osc1Octave: -3, osc1Semitones: -12 }],
+  ['quiet-envelope', { env1AttackSeconds: 10, arpEnabled: 1 }],
   ['quiet-envelope', { env1AttackSeconds: 0.001, env1DecaySeconds: 0.001, env1SustainLevel: 0 }],
 ])('%s is diagnosed for %j, which renders at least 15 dB below the init patch', (ruleId, params) => {
   const input = createAnatomyInput({ params });
   expect(describeSound(input).diagnoses[0].ruleId).toBe(ruleId);
   expect(measureNoteLufs(wasm, input)).toBeLessThan(measureNoteLufs(wasm, createAnatomyInput()) - 15);
+});
+
+test.each([
+  ['compressorRatio', { compressorEnabled: 1, compressorRatio: 1, compressorThresholdDb: -50 }],
+  ['macro1', { macro1: 0.7 }],
+])('%s is the remedy for %j, which has no effect on the audio', (parameterId, params) => {
+  const input = createAnatomyInput({ params });
+  expect(describeSound(input).diagnoses).toMatchObject([{ target: { parameterId } }]);
+  expect(findFalseClaims(input)).toEqual([]);
 });

@@ -86,6 +86,27 @@ describe('cards state the numbers of the patch', () => {
   });
 });
 
+describe('a control at the end of its range is described by what is heard', () => {
+  test.each([
+    ['unison', { unisonVoiceCount: 5, unisonBlend: 0 }, /extra copies are muted/],
+    ['unison', { unisonVoiceCount: 3, unisonDetuneCents: 0, unisonSpread: 0 }, /play at one pitch/],
+    ['drive', { driveEnabled: 1, driveAmount: 0 }, /barely pushed/],
+    ['chorus', { chorusEnabled: 1, chorusDepth: 0 }, /stands still/],
+    ['delay', { delayEnabled: 1, delayMix: 1 }, /Every note arrives late/],
+    ['reverb', { reverbEnabled: 1, reverbMix: 0.5 }, /about as loud as the direct sound/],
+    ['reverb', { reverbEnabled: 1, reverbMix: 1 }, /none of the direct sound/],
+    ['env1', { env1SustainLevel: 0, env1ReleaseSeconds: 5 }, /If you let go sooner, they fade for 5 s/],
+    ['env1', { arpEnabled: 1, env1AttackSeconds: 10 }, /cut off as it swells.*need 10 s/],
+  ])('%s with %j', (ruleId, params, expectedText) => {
+    expect(getText(ruleId, { params })).toMatch(expectedText);
+  });
+
+  test('a phaser without depth does not swirl', () => {
+    const { summary } = describeSound(createAnatomyInput({ params: { phaserEnabled: 1, phaserDepth: 0 } }));
+    expect(summary.text).not.toMatch(/swirls/);
+  });
+});
+
 describe('interactions', () => {
   test('a synced delay is counted in arpeggio steps', () => {
     const params = { arpEnabled: 1, delayEnabled: 1, delayDivision: '1/8d' };

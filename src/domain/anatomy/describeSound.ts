@@ -78,8 +78,7 @@ const FLOW: readonly Omit<FlowStage, 'isActive'>[] = [
 ];
 
 function summarizeLevelProblem({ ruleId, title }: AnatomyCard): Summary {
-  const text =
-    ruleId === 'silent' ? 'This sound is silent.' : `This sound is very quiet: ${title.toLowerCase()}.`;
+  const text = ruleId === 'silent' ? 'This sound is silent.' : `It is very quiet: ${title.toLowerCase()}.`;
   return { text, claims: [] };
 }
 

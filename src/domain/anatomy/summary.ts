@@ -117,7 +117,7 @@ function findVerbs(model: SoundModel): OptionalText[] {
     isSlow && 'swells in',
     params.glideSeconds >= NOTABLE_GLIDE_SECONDS && 'slides between notes',
     findMotionVerb(model),
-    isEffectNotable(model, 'phaser') && 'swirls',
+    isEffectNotable(model, 'phaser') && model.typicalParams.phaserDepth > 0 && 'swirls',
     isEffectNotable(model, 'delay') && 'echoes',
     isLingering && 'lingers',
     !isFading &&

@@ -8,6 +8,9 @@ import { DELAY_DIVISION_OPTIONS } from '../patch/parameterOptions';
 import { PARAMETER_BY_ID, type ParameterId } from '../patch/parameters';
 import type { ParameterValues } from '../patch/patch';
 
+/** The gain that the drive's amount spans. */
+export const DRIVE_RANGE_DB = 36;
+
 type Values<Prefix extends string> = Pick<ParameterValues, Extract<ParameterId, `${Prefix}${string}`>>;
 
 /** The peak level of one voice, −18 dBFS. */
@@ -35,7 +38,7 @@ function saturate(level: number): number {
 
 /** Returns the output for one sample, before the tone filter. */
 export function computeDriveOutput({ driveAmount, driveMix }: Values<'drive'>, level: number): number {
-  const gain = 2 * 10 ** ((36 * driveAmount) / 20);
+  const gain = 2 * 10 ** ((DRIVE_RANGE_DB * driveAmount) / 20);
   const wetLevel = (DRIVE_UNITY_LEVEL * saturate(gain * level)) / saturate(gain * DRIVE_UNITY_LEVEL);
   return level + driveMix * (wetLevel - level);
 }

@@ -3,7 +3,7 @@ import { findWavetableFamily } from '../../graphs/oscillator';
 import { getSourceLabel, SECTION_LABELS } from '../../patch/labels';
 import { WAVEFORM_OPTIONS } from '../../patch/parameterOptions';
 import { PARAMETER_BY_ID, type ParameterId } from '../../patch/parameters';
-import type { ModulationSource } from '../../patch/patch';
+import { MACRO_IDS, type ModulationSource } from '../../patch/patch';
 import type { Route } from '../../patch/routes';
 import type { LfoId, OscillatorId } from '../card';
 import { isLfo } from './modulation';
@@ -104,6 +104,25 @@ function findEffectObstacle(model: SoundModel, effect: MixedEffect, id: Paramete
   return { reason: 'the delay follows the tempo instead', remedyId: 'delayDivision' };
 }
 
+function findCompressorObstacle(model: SoundModel, id: ParameterId): Obstacle | null {
+  if (!model.params.compressorEnabled)
+    return id === 'compressorEnabled' ? null : findSwitchObstacle(model, 'compressor');
+  if (id === 'compressorRatio' || getReach(model, 'compressorRatio').max > 1) return null;
+  return {
+    reason: 'the compressor has its Ratio at 1:1, so it turns nothing down',
+    remedyId: 'compressorRatio',
+  };
+}
+
+function findMacroObstacle({ routes, patch }: SoundModel, id: ParameterId): Obstacle | null {
+  const macro = MACRO_IDS.find((macroId) => macroId === id);
+  if (!macro || routes.some(({ source }) => source === macro)) return null;
+  return {
+    reason: `the “${getSourceLabel(macro, patch.macros)}” knob has no targets to move`,
+    remedyId: macro,
+  };
+}
+
 function findFilterObstacle(model: SoundModel, id: ParameterId): Obstacle | null {
   const isPinnedOpen =
     id === 'filterEnvOctaves' &&
@@ -145,8 +164,11 @@ export function findParameterObstacle(model: SoundModel, id: ParameterId): Obsta
     case 'reverb':
       return findEffectObstacle(model, section, id);
     case 'compressor':
+      return findCompressorObstacle(model, id);
     case 'arp':
-      return id === `${section}Enabled` ? null : findSwitchObstacle(model, section);
+      return id === 'arpEnabled' ? null : findSwitchObstacle(model, section);
+    case 'macros':
+      return findMacroObstacle(model, id);
     default:
       return null;
   }

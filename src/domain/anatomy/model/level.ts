@@ -1,7 +1,7 @@
 // An estimate of how loud one note gets, stage by stage.
-import { computeCutoffHz, getRange, isFilterOscillating, type SoundModel } from './soundModel';
+import { computeCutoffHz, getRange, isFilterOscillating, isPolyphonic, type SoundModel } from './soundModel';
 import { applyFilter, estimateSourceSpectrum, sumPower, type Band } from './spectrum';
-import { computeArpStepSeconds } from './timing';
+import { computeArpStepSeconds, computeGateSeconds } from './timing';
 import { DEFAULT_VELOCITY } from '../../engine/script';
 import { computeCompressorOutputDb, computeDriveOutput } from '../../graphs/effects';
 import type { ParameterId } from '../../patch/parameters';
@@ -73,6 +73,13 @@ function estimateFilterPowerGain(model: SoundModel, spectrum: readonly Band[]): 
   return Math.max(...powers) / sumPower(spectrum);
 }
 
+/** The level that the amp envelope reaches: below 1 if the arpeggiator ends each note during its attack. */
+export function computeAttackPeakLevel({ params }: SoundModel): number {
+  // In the other voice modes, the next note continues from the level that the last one left.
+  if (!isPolyphonic(params)) return 1;
+  return Math.min(1, computeGateSeconds(params) / params.env1AttackSeconds);
+}
+
 function estimateEnvelopePowerGain(model: SoundModel): number {
   const getMax = (id: ParameterId): number => getRange(model, id).max;
   const { params } = model;
@@ -81,7 +88,8 @@ function estimateEnvelopePowerGain(model: SoundModel): number {
     : 1;
   // The integrals of the squared attack and decay curves.
   const burstSeconds = getMax('env1AttackSeconds') / 3 + getMax('env1DecaySeconds') / 9;
-  return Math.min(1, (noteCount * burstSeconds) / LOUDNESS_WINDOW_SECONDS + getMax('env1SustainLevel') ** 2);
+  const powerGain = (noteCount * burstSeconds) / LOUDNESS_WINDOW_SECONDS + getMax('env1SustainLevel') ** 2;
+  return Math.min(computeAttackPeakLevel(model) ** 2, powerGain);
 }
 
 /** A level that modulation moves counts at its highest, so that a quiet estimate can be trusted. */

@@ -4,7 +4,13 @@ import { getSourceLabel, SECTION_LABELS } from '../../patch/labels';
 import { PARAMETER_BY_ID, PARAMETERS, type Parameter } from '../../patch/parameters';
 import { compareWith, type AnatomyCard, type Variant } from '../card';
 import { findParameterObstacle, findRouteObstacle, type Obstacle } from '../model/inactivity';
-import { estimateLevel, getHeldCutoffRangeHz, SOURCE_LEVEL_IDS, type StageGains } from '../model/level';
+import {
+  computeAttackPeakLevel,
+  estimateLevel,
+  getHeldCutoffRangeHz,
+  SOURCE_LEVEL_IDS,
+  type StageGains,
+} from '../model/level';
 import {
   findRaisingSources,
   findSlotIndex,
@@ -76,7 +82,16 @@ function explainQuietFilter(model: SoundModel): Explanation {
   };
 }
 
-function explainQuietEnvelope({ params }: SoundModel): Explanation {
+function explainQuietEnvelope(model: SoundModel): Explanation {
+  const { params } = model;
+  if (computeAttackPeakLevel(model) < 1) {
+    return {
+      partName: 'Amp envelope',
+      title: 'Notes end before they get loud',
+      body: `The Attack takes ${formatRoughDuration(params.env1AttackSeconds)}, and the arpeggiator moves on before that. Shorten the Attack.`,
+      target: { parameterId: 'env1AttackSeconds' },
+    };
+  }
   return {
     partName: 'Amp envelope',
     title: 'Notes end almost at once',

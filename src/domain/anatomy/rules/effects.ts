@@ -1,4 +1,4 @@
-import { computeDelaySeconds, type EffectId } from '../../graphs/effects';
+import { computeDelaySeconds, DRIVE_RANGE_DB, type EffectId } from '../../graphs/effects';
 import { formatPercent, formatValue } from '../../patch/formatValue';
 import { SECTION_LABELS } from '../../patch/labels';
 import { DELAY_DIVISION_OPTIONS } from '../../patch/parameterOptions';
@@ -29,7 +29,7 @@ interface EffectText {
 
 const MIN_AUDIBLE_MIX = 0.01;
 const NOTABLE_MIX = 0.15;
-const DOMINANT_MIX = 0.55;
+const EVEN_MIX_RANGE = { min: 0.43, max: 0.57 };
 const HEAVY_DRIVE_AMOUNT = 0.5;
 const DARK_TONE = 0.6;
 /** An echo that is this far below the note is not counted. */
@@ -56,16 +56,27 @@ export function isEffectNotable(
   return typicalParams[`${effect}Enabled`] === 1 && typicalParams[`${effect}Mix`] >= NOTABLE_MIX;
 }
 
-function describeMix(mix: number): string {
-  return `Mix is ${formatPercent(mix)}, so ${mix < NOTABLE_MIX ? 'it stays in the background' : mix < DOMINANT_MIX ? 'it sits behind the direct sound' : 'it is louder than the direct sound'}.`;
+function describeBalance(mix: number): string {
+  if (mix < NOTABLE_MIX) return 'it stays in the background';
+  if (mix < EVEN_MIX_RANGE.min) return 'it sits behind the direct sound';
+  if (mix <= EVEN_MIX_RANGE.max) return 'it is about as loud as the direct sound';
+  return mix < 1 ? 'it is louder than the direct sound' : 'none of the direct sound is left';
 }
 
 function describeDrive({ typicalParams: params }: SoundModel): EffectText {
+  const gainDb = Math.round(DRIVE_RANGE_DB * params.driveAmount);
+  if (gainDb === 0) {
+    return {
+      title: 'Drive is barely pushed',
+      body: `With its Amount at ${formatPercent(params.driveAmount)}, only the loudest peaks are rounded. Raise it for grit.`,
+      parameterId: 'driveAmount',
+    };
+  }
   const isHeavy = params.driveAmount >= HEAVY_DRIVE_AMOUNT;
   return {
     title: isHeavy ? 'Drive makes it snarl' : 'Drive adds a little grit',
     body: joinSentences(
-      `The sound is pushed ${Math.round(36 * params.driveAmount)} dB too loud, so its peaks flatten, as in a guitar amp.`,
+      `The sound is pushed ${gainDb} dB too loud, so its peaks flatten, as in a guitar amp.`,
       isPolyphonic(params) && !params.arpEnabled && 'Chords get rougher than single notes.',
       params.driveTone < DARK_TONE &&
         `Tone trims the fizz above ${formatRoughFrequency(computeToneHz(params.driveTone))}.`,
@@ -92,10 +103,18 @@ function describePhaser({ typicalParams: params }: SoundModel): EffectText {
 
 function describeChorus(model: SoundModel): EffectText {
   const params = model.typicalParams;
+  const cents = computeChorusDetuneCents(params);
+  if (Math.round(cents) === 0) {
+    return {
+      title: 'The chorus stands still',
+      body: 'Its slightly late copies hardly waver, so they color the tone without moving it. Raise its Depth or Rate for a shimmer.',
+      parameterId: 'chorusDepth',
+    };
+  }
   const isWidening = isEffectNotable(model, 'chorus') && params.unisonVoiceCount === 1;
   return {
     title: isWidening ? 'Chorus spreads it across the speakers' : 'Chorus adds a shimmer',
-    body: `Slightly late copies waver by ${formatWholeCents(computeChorusDetuneCents(params))} ${describeRate(params.chorusRateHz)}, differently on the left and the right, like several players on one part. Mix is ${formatPercent(params.chorusMix)}.`,
+    body: `Slightly late copies waver by ${formatWholeCents(cents)} ${describeRate(params.chorusRateHz)}, differently on the left and the right, like several players on one part. Mix is ${formatPercent(params.chorusMix)}.`,
     parameterId: 'chorusMix',
     claimKinds: isWidening ? ['wider'] : [],
   };
@@ -109,6 +128,13 @@ function countEchoes({ delayMix, delayFeedback }: ParameterValues): number {
 function describeDelay(model: SoundModel): EffectText {
   const params = model.typicalParams;
   const seconds = computeDelaySeconds(params);
+  if (params.delayMix === 1) {
+    return {
+      title: 'Every note arrives late',
+      body: `With the delay’s Mix at 100%, you hear only the echoes, the first of them ${formatRoughDuration(seconds)} after you play. Lower Mix to bring the note itself back.`,
+      parameterId: 'delayMix',
+    };
+  }
   const division = DELAY_DIVISION_OPTIONS[params.delayDivision];
   const echoCount = countEchoes(params);
   const plainTitle = seconds < SLAPBACK_SECONDS ? 'A quick echo doubles each note' : 'Echoes trail each note';
@@ -136,7 +162,7 @@ function describeReverb(model: SoundModel): EffectText {
     title: `Reverb puts it in ${nameRoom(params)}`,
     body: joinSentences(
       `Reflections ring on for ${formatRoughDuration(params.reverbDecaySeconds)} after the sound stops${params.reverbDamping >= 0.5 ? ', losing their highs first' : ''}.`,
-      describeMix(params.reverbMix),
+      `Mix is ${formatPercent(params.reverbMix)}, so ${describeBalance(params.reverbMix)}.`,
     ),
     parameterId: 'reverbMix',
     claimKinds: isEffectNotable(model, 'reverb') ? ['longer'] : [],

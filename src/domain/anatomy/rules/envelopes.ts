@@ -3,6 +3,7 @@ import { computeEnvelopePeakHz } from '../../graphs/filter';
 import { formatPercent } from '../../patch/formatValue';
 import { compareWith, type AnatomyCard, type Claim } from '../card';
 import { findParameterObstacle, getActiveRoutes } from '../model/inactivity';
+import { computeAttackPeakLevel } from '../model/level';
 import {
   estimateBrightnessHz,
   findRouteIndices,
@@ -61,6 +62,13 @@ function describeHeldLevel({ decaySeconds, sustainLevel }: EnvelopeValues): stri
   return `drop to ${formatPercent(sustainLevel)} over ${decay}`;
 }
 
+/** Without sustain, only a note that is released before its decay ends has a release. */
+function describeReleaseMoment({ params }: SoundModel): string {
+  if (params.env1SustainLevel === 0)
+    return params.arpEnabled ? 'If a step ends sooner' : 'If you let go sooner';
+  return params.arpEnabled ? 'Once a step ends' : 'Once you let go';
+}
+
 export function describeAmpEnvelope(model: SoundModel): AnatomyCard[] {
   const values = getEnvelopeValues(model.params, 'env1');
   const shape = getNoteShape(model);
@@ -68,6 +76,9 @@ export function describeAmpEnvelope(model: SoundModel): AnatomyCard[] {
     values.attackSeconds < SOFT_ATTACK_SECONDS &&
     values.sustainLevel >= FULL_SUSTAIN_LEVEL &&
     values.releaseSeconds <= 2 * GATE_ENVELOPE.env1ReleaseSeconds;
+  const isTruncated = computeAttackPeakLevel(model) < 1;
+  const attack = formatRoughDuration(values.attackSeconds);
+  const title = isTruncated ? 'Each note is cut off as it swells' : getAmpTitle(shape, values);
   const bypass = fixParameters(model, GATE_ENVELOPE);
   const claims: Claim[] = [];
   if (shape.isSlow)
@@ -86,10 +97,12 @@ export function describeAmpEnvelope(model: SoundModel): AnatomyCard[] {
     {
       ruleId: 'env1',
       partName: 'Amp envelope',
-      title: isGate ? 'It switches on and off like an organ' : getAmpTitle(shape, values),
+      title: isGate ? 'It switches on and off like an organ' : title,
       body: joinSentences(
-        `Notes reach full volume in ${formatRoughDuration(values.attackSeconds)} and ${describeHeldLevel(values)}.`,
-        `Once ${model.params.arpEnabled ? 'a step ends' : 'you let go'}, they ${values.releaseSeconds < LONG_RELEASE_SECONDS ? 'stop within' : 'fade for'} ${formatRoughDuration(values.releaseSeconds)}.`,
+        isTruncated
+          ? `Notes need ${attack} to reach full volume.`
+          : `Notes reach full volume in ${attack} and ${describeHeldLevel(values)}.`,
+        `${describeReleaseMoment(model)}, they ${values.releaseSeconds < LONG_RELEASE_SECONDS ? 'stop within' : 'fade for'} ${formatRoughDuration(values.releaseSeconds)}.`,
         isGate && 'Raise Attack for a swell, or lower Sustain for a pluck.',
       ),
       picture: { kind: 'envelope', envelope: 'env1' },

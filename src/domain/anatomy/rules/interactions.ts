@@ -4,6 +4,7 @@ import { computeNoteLimit } from '../../graphs/unison';
 import { formatPercent } from '../../patch/formatValue';
 import { isEqualDivision } from '../../tuning/scale';
 import type { AnatomyCard } from '../card';
+import { computeAttackPeakLevel } from '../model/level';
 import { fixParameters, isPolyphonic, type SoundModel } from '../model/soundModel';
 import { computeArpStepSeconds, computeGateSeconds } from '../model/timing';
 import { formatRoughDuration, formatWholeCents, roundToTwoDigits, spellCount } from '../wording';
@@ -50,13 +51,14 @@ export function describeDelayWithArpeggio(model: SoundModel): AnatomyCard[] {
 export function describeTruncatedAttack(model: SoundModel): AnatomyCard[] {
   const { env1AttackSeconds } = model.params;
   const gateSeconds = computeGateSeconds(model.params);
-  if (gateSeconds / env1AttackSeconds > MAX_TRUNCATED_LEVEL || !isPolyphonic(model.params)) return [];
+  const peakLevel = computeAttackPeakLevel(model);
+  if (peakLevel > MAX_TRUNCATED_LEVEL) return [];
   return [
     {
       ruleId: 'attack-arp',
       partName: 'Attack + arp',
       title: 'The arpeggio outruns the attack',
-      body: `Its notes last ${formatRoughDuration(gateSeconds)} but need ${formatRoughDuration(env1AttackSeconds)} to swell, so they reach only ${formatPercent(gateSeconds / env1AttackSeconds)} of full volume. Shorten the Attack for clear notes.`,
+      body: `Its notes last ${formatRoughDuration(gateSeconds)} but need ${formatRoughDuration(env1AttackSeconds)} to swell, so they reach ${peakLevel < 0.01 ? 'less than 1%' : `only ${formatPercent(peakLevel)}`} of full volume. Shorten the Attack for clear notes.`,
       picture: { kind: 'envelope', envelope: 'env1' },
       target: { parameterId: 'env1AttackSeconds' },
       bypass: fixParameters(model, { env1AttackSeconds: 0.005 }),

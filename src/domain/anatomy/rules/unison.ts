@@ -35,6 +35,23 @@ export function isUnisonWide(model: SoundModel): boolean {
   );
 }
 
+/** With an even count above two, the inner pair sounds at any blend. */
+function isSingleCopyHeard(model: SoundModel): boolean {
+  const { unisonVoiceCount: count } = model.params;
+  return getRange(model, 'unisonBlend').max === 0 && (count === 2 || count % 2 === 1);
+}
+
+function describeMutedCopies({ params }: SoundModel): AnatomyCard {
+  return {
+    ruleId: 'unison',
+    partName: 'Unison',
+    title: 'The extra copies are muted',
+    body: `Each note uses ${spellCount(params.unisonVoiceCount)} voices, but with Blend at 0% you hear only one of them. Raise Blend to thicken the sound.`,
+    picture: { kind: 'unison' },
+    target: { parameterId: 'unisonBlend' },
+  };
+}
+
 export function describeUnison(model: SoundModel): AnatomyCard[] {
   const {
     unisonVoiceCount: count,
@@ -43,17 +60,19 @@ export function describeUnison(model: SoundModel): AnatomyCard[] {
     unisonBlend,
   } = model.typicalParams;
   if (count === 1 || getRange(model, 'osc1Level').max + getRange(model, 'osc2Level').max === 0) return [];
+  if (isSingleCopyHeard(model)) return [describeMutedCopies(model)];
   const isWide = isUnisonWide(model);
   const bypass = { params: { unisonVoiceCount: 1 } };
   const frequencyHz = model.rootHz * convertCentsToRatio(getTranspositionCents(model.params, 'osc1'));
   const noteLimit = computeNoteLimit(model.maxVoices, count);
   const spread = isWide ? ` and spread ${formatPercent(unisonSpread)} left to right` : '';
+  const narrowEffect = cents < MIN_BEATING_CENTS ? 'play at one pitch' : 'thicken it';
   const times = count === 2 ? 'twice' : `${spellCount(count)} times`;
   return [
     {
       ruleId: 'unison',
       partName: 'Unison',
-      title: `${capitalize(spellCount(count))} copies ${isWide ? 'make it wide' : 'thicken it'}`,
+      title: `${capitalize(spellCount(count))} copies ${isWide ? 'make it wide' : narrowEffect}`,
       body: joinSentences(
         cents < MIN_BEATING_CENTS
           ? `Each note plays ${times}, at the same pitch${spread}.`
