@@ -76,6 +76,11 @@ describe('cards state the numbers of the patch', () => {
     );
   });
 
+  test('a value of 1 has a singular unit', () => {
+    const macros = [{ name: 'Tune', targets: [{ paramId: 'osc1Semitones', min: 0, max: 0.25 }] }];
+    expect(getText('macro1', { params: { osc1Semitones: 1 }, macros })).toMatch(/\(1 semitone to/);
+  });
+
   test('a part is described where a macro has moved it', () => {
     const macros = [{ name: 'Space', targets: [{ paramId: 'reverbMix', min: 0, max: 0.5 }] }];
     expect(getText('reverb', { params: { reverbEnabled: 1, macro1: 0.5 }, macros })).toMatch(/Mix is 50%/);

@@ -56,9 +56,12 @@ export function formatRoughFrequency(frequencyHz: number): string {
   return roundedHz < 1000 ? `${roundedHz} Hz` : `${roundedHz / 1000} kHz`;
 }
 
+function formatWholeUnits(value: number, unit: string): string {
+  return `${formatNumber(value, 0)} ${unit}${Math.round(Math.abs(value)) === 1 ? '' : 's'}`;
+}
+
 export function formatWholeCents(cents: number): string {
-  const roundedCents = Math.round(Math.abs(cents));
-  return roundedCents === 1 ? '1 cent' : `${roundedCents} cents`;
+  return formatWholeUnits(Math.abs(cents), 'cent');
 }
 
 function formatWholeDecibels(decibels: number): string {
@@ -78,9 +81,9 @@ export function formatParameter(id: ParameterId, value: number): string {
     case 'hertz':
       return id.endsWith('RateHz') ? describeRate(value) : formatRoughFrequency(value);
     case 'cents':
-      return `${formatNumber(value, 0)} cents`;
+      return formatWholeUnits(value, 'cent');
     case 'semitones':
-      return `${formatNumber(value, 0)} semitones`;
+      return formatWholeUnits(value, 'semitone');
     case 'octaves':
       return `${formatNumber(value, 1)} octaves`;
     case 'pan':
