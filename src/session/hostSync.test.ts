@@ -67,6 +67,41 @@ test('automation moves the session and marks it modified, with no undo step', ()
   });
 });
 
+describe('after an edit and then automation', () => {
+  function editAndAutomate() {
+    const instance = createInstance();
+    const view = openView(instance);
+    view.actions.setParameter('filterResonance', 0.123);
+    instance.automate(CUTOFF_ADDRESS, 500);
+    return { instance, ...view };
+  }
+
+  test("undo reverts the edit and keeps the host's value", () => {
+    const { actions, getState } = editAndAutomate();
+    actions.undo();
+    expect(selectPatch(getState()).params).toEqual({
+      ...FACTORY_PRESETS[0].patch.params,
+      filterCutoffHz: 500,
+    });
+  });
+
+  test("redo keeps the host's latest value", () => {
+    const { instance, actions, getState } = editAndAutomate();
+    actions.undo();
+    instance.automate(CUTOFF_ADDRESS, 700);
+    actions.redo();
+    expect(selectPatch(getState()).params).toMatchObject({ filterResonance: 0.123, filterCutoffHz: 700 });
+  });
+
+  test('undo of a preset load restores the previous sound without later automation', () => {
+    const { instance, actions, getState } = editAndAutomate();
+    actions.loadPreset(FACTORY_PRESETS[1]);
+    instance.automate(CUTOFF_ADDRESS, 700);
+    actions.undo();
+    expect(selectPatch(getState()).params.filterCutoffHz).toBe(500);
+  });
+});
+
 test('automation is not reported back to the host', () => {
   const instance = createInstance();
   openView(instance);

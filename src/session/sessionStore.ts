@@ -19,7 +19,7 @@ export interface SessionActions {
   setParameters: (values: Partial<ParameterValues>) => void;
   /** `recipe` mutates an immer draft. For modulation slots and macros. */
   editPatch: (recipe: (patch: Patch) => void) => void;
-  /** Marks the sound modified, with no undo step. */
+  /** Marks the sound modified. Undo and redo of edits to this sound keep `values`. */
   applyHostValues: (values: Partial<ParameterValues>) => void;
   loadPreset: (preset: Preset) => void;
   startNewSound: () => void;
@@ -58,7 +58,7 @@ export function createSession(initialState: SessionState): Session {
     setParameter: (id, value) => actions.setParameters({ [id]: value }),
     setParameters: (values) => updateWithUndo((state) => transitions.setParameters(state, values)),
     editPatch: (recipe) => updateWithUndo((state) => transitions.editPatch(state, recipe)),
-    applyHostValues: (values) => update((state) => transitions.setParameters(state, values)),
+    applyHostValues: (values) => update((state) => transitions.applyHostValues(state, values)),
     loadPreset: (preset) => updateWithUndo((state) => transitions.loadPreset(state, preset)),
     startNewSound: () => updateWithUndo((state) => transitions.loadSound(state, createNewSound())),
     selectSlot: (slot) => update((state) => transitions.selectSlot(state, slot)),

@@ -45,6 +45,23 @@ export function setParameters(state: SessionState, values: Partial<ParameterValu
   return editPatch(state, assignValues);
 }
 
+/** Also writes `values` to the undo and redo steps that have the same sound in the active slot. */
+export function applyHostValues(state: SessionState, values: Partial<ParameterValues>): SessionState {
+  const nextState = setParameters(state, values);
+  if (nextState === state) return state;
+  const { activeSlot } = state;
+  const { presetId, patch } = selectSound(nextState);
+  const ids = Object.keys(values) as ParameterId[];
+  const constrainedValues = Object.fromEntries(ids.map((id) => [id, patch.params[id]]));
+  return updateAllSnapshots(nextState, (snapshot) => {
+    const sound = snapshot.slots[activeSlot];
+    if (sound.presetId !== presetId) return snapshot;
+    const params = { ...sound.patch.params, ...constrainedValues };
+    const updatedSound = { ...sound, patch: { ...sound.patch, params }, isModified: true };
+    return { ...snapshot, slots: { ...snapshot.slots, [activeSlot]: updatedSound } };
+  });
+}
+
 /** Returns `state` if the active slot already holds `sound`, so that no undo step is without effect. */
 export function loadSound(state: SessionState, sound: Sound): SessionState {
   if (JSON.stringify(sound) === JSON.stringify(selectSound(state))) return state;
