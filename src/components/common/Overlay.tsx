@@ -32,18 +32,36 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   );
 }
 
+function useSetLayers(): Dispatch<SetStateAction<Layers>> {
+  const setLayers = use(OverlayContext);
+  if (setLayers === null) throw new Error('An overlay requires an OverlayHost ancestor');
+  return setLayers;
+}
+
+function removeLayer(layers: Layers, id: string): Layers {
+  return new Map([...layers].filter(([layerId]) => layerId !== id));
+}
+
 /** `children` receive the contexts of the OverlayHost, not those of the calling screen. */
 export function Overlay({ children }: { children: ReactNode }): null {
-  const setLayers = use(OverlayContext);
-  if (setLayers === null) throw new Error('Overlay requires an OverlayHost ancestor');
+  const setLayers = useSetLayers();
   const id = useId();
-
   useLayoutEffect(() => setLayers((layers) => new Map(layers).set(id, children)), [setLayers, id, children]);
-  useLayoutEffect(
-    () => () => setLayers((layers) => new Map([...layers].filter(([layerId]) => layerId !== id))),
-    [setLayers, id],
-  );
+  useLayoutEffect(() => () => setLayers((layers) => removeLayer(layers, id)), [setLayers, id]);
   return null;
+}
+
+/**
+ * Opens a sheet that outlives the caller, so that typed text survives a rotation that remounts the caller.
+ * `renderSheet` runs once, so the sheet must subscribe to any value that changes. It replaces the caller's last sheet.
+ */
+export function useOpenSheet(): (renderSheet: (close: () => void) => ReactNode) => void {
+  const setLayers = useSetLayers();
+  const id = useId();
+  return (renderSheet) => {
+    const sheet = renderSheet(() => setLayers((layers) => removeLayer(layers, id)));
+    setLayers((layers) => new Map(layers).set(id, sheet));
+  };
 }
 
 const styles = StyleSheet.create({ content: { flex: 1 } });

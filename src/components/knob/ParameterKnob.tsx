@@ -1,16 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
 import { isModulationDestination, PARAMETER_BY_ID, type ParameterId } from '@/domain/patch/parameters';
 
 import { DEFAULT_DIAL_SIZE, Knob, type KnobAppearance } from './Knob';
 import { LiveValueDot } from './LiveValueDot';
 import { MacroAssignmentSheet } from './MacroAssignmentSheet';
+import { ParameterSheet } from './ParameterSheet';
 import { useModulationRanges } from './useModulationRanges';
 import { useParameterControl } from './useParameterControl';
-import type { ValueControl } from './valueControl';
-import { ValueSheet } from './ValueSheet';
-import { Button } from '../common/Button';
-import { MenuSheet, type MenuItem } from '../common/MenuSheet';
+import { useOpenSheet } from '../common/Overlay';
 
 export interface ParameterKnobProps extends KnobAppearance {
   id: ParameterId;
@@ -18,15 +16,6 @@ export interface ParameterKnobProps extends KnobAppearance {
   label?: string;
   /** Defaults to `knob-${id}`. */
   testID?: string;
-}
-
-function createOptionItems({ range, value, onChange }: ValueControl): MenuItem[] {
-  return range.options.map(({ id, label }, optionValue) => ({
-    id,
-    label,
-    isSelected: optionValue === value,
-    onPress: () => onChange(optionValue),
-  }));
 }
 
 /** A knob for one parameter of the session's patch, with its modulation ring and its sheets. */
@@ -39,45 +28,32 @@ export function ParameterKnob({
   const parameter = PARAMETER_BY_ID[id];
   const control = useParameterControl(id);
   const modulationRanges = useModulationRanges(id);
-  const [openSheet, setOpenSheet] = useState<'value' | 'macro' | null>(null);
+  const openSheet = useOpenSheet();
 
-  const closeSheet = (): void => setOpenSheet(null);
-  const openMacroSheet = isModulationDestination(parameter) ? () => setOpenSheet('macro') : undefined;
+  const openMacroSheet = isModulationDestination(parameter)
+    ? () => openSheet((close) => <MacroAssignmentSheet id={id} onClose={close} />)
+    : undefined;
+  const openValueSheet = (): void =>
+    openSheet((close) => (
+      <ParameterSheet id={id} color={appearance.color} onAssignMacro={openMacroSheet} onClose={close} />
+    ));
   return (
-    <>
-      <Knob
-        control={control}
-        label={label ?? (parameter.section === 'macros' ? control.name : parameter.label)}
-        modulationRanges={modulationRanges}
-        testID={testID}
-        onOpenValue={() => setOpenSheet('value')}
-        onAssignMacro={openMacroSheet}
-        {...appearance}
-      >
-        {modulationRanges.length > 0 && (
-          <LiveValueDot
-            id={id}
-            dialSize={appearance.size ?? DEFAULT_DIAL_SIZE}
-            color={modulationRanges[0].kind}
-          />
-        )}
-      </Knob>
-      {openSheet === 'value' && parameter.kind === 'choice' && (
-        <MenuSheet
-          title={control.name}
-          items={createOptionItems(control)}
-          testID="option-sheet"
-          onClose={closeSheet}
+    <Knob
+      control={control}
+      label={label ?? (parameter.section === 'macros' ? control.name : parameter.label)}
+      modulationRanges={modulationRanges}
+      testID={testID}
+      onOpenValue={openValueSheet}
+      onAssignMacro={openMacroSheet}
+      {...appearance}
+    >
+      {modulationRanges.length > 0 && (
+        <LiveValueDot
+          id={id}
+          dialSize={appearance.size ?? DEFAULT_DIAL_SIZE}
+          color={modulationRanges[0].kind}
         />
       )}
-      {openSheet === 'value' && parameter.kind !== 'choice' && (
-        <ValueSheet control={control} color={appearance.color} onClose={closeSheet}>
-          {openMacroSheet && (
-            <Button label="Assign to a macro" variant="link" testID="assign-macro" onPress={openMacroSheet} />
-          )}
-        </ValueSheet>
-      )}
-      {openSheet === 'macro' && <MacroAssignmentSheet id={id} onClose={closeSheet} />}
-    </>
+    </Knob>
   );
 }

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 
+import { useOpenSheet } from '@/components/common/Overlay';
 import { PromptSheet } from '@/components/common/PromptSheet';
 import { SettingRow } from '@/components/common/SettingRow';
 import { Stepper } from '@/components/common/Stepper';
@@ -17,13 +18,26 @@ interface SecondsRowProps {
 
 /** A duration that is stepped, or typed after a tap on its value. */
 export function SecondsRow({ label, hint, seconds, range, onChange, testID }: SecondsRowProps): ReactElement {
-  const [isTyping, setIsTyping] = useState(false);
+  const openSheet = useOpenSheet();
   const submitText = (text: string): string | null => {
     const typedSeconds = parseSeconds(text, range);
     if (typedSeconds === null) return `Enter a number of seconds from ${range.min} to ${range.max}.`;
     onChange(typedSeconds);
     return null;
   };
+  const openPrompt = (): void =>
+    openSheet((close) => (
+      <PromptSheet
+        title={label}
+        label={`Seconds, from ${range.min} to ${range.max}`}
+        hint={hint}
+        initialValue={String(seconds)}
+        inputMode="decimal"
+        confirmLabel="Set"
+        onSubmit={submitText}
+        onClose={close}
+      />
+    ));
 
   return (
     <SettingRow label={label}>
@@ -34,20 +48,8 @@ export function SecondsRow({ label, hint, seconds, range, onChange, testID }: Se
         {...range}
         testID={testID}
         onChange={(value) => onChange(roundToMilliseconds(value))}
-        onPressValue={() => setIsTyping(true)}
+        onPressValue={openPrompt}
       />
-      {isTyping && (
-        <PromptSheet
-          title={label}
-          label={`Seconds, from ${range.min} to ${range.max}`}
-          hint={hint}
-          initialValue={String(seconds)}
-          inputMode="decimal"
-          confirmLabel="Set"
-          onSubmit={submitText}
-          onClose={() => setIsTyping(false)}
-        />
-      )}
     </SettingRow>
   );
 }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
+import { useOpenSheet } from '@/components/common/Overlay';
 import { PromptSheet } from '@/components/common/PromptSheet';
 import { Segmented } from '@/components/common/Segmented';
 import { Text } from '@/components/common/Text';
@@ -25,8 +26,6 @@ import { DestinationSheet } from '../controls/DestinationSheet';
 import { SectionCard } from '../SectionCard';
 
 const TABS = MACRO_IDS.map((_, macroIndex) => ({ value: macroIndex, label: `${macroIndex + 1}` }));
-
-type OpenSheet = { kind: 'name' } | { kind: 'destination' } | { kind: 'range'; id: ParameterId };
 
 interface TargetRowProps {
   target: MacroTarget;
@@ -65,9 +64,8 @@ function TargetRow({ target: { paramId, min, max }, onEdit, onRemove }: TargetRo
 function MacroEditor({ macroIndex }: { macroIndex: number }): ReactElement {
   const { editPatch } = useSessionActions();
   const macro = useSession((state) => selectPatch(state).macros[macroIndex]);
-  const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
+  const openSheet = useOpenSheet();
 
-  const closeSheet = (): void => setOpenSheet(null);
   const submitName = (text: string): string | null => {
     const name = normalizeName(text);
     const error = findNameError(name, 'macro', MAX_MACRO_NAME_LENGTH);
@@ -78,10 +76,33 @@ function MacroEditor({ macroIndex }: { macroIndex: number }): ReactElement {
     }
     return error;
   };
+  const openNameSheet = (): void =>
+    openSheet((close) => (
+      <PromptSheet
+        title={`Rename macro ${macroIndex + 1}`}
+        label="Name"
+        hint={`Up to ${MAX_MACRO_NAME_LENGTH} characters`}
+        initialValue={macro.name}
+        confirmLabel="Rename"
+        onSubmit={submitName}
+        onClose={close}
+      />
+    ));
+  const openRangeSheet = (id: ParameterId): void =>
+    openSheet((close) => <MacroAssignmentSheet id={id} onClose={close} />);
   const addTarget = (id: ParameterId): void => {
     editPatch(({ macros, params }) => addMacroTarget(macros[macroIndex], id, params[id]));
-    setOpenSheet({ kind: 'range', id });
+    openRangeSheet(id);
   };
+  const openDestinationSheet = (): void =>
+    openSheet((close) => (
+      <DestinationSheet
+        title={`Add to ${macro.name}`}
+        selectedIds={macro.targets.map(({ paramId }) => paramId)}
+        onSelect={addTarget}
+        onClose={close}
+      />
+    ));
 
   return (
     <View style={styles.editor}>
@@ -93,14 +114,14 @@ function MacroEditor({ macroIndex }: { macroIndex: number }): ReactElement {
           label={`Rename ${macro.name}`}
           icon={Pencil}
           testID="macro-rename"
-          onPress={() => setOpenSheet({ kind: 'name' })}
+          onPress={openNameSheet}
         />
       </View>
       {macro.targets.map((target) => (
         <TargetRow
           key={target.paramId}
           target={target}
-          onEdit={() => setOpenSheet({ kind: 'range', id: target.paramId })}
+          onEdit={() => openRangeSheet(target.paramId)}
           onRemove={() => editPatch(({ macros }) => removeMacroTarget(macros[macroIndex], target.paramId))}
         />
       ))}
@@ -116,30 +137,9 @@ function MacroEditor({ macroIndex }: { macroIndex: number }): ReactElement {
           variant="link"
           testID="macro-add-target"
           style={styles.add}
-          onPress={() => setOpenSheet({ kind: 'destination' })}
+          onPress={openDestinationSheet}
         />
       )}
-
-      {openSheet?.kind === 'name' && (
-        <PromptSheet
-          title={`Rename macro ${macroIndex + 1}`}
-          label="Name"
-          hint={`Up to ${MAX_MACRO_NAME_LENGTH} characters`}
-          initialValue={macro.name}
-          confirmLabel="Rename"
-          onSubmit={submitName}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet?.kind === 'destination' && (
-        <DestinationSheet
-          title={`Add to ${macro.name}`}
-          selectedIds={macro.targets.map(({ paramId }) => paramId)}
-          onSelect={addTarget}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet?.kind === 'range' && <MacroAssignmentSheet id={openSheet.id} onClose={closeSheet} />}
     </View>
   );
 }

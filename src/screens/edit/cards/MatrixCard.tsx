@@ -1,16 +1,17 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
+import { useOpenSheet } from '@/components/common/Overlay';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { Slider } from '@/components/knob/Slider';
 import type { ValueControl } from '@/components/knob/valueControl';
 import { ValueSheet } from '@/components/knob/ValueSheet';
-import { colors, spacing } from '@/components/theme';
+import { colors, spacing, type ColorName } from '@/components/theme';
 import { formatValue } from '@/domain/patch/formatValue';
 import { getSourceLabel, SOURCE_DESCRIPTIONS } from '@/domain/patch/labels';
 import { defineContinuous } from '@/domain/patch/parameterDefinition';
@@ -76,6 +77,45 @@ function EmptySlot({ slotIndex }: { slotIndex: number }): ReactElement {
   );
 }
 
+function useAmountControl(slotIndex: number): ValueControl {
+  const updateSlot = useSlotUpdate(slotIndex);
+  const { source, destination, amount } = useSession((state) => selectPatch(state).modSlots[slotIndex]);
+  const sourceLabel = useSession((state) => getSourceLabel(source, selectPatch(state).macros));
+  return {
+    name: destination === null ? sourceLabel : `${sourceLabel} to ${PARAMETER_BY_ID[destination].name}`,
+    range: AMOUNT_RANGE,
+    value: amount,
+    onChange: (value) => updateSlot({ amount: value }),
+  };
+}
+
+interface SlotSheetProps {
+  slotIndex: number;
+  onClose: () => void;
+}
+
+function RemoveButton({
+  slotIndex,
+  onClose,
+  ...appearance
+}: SlotSheetProps & Pick<ComponentProps<typeof Button>, 'variant' | 'style'>): ReactElement {
+  const updateSlot = useSlotUpdate(slotIndex);
+  const handlePress = (): void => {
+    updateSlot({ destination: null, amount: 0 });
+    onClose();
+  };
+  return <Button label="Remove this modulation" testID="slot-remove" onPress={handlePress} {...appearance} />;
+}
+
+function AmountSheet({ slotIndex, color, onClose }: SlotSheetProps & { color: ColorName }): ReactElement {
+  const control = useAmountControl(slotIndex);
+  return (
+    <ValueSheet control={control} color={color} onClose={onClose}>
+      <RemoveButton slotIndex={slotIndex} variant="link" onClose={onClose} />
+    </ValueSheet>
+  );
+}
+
 interface AssignedSlotProps extends ModSlot {
   destination: ParameterId;
   slotIndex: number;
@@ -83,28 +123,19 @@ interface AssignedSlotProps extends ModSlot {
 
 function AssignedSlot({ slotIndex, source, destination, amount }: AssignedSlotProps): ReactElement {
   const updateSlot = useSlotUpdate(slotIndex);
+  const amountControl = useAmountControl(slotIndex);
   const sourceLabel = useSession((state) => getSourceLabel(source, selectPatch(state).macros));
-  const [openSheet, setOpenSheet] = useState<'source' | 'destination' | 'amount' | null>(null);
+  const openSheet = useOpenSheet();
+  const [openPicker, setOpenPicker] = useState<'source' | 'destination' | null>(null);
 
-  const closeSheet = (): void => setOpenSheet(null);
+  const closePicker = (): void => setOpenPicker(null);
   const updateAndClose = (changes: Partial<ModSlot>): void => {
     updateSlot(changes);
-    closeSheet();
+    closePicker();
   };
   const color = SOURCE_DESCRIPTIONS[source].kind;
   const destinationName = PARAMETER_BY_ID[destination].name;
   const amountText = formatValue(AMOUNT_RANGE, amount);
-  const amountControl: ValueControl = {
-    name: `${sourceLabel} to ${destinationName}`,
-    range: AMOUNT_RANGE,
-    value: amount,
-    onChange: (value) => updateSlot({ amount: value }),
-  };
-  const removeProps = {
-    label: 'Remove this modulation',
-    testID: 'slot-remove',
-    onPress: () => updateSlot({ destination: null, amount: 0 }),
-  };
   const testID = `slot-${slotIndex}`;
 
   return (
@@ -113,7 +144,7 @@ function AssignedSlot({ slotIndex, source, destination, amount }: AssignedSlotPr
         label={`Slot ${slotIndex + 1} source, ${sourceLabel}`}
         testID={`${testID}-source`}
         style={styles.source}
-        onPress={() => setOpenSheet('source')}
+        onPress={() => setOpenPicker('source')}
       >
         <ColorDot color={color} />
         <Text variant="button" numberOfLines={2} style={styles.name}>
@@ -124,7 +155,7 @@ function AssignedSlot({ slotIndex, source, destination, amount }: AssignedSlotPr
         label={`Slot ${slotIndex + 1} destination, ${destinationName}`}
         testID={`${testID}-destination`}
         style={styles.destination}
-        onPress={() => setOpenSheet('destination')}
+        onPress={() => setOpenPicker('destination')}
       >
         <Icon glyph={ArrowRight} size={13} color="textTertiary" />
         <Text variant="secondary" numberOfLines={2} style={styles.name}>
@@ -136,32 +167,29 @@ function AssignedSlot({ slotIndex, source, destination, amount }: AssignedSlotPr
         label={`Type slot ${slotIndex + 1} amount, ${amountText}`}
         testID={`${testID}-value`}
         style={styles.amount}
-        onPress={() => setOpenSheet('amount')}
+        onPress={() =>
+          openSheet((close) => <AmountSheet slotIndex={slotIndex} color={color} onClose={close} />)
+        }
       >
         <Text variant="label" color="textSecondary" isNumeric numberOfLines={1}>
           {amountText}
         </Text>
       </Touchable>
-      {openSheet === 'source' && (
+      {openPicker === 'source' && (
         <SourceSheet
           selectedSource={source}
           onSelect={(newSource) => updateAndClose({ source: newSource })}
-          onClose={closeSheet}
+          onClose={closePicker}
         />
       )}
-      {openSheet === 'destination' && (
+      {openPicker === 'destination' && (
         <DestinationSheet
           title="Destination"
           selectedIds={[destination]}
-          footer={<Button {...removeProps} style={styles.remove} />}
+          footer={<RemoveButton slotIndex={slotIndex} style={styles.remove} onClose={closePicker} />}
           onSelect={(id) => updateAndClose({ destination: id })}
-          onClose={closeSheet}
+          onClose={closePicker}
         />
-      )}
-      {openSheet === 'amount' && (
-        <ValueSheet control={amountControl} color={color} onClose={closeSheet}>
-          <Button {...removeProps} variant="link" />
-        </ValueSheet>
       )}
     </>
   );

@@ -1,11 +1,12 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { useOpenSheet } from '@/components/common/Overlay';
 import { SettingRow } from '@/components/common/SettingRow';
 import { Text } from '@/components/common/Text';
+import { ParameterSheet } from '@/components/knob/ParameterSheet';
 import { useParameterControl } from '@/components/knob/useParameterControl';
-import { ValueSheet } from '@/components/knob/ValueSheet';
 import { spacing } from '@/components/theme';
 import { formatValue } from '@/domain/patch/formatValue';
 import { PARAMETER_BY_ID } from '@/domain/patch/parameters';
@@ -38,7 +39,7 @@ function EditableTempoRow(): ReactElement {
   const { haptics } = useServices();
   const control = useParameterControl('tempoBpm');
   const tapTimesMs = useRef<number[]>([]);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = useOpenSheet();
 
   const handleTap = (): void => {
     haptics.playDetent();
@@ -55,8 +56,11 @@ function EditableTempoRow(): ReactElement {
         testID="tap-tempo"
         onPress={handleTap}
       />
-      <ParameterStepper id="tempoBpm" formatText={formatTempo} onPressValue={() => setIsSheetOpen(true)} />
-      {isSheetOpen && <ValueSheet control={control} onClose={() => setIsSheetOpen(false)} />}
+      <ParameterStepper
+        id="tempoBpm"
+        formatText={formatTempo}
+        onPressValue={() => openSheet((close) => <ParameterSheet id="tempoBpm" onClose={close} />)}
+      />
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { IconButton } from '@/components/common/IconButton';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
+import { useOpenSheet } from '@/components/common/Overlay';
 import { PromptSheet } from '@/components/common/PromptSheet';
 import { useToast } from '@/components/common/Toast';
 import { normalizeName } from '@/domain/name';
@@ -29,7 +30,8 @@ export function TuningMenu({ tuning, onDeleted }: TuningMenuProps): ReactElement
   const library = useLibrary();
   const { renameTuning } = useSessionActions();
   const showToast = useToast();
-  const [sheet, setSheet] = useState<'menu' | 'rename' | 'delete' | null>(null);
+  const openSheet = useOpenSheet();
+  const [sheet, setSheet] = useState<'menu' | 'delete' | null>(null);
   const closeSheet = (): void => setSheet(null);
 
   const submitName = (text: string): string | null => {
@@ -41,6 +43,18 @@ export function TuningMenu({ tuning, onDeleted }: TuningMenuProps): ReactElement
     renameTuning(tuning.id, name);
     return null;
   };
+
+  const openRenameSheet = (): void =>
+    openSheet((close) => (
+      <PromptSheet
+        title="Rename tuning"
+        label="Name"
+        initialValue={tuning.name}
+        confirmLabel="Rename"
+        onSubmit={submitName}
+        onClose={close}
+      />
+    ));
 
   const shareFile = ({ fileName, text }: ExportedFile): void => {
     // With text/plain, some Android apps append .txt to the name.
@@ -58,7 +72,7 @@ export function TuningMenu({ tuning, onDeleted }: TuningMenuProps): ReactElement
 
   const mappingFile = exportMapping(tuning);
   const items: MenuItem[] = [
-    { id: 'rename', label: 'Rename', icon: Pencil, onPress: () => setSheet('rename') },
+    { id: 'rename', label: 'Rename', icon: Pencil, onPress: openRenameSheet },
     { id: 'share-scl', label: 'Share as .scl', icon: Share, onPress: () => shareFile(exportScale(tuning)) },
     ...(mappingFile
       ? [
@@ -82,16 +96,6 @@ export function TuningMenu({ tuning, onDeleted }: TuningMenuProps): ReactElement
         onPress={() => setSheet('menu')}
       />
       {sheet === 'menu' && <MenuSheet title={tuning.name} items={items} onClose={closeSheet} />}
-      {sheet === 'rename' && (
-        <PromptSheet
-          title="Rename tuning"
-          label="Name"
-          initialValue={tuning.name}
-          confirmLabel="Rename"
-          onSubmit={submitName}
-          onClose={closeSheet}
-        />
-      )}
       {sheet === 'delete' && (
         <ConfirmSheet
           title={`Delete “${tuning.name}”?`}

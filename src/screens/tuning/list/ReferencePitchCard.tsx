@@ -1,11 +1,12 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
+import { useOpenSheet } from '@/components/common/Overlay';
 import { RepeatButton } from '@/components/common/RepeatButton';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
@@ -22,7 +23,7 @@ export function ReferencePitchCard(): ReactElement {
   const referencePitchHz = useSession((state) => state.referencePitchHz);
   const mapping = useSession((state) => state.tuning.mapping);
   const { setReferencePitch, beginGesture, endGesture } = useSessionActions();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = useOpenSheet();
 
   const valueText = mapping
     ? `${formatKeyName(mapping.referenceKey)} = ${formatFrequencyHz(mapping.referenceFrequencyHz)}`
@@ -52,7 +53,7 @@ export function ReferencePitchCard(): ReactElement {
             label={`Reference pitch, ${valueText}`}
             testID="reference-pitch"
             style={pageStyles.fill}
-            onPress={() => setIsSheetOpen(true)}
+            onPress={() => openSheet((close) => <ReferencePitchSheet onClose={close} />)}
           >
             {readout}
           </Touchable>
@@ -79,7 +80,6 @@ export function ReferencePitchCard(): ReactElement {
           This tuning’s .kbm file sets the pitch. To change it here, remove the mapping in the tuning’s guide.
         </Text>
       )}
-      {isSheetOpen && <ReferencePitchSheet onClose={() => setIsSheetOpen(false)} />}
     </Card>
   );
 }
