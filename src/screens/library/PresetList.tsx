@@ -1,13 +1,12 @@
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { LegendList } from '@legendapp/list/react-native';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayoutClass } from '@/components/common/LayoutRoot';
-import { useSize } from '@/components/common/useSize';
+import { useScrollToSelection } from '@/components/common/useScrollToSelection';
 import { spacing } from '@/components/theme';
 import { selectSound } from '@/session/sessionState';
 import { useSession } from '@/session/useSession';
-import { useIsVisible } from '@/session/useTelemetry';
 
 import { getPresetRowHeight, PresetRow, type PresetRowHandlers } from './PresetRow';
 
@@ -28,26 +27,14 @@ export function PresetList({
   ...rowHandlers
 }: PresetListProps): ReactElement {
   const { isShort } = useLayoutClass();
-  const isVisible = useIsVisible();
   const loadedId = useSession((state) => selectSound(state).presetId);
-  const listRef = useRef<LegendListRef>(null);
-  const [isReady, setIsReady] = useState(false);
-  // The mini keyboard appears just after the screen does, and shortens the list.
-  const [{ height }, handleLayout] = useSize();
-
-  const scrollToPreset = useEffectEvent((id: string) => {
-    const index = ids.indexOf(id);
-    if (index >= 0) void listRef.current?.scrollIndexIntoView({ index, animated: false });
-  });
-  useEffect(() => {
-    // A header explains a failure, and stays in view.
-    if (isReady && isVisible && loadedId !== null && header === null) scrollToPreset(loadedId);
-  }, [isReady, isVisible, loadedId, header, height]);
+  // A header explains a failure, and stays in view.
+  const { onFrameLayout, listProps } = useScrollToSelection(ids, header === null ? loadedId : null);
 
   return (
-    <View style={styles.frame} onLayout={handleLayout}>
+    <View style={styles.frame} onLayout={onFrameLayout}>
       <LegendList
-        ref={listRef}
+        {...listProps}
         testID="preset-list"
         data={ids}
         extraData={rowHandlers.onLoad}
@@ -61,7 +48,6 @@ export function PresetList({
         ListHeaderComponent={header && <View style={styles.listEnd}>{header}</View>}
         ListFooterComponent={footer && <View style={styles.listEnd}>{footer}</View>}
         style={styles.list}
-        onLoad={() => setIsReady(true)}
       />
     </View>
   );

@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Text } from '@/components/common/Text';
+import { useScrollToSelection } from '@/components/common/useScrollToSelection';
 import { spacing, TOUCH_TARGET_SIZE } from '@/components/theme';
 import type { Tuning } from '@/domain/tuning/tuning';
 import { EQUAL_DIVISIONS_GROUP_ID, groupTunings, type TuningGroup } from '@/domain/tuning/tuningGroups';
+import { useSession } from '@/session/useSession';
 
 import { ListHeader } from './ListHeader';
 import { TUNING_ROW_HEIGHT, TuningRow } from './TuningRow';
@@ -57,6 +59,8 @@ export function TuningList({
     () => groupTunings(userTunings, query).flatMap((group): ListItem[] => [group, ...group.tunings]),
     [userTunings, query],
   );
+  const activeKey = useSession((state) => getItemKey(state.tuning));
+  const { onFrameLayout, listProps } = useScrollToSelection(items.map(getItemKey), activeKey);
 
   const renderItem = ({ item }: { item: ListItem }): ReactElement => {
     if (!('tunings' in item))
@@ -74,21 +78,24 @@ export function TuningList({
   };
 
   return (
-    <LegendList
-      testID="tuning-list"
-      data={items}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
-      renderItem={renderItem}
-      estimatedItemSize={TUNING_ROW_HEIGHT}
-      recycleItems
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      ListHeaderComponent={<ListHeader query={query} onChangeQuery={setQuery} {...headerProps} />}
-      ListEmptyComponent={<NoResults onClear={() => setQuery('')} />}
-      style={pageStyles.fill}
-      contentContainerStyle={styles.content}
-    />
+    <View style={pageStyles.fill} onLayout={onFrameLayout}>
+      <LegendList
+        {...listProps}
+        testID="tuning-list"
+        data={items}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        renderItem={renderItem}
+        estimatedItemSize={TUNING_ROW_HEIGHT}
+        recycleItems
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListHeaderComponent={<ListHeader query={query} onChangeQuery={setQuery} {...headerProps} />}
+        ListEmptyComponent={<NoResults onClear={() => setQuery('')} />}
+        style={pageStyles.fill}
+        contentContainerStyle={styles.content}
+      />
+    </View>
   );
 }
 
