@@ -97,8 +97,8 @@ const APP_STATES: ScreenState[] = [
 
 export const EDIT_STATES: ScreenState[] = [
   ...APP_STATES,
-  // A plug-in instance starts on the init patch, which has no matrix slot to open.
-  ...APP_STATES.filter(({ name }) => !/source|destination/.test(name)).map((state) => ({
+  // A plug-in instance ignores editSession and starts on the first factory preset.
+  ...APP_STATES.filter(({ name }) => name !== 'edit-new-sound').map((state) => ({
     ...state,
     name: `plugin-${state.name}`,
     path: '/?plugin',

@@ -1,8 +1,15 @@
-import { APP_SIZES, KEYBOARD_SIZES, type ScreenState } from './screenState';
+import type { Page } from '@playwright/test';
+
+import { APP_SIZES, KEYBOARD_SIZES, PLUGIN_SIZES, type ScreenState } from './screenState';
 import { tap } from '../testing/previewDriver';
+import { reportVoiceLimit } from '../testing/voiceLimit';
+
+const reduceVoiceLimit = (page: Page): Promise<void> => reportVoiceLimit(page, 6);
 
 export const SHELL_STATES: ScreenState[] = [
   { name: 'header-menu', isFirstLaunch: true, prepare: (page) => tap(page, 'header-menu') },
+  { name: 'header-live-safe', isFirstLaunch: true, prepare: reduceVoiceLimit },
+  { name: 'plugin-live-safe', path: '/?plugin', sizes: PLUGIN_SIZES, prepare: reduceVoiceLimit },
   {
     name: 'save-sheet',
     sizes: [...APP_SIZES, ...KEYBOARD_SIZES],

@@ -1,6 +1,8 @@
 import { FACTORY_PRESETS } from '@/domain/presets/factoryPresets';
+import { getBuiltInTuning } from '@/domain/tuning/builtInTunings';
 import { SCREEN_SIZES } from '@dev/screens/screenState';
 import { openApp, tap } from '@dev/testing/previewDriver';
+import { reportVoiceLimit } from '@dev/testing/voiceLimit';
 
 import { expect, test } from './fixtures';
 
@@ -45,3 +47,39 @@ test('the library scrolls to the loaded sound, also after a load from another ta
   await tap(page, 'tab-play', 'header-menu', 'next-preset', 'sheet-close', 'tab-library');
   await expect(getRow(presets[0])).toBeInViewport();
 });
+
+test('the tuning list scrolls to the tuning in use', async ({ page }) => {
+  await openAtSize(page, 'small', {
+    editSession: (actions) => actions.setTuning(getBuiltInTuning('bohlen-pierce')),
+  });
+  await tap(page, 'tab-tuning');
+  await expect(page.getByTestId('tuning-row-bohlen-pierce')).toBeInViewport({ ratio: 0.9 });
+});
+
+test("the Live Safe badge does not truncate the sound's name in the smallest plug-in view", async ({
+  page,
+}) => {
+  await openAtSize(page, 'plugin-small', { path: '/?plugin' });
+  await reportVoiceLimit(page, 6);
+  await expect(page.getByTestId('voice-badge')).toHaveText('6/16');
+  expect(await page.getByTestId('sound-name').evaluate((name) => name.scrollWidth - name.clientWidth)).toBe(
+    0,
+  );
+});
+
+for (const [sheetName, testIds, inputId] of [
+  ['a knob on Edit', ['tab-edit', 'knob-osc1Level-value'], 'value-input'],
+  ['the reference pitch', ['tab-tuning', 'reference-pitch'], 'prompt-input'],
+] as const) {
+  test(`text typed for ${sheetName} survives a rotation`, async ({ page }) => {
+    await openAtSize(page, 'phone', {});
+    await tap(page, ...testIds);
+    await page.getByTestId(inputId).fill('43');
+    await page.setViewportSize({
+      width: SCREEN_SIZES.landscape.width,
+      height: SCREEN_SIZES.landscape.height,
+    });
+    await expect(page.getByTestId('redo')).toHaveCount(0);
+    await expect(page.getByTestId(inputId)).toHaveValue('43');
+  });
+}

@@ -3,6 +3,7 @@ import { getBuiltInTuning } from '@/domain/tuning/builtInTunings';
 import { findPartialsHz, measurePitchHz, measureRms } from '@dev/testing/audioAnalysis';
 import { createEqualTuning, createFingers, findKeyPoint } from '@dev/testing/keyboardDriver';
 import { captureAudio, openApp, tap } from '@dev/testing/previewDriver';
+import { reportVoiceLimit } from '@dev/testing/voiceLimit';
 
 import { expect, test } from './fixtures';
 
@@ -174,4 +175,14 @@ test('the mini keyboard plays the active tuning', async ({ page }) => {
   await tap(page, 'tab-tuning');
   await (await createFingers(page, 'mini-keyboard')).press(10);
   await expectSteps(page, [10], 31);
+});
+
+test('acceptance check 9: the voice badge follows the limit that Live Safe reports', async ({ page }) => {
+  await openApp(page);
+  for (const voiceLimit of [14, 12]) {
+    await reportVoiceLimit(page, voiceLimit);
+    await expect(page.getByTestId('voice-badge')).toHaveText(`Live Safe: ${voiceLimit}/16`);
+  }
+  await reportVoiceLimit(page, 16);
+  await expect(page.getByTestId('voice-badge')).toHaveText('0/16');
 });

@@ -11,10 +11,15 @@ import { colors, radius, spacing } from './theme';
 interface VoiceBadgeProps {
   /** For a crowded row: renders nothing unless Live Safe has reduced the limit. */
   isWarningOnly?: boolean;
+  /** For a narrow row: omits the words "Live Safe". */
+  isCompact?: boolean;
 }
 
 /** Shows the voices in use, or the voice limit while Live Safe reduces it. */
-export function VoiceBadge({ isWarningOnly = false }: VoiceBadgeProps): ReactElement | null {
+export function VoiceBadge({
+  isWarningOnly = false,
+  isCompact = false,
+}: VoiceBadgeProps): ReactElement | null {
   const maxVoices = useSession((state) => state.settings.maxVoices);
   const isLiveSafe = useSession((state) => state.settings.qualityMode === 'liveSafe');
   const voiceCount = useTelemetryState<number>((telemetry) => telemetry[TELEMETRY_OFFSETS.voiceCount], 0);
@@ -25,6 +30,7 @@ export function VoiceBadge({ isWarningOnly = false }: VoiceBadgeProps): ReactEle
   const label = isReduced
     ? `Live Safe allows ${voiceLimit} of ${maxVoices} voices`
     : `${voiceCount} of ${maxVoices} voices in use`;
+  const prefix = isReduced && !isCompact ? 'Live Safe: ' : '';
 
   return (
     <View
@@ -35,7 +41,7 @@ export function VoiceBadge({ isWarningOnly = false }: VoiceBadgeProps): ReactEle
       style={[styles.badge, isReduced && styles.reduced]}
     >
       <Text variant="label" color={isReduced ? 'accent' : 'textSecondary'} isNumeric numberOfLines={1}>
-        {isReduced ? `Live Safe: ${voiceLimit}/${maxVoices}` : `${voiceCount}/${maxVoices}`}
+        {`${prefix}${isReduced ? voiceLimit : voiceCount}/${maxVoices}`}
       </Text>
     </View>
   );

@@ -35,7 +35,8 @@ export function TuningButton({ onPress }: { onPress: () => void }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  button: { flexShrink: 1, minWidth: 120 },
+  // In a row with the sound's name, these bounds keep either long name from truncating a short one.
+  button: { flexShrink: 1, minWidth: 152, maxWidth: 240 },
   pill: {
     minHeight: 36,
     flexDirection: 'row',

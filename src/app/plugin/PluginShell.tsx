@@ -39,6 +39,7 @@ export function PluginShell({ activeTab, onNavigate, children }: PluginShellProp
   const tabPosition = getTabPosition(layoutClass);
   const hasUndoAndSave = layoutClass.width >= MIN_WIDTH_FOR_UNDO_AND_SAVE;
   const slotToggle = <SlotToggle isSlim={tabPosition !== 'header'} />;
+  const voiceBadge = layoutClass.isShort && <VoiceBadge isWarningOnly isCompact={!layoutClass.isWide} />;
   const iconTabs = <IconTabs activeTab={activeTab} isRail={tabPosition === 'rail'} onSelect={onNavigate} />;
   const selectTabOption = (value: string): void =>
     onNavigate(TAB_NAMES[TAB_OPTIONS.findIndex((option) => option.value === value)]);
@@ -53,7 +54,7 @@ export function PluginShell({ activeTab, onNavigate, children }: PluginShellProp
             onPress={() => onNavigate('Library', { isPicker: activeTab !== 'Library' })}
           />
           <TuningButton onPress={() => onNavigate('Tuning')} />
-          {layoutClass.isShort && <VoiceBadge isWarningOnly />}
+          {tabPosition !== 'secondRow' && voiceBadge}
           <View style={styles.spacer} />
           {tabPosition === 'header' && (
             <Segmented
@@ -72,6 +73,7 @@ export function PluginShell({ activeTab, onNavigate, children }: PluginShellProp
         {tabPosition === 'secondRow' && (
           <View style={styles.secondRow}>
             {iconTabs}
+            {voiceBadge}
             {slotToggle}
           </View>
         )}
@@ -95,6 +97,7 @@ const styles = StyleSheet.create({
   },
   secondRow: {
     flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'space-between',
     paddingLeft: spacing.xs,
     paddingRight: spacing.lg,

@@ -38,7 +38,7 @@ export function Header({ menuItems, onPressName, onPressTuning }: HeaderProps): 
       <View style={[styles.header, styles.row, !isShort && styles.spacious]}>
         {name}
         {tuning}
-        {isShort && <VoiceBadge isWarningOnly={!hasAllButtons} />}
+        {isShort && <VoiceBadge isWarningOnly={!hasAllButtons} isCompact={!hasAllButtons} />}
         {spacer}
         {hasAllButtons && <AdjacentPresetButton offset={-1} />}
         {hasAllButtons && <AdjacentPresetButton offset={1} />}

@@ -9,8 +9,11 @@ import { Icon, type IconGlyph } from './Icon';
 import { Text } from './Text';
 import { useSize } from './useSize';
 
-const PICTURE_SIZE = 132;
-const MIN_HEIGHT_FOR_PICTURE = 300;
+const MIN_PICTURE_SIZE = 72;
+const MAX_PICTURE_SIZE = 132;
+/** The height of the title, a message of two lines, the action and their gaps. */
+const TEXT_HEIGHT = 168;
+const ICON_SIZE_RATIO = 0.3;
 const PICTURE_TUNING = findBuiltInTuning('19-edo')!;
 
 interface EmptyStateProps {
@@ -25,6 +28,7 @@ interface EmptyStateProps {
 /** Fills the space of a list that has no rows. */
 export function EmptyState({ icon, title, message, testID, children }: EmptyStateProps): ReactElement {
   const [{ height }, handleLayout] = useSize();
+  const pictureSize = Math.min(height - TEXT_HEIGHT, MAX_PICTURE_SIZE);
   return (
     <ScrollView
       testID={testID}
@@ -33,11 +37,11 @@ export function EmptyState({ icon, title, message, testID, children }: EmptyStat
       contentContainerStyle={styles.content}
       onLayout={handleLayout}
     >
-      {height >= MIN_HEIGHT_FOR_PICTURE && (
+      {pictureSize >= MIN_PICTURE_SIZE && (
         <View aria-hidden style={styles.picture}>
-          <PitchWheel tuning={PICTURE_TUNING} size={PICTURE_SIZE} />
+          <PitchWheel tuning={PICTURE_TUNING} size={pictureSize} />
           <View style={[StyleSheet.absoluteFill, styles.icon]}>
-            <Icon glyph={icon} size={40} color="textSecondary" />
+            <Icon glyph={icon} size={ICON_SIZE_RATIO * pictureSize} color="textSecondary" />
           </View>
         </View>
       )}

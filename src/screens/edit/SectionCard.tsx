@@ -102,5 +102,13 @@ const styles = StyleSheet.create({
   title: { flexGrow: 1 },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
   graph: { flexGrow: 1, borderRadius: radius.button, backgroundColor: colors.background },
-  caption: { position: 'absolute', top: 6, right: 10, pointerEvents: 'none' },
+  caption: {
+    position: 'absolute',
+    top: 6,
+    right: 6,
+    paddingHorizontal: spacing.xs,
+    borderRadius: spacing.xs,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
 });

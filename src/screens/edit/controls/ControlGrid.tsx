@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   regularGrid: { justifyContent: 'center', rowGap: spacing.sm, marginTop: -spacing.xs },
   compactGrid: { marginHorizontal: -COMPACT_OVERHANG },
-  compactToggleCell: { flexDirection: 'row', gap: spacing.xs, paddingLeft: spacing.xs },
+  compactToggleCell: { flexDirection: 'row', gap: 6, paddingLeft: 2 },
   centered: { alignItems: 'center' },
   toggle: { height: DIAL_HEIGHT_IN_COLUMN, justifyContent: 'flex-end' },
 });

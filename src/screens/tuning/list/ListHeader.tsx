@@ -87,7 +87,9 @@ function OptionsButton(): ReactElement {
       />
       {isOpen && (
         <Sheet title="Tuning options" onClose={() => setIsOpen(false)}>
-          <ReferencePitchCard />
+          <View style={styles.sheetCard}>
+            <ReferencePitchCard />
+          </View>
           <KeepTuningToggle style={styles.keepTuningRow} />
         </Sheet>
       )}
@@ -157,6 +159,8 @@ const styles = StyleSheet.create({
   buttons: { flexWrap: 'wrap' },
   button: { flexGrow: 1, paddingHorizontal: spacing.sm },
   keepTuning: { paddingLeft: spacing.xs },
-  keepTuningRow: { justifyContent: 'space-between', paddingLeft: spacing.md, paddingRight: spacing.sm },
+  // The card has the sheet's color, so its padding would read as an indent.
+  sheetCard: { marginLeft: -spacing.md, marginRight: -spacing.sm },
+  keepTuningRow: { justifyContent: 'space-between' },
   unlisted: { paddingVertical: 0 },
 });
