@@ -7,7 +7,7 @@ export type WavetableFamily = (typeof WAVETABLE_FAMILIES)[number];
 export const WAVETABLE_FRAME_COUNT = 8;
 export const WAVETABLE_HARMONIC_COUNT = 256;
 
-/** Slightly below the RMS of a sawtooth that peaks at 1. The engine needs every peak to stay below 2. */
+/** Slightly below the RMS of a sawtooth that peaks at 1. */
 const FRAME_RMS = 0.55;
 
 /** Returns the signed amplitude of sin(harmonic × phase), before normalization. */
