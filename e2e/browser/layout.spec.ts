@@ -12,6 +12,12 @@ async function openAtSize(page, sizeName, setup) {
   await openApp(page, setup);
 }
 
+async function rotateToLandscape(page) {
+  const { width, height } = SCREEN_SIZES.landscape;
+  await page.setViewportSize({ width, height });
+  await expect(page.getByTestId('redo')).toHaveCount(0); // The landscape header has no Redo.
+}
+
 test('the keyboard does not overflow the plug-in view', async ({ page }) => {
   await openAtSize(page, 'plugin-strip', { path: '/?plugin' });
   await page.getByTestId('keyboard-key-0').waitFor();
@@ -75,11 +81,15 @@ for (const [sheetName, testIds, inputId] of [
     await openAtSize(page, 'phone', {});
     await tap(page, ...testIds);
     await page.getByTestId(inputId).fill('43');
-    await page.setViewportSize({
-      width: SCREEN_SIZES.landscape.width,
-      height: SCREEN_SIZES.landscape.height,
-    });
-    await expect(page.getByTestId('redo')).toHaveCount(0);
+    await rotateToLandscape(page);
     await expect(page.getByTestId(inputId)).toHaveValue('43');
   });
 }
+
+test('Edit stays on its section through a rotation', async ({ page }) => {
+  await openAtSize(page, 'phone', {});
+  await tap(page, 'tab-edit', 'chip-env');
+  await expect(page.getByTestId('knob-env1AttackSeconds')).toBeInViewport();
+  await rotateToLandscape(page);
+  await expect(page.getByTestId('knob-env1AttackSeconds')).toBeInViewport();
+});

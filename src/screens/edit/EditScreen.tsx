@@ -1,5 +1,5 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
-import { useEffect, useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayoutClass } from '@/components/common/LayoutRoot';
@@ -7,7 +7,7 @@ import { useSize } from '@/components/common/useSize';
 import { ControlScrollView } from '@/components/knob/ControlScrollView';
 
 import { useScreenNavigation, type EditTarget, type TabParams } from '../navigation';
-import { computeCardLayout, getChips, type CardLayout } from './cardLayout';
+import { computeCardLayout, getChips, type CardLayout, type ChipLabel } from './cardLayout';
 import { CardRow } from './CardRow';
 import { HighlightContext } from './Highlight';
 import { CardSizeContext } from './SectionCard';
@@ -17,6 +17,8 @@ import { useCardScrolling } from './useCardScrolling';
 interface CardPageProps {
   layout: CardLayout;
   target: EditTarget | undefined;
+  initialChip: ChipLabel;
+  onChangeChip: (chip: ChipLabel) => void;
   onBack: () => void;
 }
 
@@ -32,6 +34,8 @@ function CardPage({
     hasChipColumn,
   },
   target,
+  initialChip,
+  onChangeChip,
   onBack,
 }: CardPageProps): ReactElement {
   const {
@@ -44,7 +48,8 @@ function CardPage({
     contentRef,
     outlineRef,
     scrollViewProps,
-  } = useCardScrolling(rows, viewportHeight, target);
+  } = useCardScrolling(rows, viewportHeight, initialChip, target);
+  useEffect(() => onChangeChip(selectedChip), [onChangeChip, selectedChip]);
   const cardSize = useMemo(
     () => ({ cardWidth, minGraphHeight, maxGraphHeight, isCompact }),
     [cardWidth, minGraphHeight, maxGraphHeight, isCompact],
@@ -92,6 +97,8 @@ export function EditScreen(): ReactElement {
   const { isShort } = useLayoutClass();
   const [size, handleLayout] = useSize();
   const layout = computeCardLayout(size, isShort);
+  // A rotation remounts the page, which then returns to this section.
+  const [lastChip, setLastChip] = useState<ChipLabel>('Osc');
 
   // The outline and the way back last until the user leaves the screen.
   useEffect(() => {
@@ -102,9 +109,11 @@ export function EditScreen(): ReactElement {
     <View testID="edit-screen" style={styles.fill} onLayout={handleLayout}>
       {size.width > 0 && (
         <CardPage
-          key={layout.rows.length}
+          key={`${layout.rows.length}-${layout.hasChipColumn}`}
           layout={layout}
           target={target}
+          initialChip={lastChip}
+          onChangeChip={setLastChip}
           onBack={() => navigation.navigate('Anatomy')}
         />
       )}

@@ -20,6 +20,7 @@ const INITIAL_ROW_COUNT = 2;
 
 interface ScrollRequest {
   cardId: CardId;
+  isAnimated?: boolean;
   /** Set for "Go to control", which also brings the outlined control into view. */
   target?: EditTarget;
 }
@@ -37,10 +38,15 @@ export interface CardScrolling {
   scrollViewProps: ScrollViewProps;
 }
 
-/** Keeps the chips and the scroll position in step, and scrolls to `target`. */
+function findChipCard(rows: readonly CardId[][], chip: ChipLabel): CardId {
+  return rows.flat().find((cardId) => CHIP_BY_CARD[cardId] === chip) ?? rows[0][0];
+}
+
+/** Keeps the chips and the scroll position in step. Starts at `initialChip`, and scrolls to `target`. */
 export function useCardScrolling(
   rows: readonly CardId[][],
   viewportHeight: number,
+  initialChip: ChipLabel,
   target: EditTarget | undefined,
 ): CardScrolling {
   const scrollViewRef = useRef<ScrollView>(null);
@@ -52,8 +58,10 @@ export function useCardScrolling(
 
   const [rowHeights, setRowHeights] = useState<Partial<Record<number, number>>>({});
   const [loadedRowCount, setLoadedRowCount] = useState(INITIAL_ROW_COUNT);
-  const [selectedChip, setSelectedChip] = useState<ChipLabel>(CHIP_BY_CARD[rows[0][0]]);
-  const [request, setRequest] = useState<ScrollRequest | null>(null);
+  const [selectedChip, setSelectedChip] = useState(initialChip);
+  const [request, setRequest] = useState<ScrollRequest | null>(
+    initialChip === CHIP_BY_CARD[rows[0][0]] ? null : { cardId: findChipCard(rows, initialChip) },
+  );
   const [appliedTarget, setAppliedTarget] = useState<EditTarget>();
 
   const findCardRow = (cardId: CardId): number => rows.findIndex((row) => row.includes(cardId));
@@ -88,7 +96,7 @@ export function useCardScrolling(
     if (request === null || !isReachable) return;
     const scrollTo = (y: number): void => {
       destinationY.current = y;
-      scrollViewRef.current?.scrollTo({ y, animated: !isReducedMotion && request.target === undefined });
+      scrollViewRef.current?.scrollTo({ y, animated: !isReducedMotion && request.isAnimated === true });
     };
     scrollTo(requestedY);
     if (request.target && contentRef.current) {
@@ -114,8 +122,7 @@ export function useCardScrolling(
   return {
     mountedRowCount: loadedRowCount,
     selectedChip,
-    selectChip: (chip) =>
-      requestScroll({ cardId: rows.flat().find((cardId) => CHIP_BY_CARD[cardId] === chip) ?? rows[0][0] }),
+    selectChip: (chip) => requestScroll({ cardId: findChipCard(rows, chip), isAnimated: true }),
     setRowHeight: (rowIndex, height) =>
       setRowHeights((previous) =>
         height === 0 || previous[rowIndex] === height ? previous : { ...previous, [rowIndex]: height },
