@@ -89,9 +89,9 @@ export function MenuRow({
 }
 
 const styles = StyleSheet.create({
-  items: { flexDirection: 'row', flexWrap: 'wrap' },
+  items: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   fullWidth: { width: '100%' },
-  halfWidth: { width: '50%' },
+  halfWidth: { width: '48%' },
   row: {
     minHeight: 48,
     flexDirection: 'row',

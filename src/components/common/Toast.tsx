@@ -22,7 +22,8 @@ import { Text } from './Text';
 const CONFIRMATION_DURATION_MS = 2500;
 const READING_DURATION_MS = 6000;
 /** The height of the tab bar and the mini keyboard, which a toast leaves uncovered. */
-const BOTTOM_CLEARANCE = 150;
+const PHONE_CLEARANCE = 150;
+const TABLET_CLEARANCE = 208;
 
 export interface ToastRequest {
   message: string;
@@ -72,7 +73,8 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
     [],
   );
   const insets = useSafeAreaInsets();
-  const { isShort } = useLayoutClass();
+  const { isShort, isTablet } = useLayoutClass();
+  const clearance = isTablet ? TABLET_CLEARANCE : PHONE_CLEARANCE;
 
   useEffect(() => {
     if (toast === null) return;
@@ -94,7 +96,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
           key={toast.key}
           config={TOAST_CONFIG}
           position="bottom"
-          bottomOffset={insets.bottom + (isShort ? spacing.sm : BOTTOM_CLEARANCE)}
+          bottomOffset={insets.bottom + (isShort ? spacing.sm : clearance)}
         />
       )}
     </ToastContext>

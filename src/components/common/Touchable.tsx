@@ -31,7 +31,7 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={disabled}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed, disabled && styles.disabled, style]}
       {...props}
     />
   );

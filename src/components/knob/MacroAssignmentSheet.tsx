@@ -16,6 +16,7 @@ import { selectPatch } from '@/session/sessionState';
 import { useParameter, useSession, useSessionActions } from '@/session/useSession';
 
 import { Button } from '../common/Button';
+import { useLayoutClass } from '../common/LayoutRoot';
 import { SettingRow } from '../common/SettingRow';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
@@ -34,14 +35,17 @@ interface MacroAssignmentSheetProps {
 
 /** Adds parameter `id` to macros or removes it, and sets the range of each. Changes sound at once. */
 export function MacroAssignmentSheet({ id, onClose }: MacroAssignmentSheetProps): ReactElement {
+  const { isShort } = useLayoutClass();
+  const doneButton = (
+    <Button label="Done" variant="primary" testID="sheet-confirm" style={styles.done} onPress={onClose} />
+  );
   return (
     <Sheet
       title={PARAMETER_BY_ID[id].name}
       testID="macro-sheet"
       onClose={onClose}
-      footer={
-        <Button label="Done" variant="primary" testID="sheet-confirm" style={styles.done} onPress={onClose} />
-      }
+      // A short view needs the height for the sliders, and Close does the same.
+      footer={isShort ? undefined : doneButton}
     >
       <Text variant="secondary" color="textSecondary">
         Choose which macros move it, and how far.

@@ -9,6 +9,8 @@ import { Button } from '../common/Button';
 import { MenuSheet, type MenuItem } from '../common/MenuSheet';
 import type { ColorName } from '../theme';
 
+const MAX_COLUMN_OPTION_COUNT = 8;
+
 interface ParameterSheetProps {
   id: ParameterId;
   color?: ColorName;
@@ -33,6 +35,7 @@ export function ParameterSheet({ id, color, onAssignMacro, onClose }: ParameterS
       <MenuSheet
         title={control.name}
         items={createOptionItems(control)}
+        hasTwoColumns={control.range.options.length > MAX_COLUMN_OPTION_COUNT}
         testID="option-sheet"
         onClose={onClose}
       />

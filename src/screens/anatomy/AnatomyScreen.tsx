@@ -69,7 +69,8 @@ export function AnatomyScreen(): ReactElement {
   const controlCards = rankedCards.filter((card) => card.isPerformanceControl);
   const renderCard = (card: AnatomyCard): ReactElement => (
     <Animated.View
-      key={card.ruleId}
+      // A new key keeps REORDERING from sliding the cards across each other when the columns change.
+      key={`${card.ruleId}-${columnCount}`}
       ref={(view: View | null) => void cardViews.current.set(card.ruleId, view)}
       layout={REORDERING}
       style={{ width: cardWidth }}

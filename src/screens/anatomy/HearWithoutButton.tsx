@@ -49,7 +49,7 @@ export function HearWithoutButton({ input, card, phase, hearWithout }: HearWitho
           icon={phase === 'without' ? EarOff : Ear}
           variant={phase ? 'primary' : 'secondary'}
           testID={`hear-without-${card.ruleId}`}
-          style={styles.button}
+          style={[styles.button, phase !== undefined && styles.active]}
           delayLongPress={HOLD_DELAY_MS}
           onLongPress={suppressPress}
           onPress={() => (phase ? hearWithout.cancel() : hearWithout.start(input, card, 'timed'))}
@@ -61,4 +61,6 @@ export function HearWithoutButton({ input, card, phase, hearWithout }: HearWitho
 
 const styles = StyleSheet.create({
   button: { minWidth: MIN_WIDTH, justifyContent: 'flex-start', paddingHorizontal: spacing.md },
+  // The label is read during a hold, so it does not dim as a pressed button does.
+  active: { opacity: 1 },
 });

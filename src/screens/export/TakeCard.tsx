@@ -19,7 +19,7 @@ const TABLET_TIMELINE_HEIGHT = 200;
 
 /** The selected take. */
 export function TakeCard({ take, lengthSeconds }: { take: Take; lengthSeconds: number }): ReactElement {
-  const { isTablet } = useLayoutClass();
+  const { isTablet, isWide } = useLayoutClass();
   const { isPlaying, togglePlayback } = useTakePlayback(take.id);
   const { soundName, tuningName } = take.summary;
   return (
@@ -39,7 +39,7 @@ export function TakeCard({ take, lengthSeconds }: { take: Take; lengthSeconds: n
             {take.name}
           </Text>
           <Text variant="secondary" color="textSecondary" numberOfLines={2} testID="take-details">
-            {`${describeTake(take)} · ${soundName} · ${tuningName}`}
+            {`${describeTake(take)}${isWide ? ' · ' : '\n'}${soundName} · ${tuningName}`}
           </Text>
         </View>
         {/* The key closes an open sheet, which would otherwise act on a take that has just been stored. */}

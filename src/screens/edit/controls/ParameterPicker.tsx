@@ -3,6 +3,7 @@ import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
+import { useLayoutClass } from '@/components/common/LayoutRoot';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
@@ -15,6 +16,7 @@ import type { ParameterId } from '@/domain/patch/parameters';
 import { Highlight } from '../Highlight';
 
 const PREVIEW_SIZE = { width: 76, height: 44 };
+const MIN_WIDTH_FOR_FOUR_COLUMNS = 480;
 
 interface ParameterPickerProps {
   id: ParameterId;
@@ -37,6 +39,9 @@ export function ParameterPicker({
 }: ParameterPickerProps): ReactElement {
   const { name, range, value, onChange } = useParameterControl(id);
   const [isOpen, setIsOpen] = useState(false);
+  const { width } = useLayoutClass();
+  // Four columns save a row only where there are more than six options.
+  const columnCount = width >= MIN_WIDTH_FOR_FOUR_COLUMNS && range.options.length > 6 ? 4 : 3;
   const valueText = valuePrefix + formatValue(range, value);
   const selectOption = (optionValue: number): void => {
     onChange(optionValue);
@@ -74,7 +79,7 @@ export function ParameterPicker({
                     label={option.label}
                     aria-checked={isSelected}
                     testID={`option-${option.id}`}
-                    style={styles.option}
+                    style={[styles.option, columnCount === 4 && styles.narrowOption]}
                     onPress={() => selectOption(optionValue)}
                   >
                     <View style={[styles.tile, isSelected && { borderColor: colors[color] }]}>
@@ -111,6 +116,7 @@ const styles = StyleSheet.create({
   options: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.xs },
   heading: { width: '100%', padding: spacing.xs, paddingTop: spacing.sm },
   option: { width: '33.3%', padding: spacing.xs },
+  narrowOption: { width: '25%' },
   tile: {
     alignItems: 'center',
     gap: spacing.xs,
