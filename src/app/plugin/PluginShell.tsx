@@ -39,7 +39,7 @@ export function PluginShell({ activeTab, onNavigate, children }: PluginShellProp
   const tabPosition = getTabPosition(layoutClass);
   const hasUndoAndSave = layoutClass.width >= MIN_WIDTH_FOR_UNDO_AND_SAVE;
   const slotToggle = <SlotToggle isSlim={tabPosition !== 'header'} />;
-  const voiceBadge = layoutClass.isShort && <VoiceBadge isWarningOnly isCompact={!layoutClass.isWide} />;
+  const voiceBadge = layoutClass.isShort && <VoiceBadge isWarningOnly isCompact />;
   const iconTabs = <IconTabs activeTab={activeTab} isRail={tabPosition === 'rail'} onSelect={onNavigate} />;
   const selectTabOption = (value: string): void =>
     onNavigate(TAB_NAMES[TAB_OPTIONS.findIndex((option) => option.value === value)]);

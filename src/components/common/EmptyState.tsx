@@ -12,7 +12,7 @@ import { useSize } from './useSize';
 const MIN_PICTURE_SIZE = 72;
 const MAX_PICTURE_SIZE = 132;
 /** The height of the title, a message of two lines, the action and their gaps. */
-const TEXT_HEIGHT = 168;
+const TEXT_HEIGHT = 188;
 const ICON_SIZE_RATIO = 0.3;
 const PICTURE_TUNING = findBuiltInTuning('19-edo')!;
 

@@ -45,7 +45,7 @@ export function MenuSheet({
       <View style={styles.items}>
         {items.map((item) => (
           <View key={item.id} style={hasTwoColumns ? styles.halfWidth : styles.fullWidth}>
-            <MenuRow {...item} onPress={() => handlePress(item)} />
+            <MenuRow {...item} isInColumn={hasTwoColumns} onPress={() => handlePress(item)} />
           </View>
         ))}
       </View>
@@ -61,8 +61,9 @@ export function MenuRow({
   isSelected,
   isDestructive,
   isDisabled,
+  isInColumn = false,
   onPress,
-}: MenuItem): ReactElement {
+}: MenuItem & { isInColumn?: boolean }): ReactElement {
   const labelColor = isSelected ? 'accent' : 'text';
   return (
     <Touchable
@@ -75,7 +76,7 @@ export function MenuRow({
       onPress={onPress}
     >
       {icon && <Icon glyph={icon} color={isDestructive ? 'danger' : 'textSecondary'} />}
-      <View style={styles.text}>
+      <View style={isInColumn ? styles.columnText : styles.text}>
         <Text color={isDestructive ? 'danger' : labelColor}>{label}</Text>
         {description !== undefined && (
           <Text variant="secondary" color="textSecondary">
@@ -89,15 +90,18 @@ export function MenuRow({
 }
 
 const styles = StyleSheet.create({
-  items: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  items: { flexDirection: 'row', flexWrap: 'wrap' },
   fullWidth: { width: '100%' },
-  halfWidth: { width: '48%' },
+  halfWidth: { width: '50%' },
   row: {
     minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'flex-start',
     gap: spacing.md,
     paddingVertical: spacing.xs,
   },
   text: { flex: 1 },
+  // The check mark follows the label, since at the row's end it would seem to belong to the next column.
+  columnText: { flexShrink: 1 },
 });

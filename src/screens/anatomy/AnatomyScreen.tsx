@@ -69,8 +69,8 @@ export function AnatomyScreen(): ReactElement {
   const controlCards = rankedCards.filter((card) => card.isPerformanceControl);
   const renderCard = (card: AnatomyCard): ReactElement => (
     <Animated.View
-      // A new key keeps REORDERING from sliding the cards across each other when the columns change.
-      key={`${card.ruleId}-${columnCount}`}
+      // A new key keeps REORDERING from sliding the cards across each other during a rotation.
+      key={`${card.ruleId}-${cardWidth}`}
       ref={(view: View | null) => void cardViews.current.set(card.ruleId, view)}
       layout={REORDERING}
       style={{ width: cardWidth }}

@@ -109,7 +109,7 @@ export function EditScreen(): ReactElement {
     <View testID="edit-screen" style={styles.fill} onLayout={handleLayout}>
       {size.width > 0 && (
         <CardPage
-          key={`${layout.rows.length}-${layout.hasChipColumn}`}
+          key={`${layout.rows.length}-${layout.hasChipColumn}-${isShort}`}
           layout={layout}
           target={target}
           initialChip={lastChip}
