@@ -5,8 +5,11 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
 
+import { MessageType } from '@/domain/engine/protocol';
+import { decodeScript } from '@/domain/engine/script';
 import { FACTORY_PRESETS } from '@/domain/presets/factoryPresets';
 import { findPreset, insertPreset, listPresetIds, setFavorite } from '@/storage/presets';
+import { listTakes, readTakeScript } from '@/storage/takes';
 import { listUserTunings } from '@/storage/tunings';
 import { createMemoryDatabase } from '@dev/testing/memoryDatabase';
 import { createUserPreset, USER_TUNING } from '@dev/testing/testPresets';
@@ -122,6 +125,13 @@ describe('a version 1 database', () => {
 
   test('opens with its tunings', async () => {
     expect((await openFixture()).read(listUserTunings)).toMatchObject([USER_TUNING]);
+  });
+
+  test('opens with its takes', async () => {
+    const script = (await openFixture()).read((database) =>
+      readTakeScript(database, listTakes(database)[0].id),
+    );
+    expect(decodeScript(script)).toContainEqual({ timeSeconds: 1, message: [MessageType.noteOff, 0, 0, 0] });
   });
 
   test('opens with its session', async () => {

@@ -21,6 +21,13 @@ CREATE TABLE `properties` (
 	`value` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `take_batches` (
+	`take_id` text NOT NULL,
+	`batch_index` integer NOT NULL,
+	`script` text NOT NULL,
+	PRIMARY KEY(`take_id`, `batch_index`)
+);
+--> statement-breakpoint
 CREATE TABLE `takes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
