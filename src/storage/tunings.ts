@@ -1,7 +1,7 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 
 import { restoreTuning, toTuningSource } from '@/domain/presets/storedTuning';
-import type { Tuning, TuningSource } from '@/domain/tuning/tuning';
+import { isSameVersion, type Tuning, type TuningSource } from '@/domain/tuning/tuning';
 import type { Database } from '@/services/services';
 
 import { renamePresetTunings } from './presets';
@@ -27,10 +27,7 @@ export function createUserTuningsQuery(): (database: Database) => Tuning[] {
   return (database) => {
     const userTunings = selectSources(database, isUserTuning).flatMap((source) => {
       const cached = tuningsById.get(source.id);
-      const isCurrent =
-        cached?.name === source.name &&
-        cached.sclText === source.sclText &&
-        cached.kbmText === source.kbmText;
+      const isCurrent = cached?.name === source.name && isSameVersion(cached, source);
       return isCurrent ? cached : (restoreTuning(source) ?? []);
     });
     tuningsById = new Map(userTunings.map((tuning) => [tuning.id, tuning]));
