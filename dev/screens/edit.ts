@@ -4,7 +4,7 @@ import { createPatch } from '@/domain/patch/patch';
 import { CHIP_BY_CARD } from '@/screens/edit/cardLayout';
 import type { SessionActions } from '@/session/sessionStore';
 
-import { APP_SIZES, PLUGIN_SIZES, type ScreenState } from './screenState';
+import { PLUGIN_SIZES, type ScreenState } from './screenState';
 import { tap } from '../testing/previewDriver';
 
 const BUSY_PATCH = createPatch({
@@ -82,13 +82,10 @@ const APP_STATES: ScreenState[] = [
   defineState('sheet-arp-order', ['picker-arpMode']),
   defineState('sheet-division', ['knob-lfo1Division-value']),
   defineState('sheet-value', ['knob-filterCutoffHz-value']),
-  {
-    ...defineState('sheet-value-error', ['knob-filterCutoffHz-value'], async (page) => {
-      await page.getByTestId('value-input').fill('30k');
-      await tap(page, 'sheet-confirm');
-    }),
-    sizes: [...APP_SIZES, 'small-keyboard'],
-  },
+  defineState('sheet-value-error', ['knob-filterCutoffHz-value'], async (page) => {
+    await page.getByTestId('value-input').fill('30k');
+    await tap(page, 'sheet-confirm');
+  }),
   defineState('sheet-macro', ['knob-filterCutoffHz-value', 'assign-macro']),
   defineState('sheet-macro-name', ['macro-rename']),
   defineState('sheet-source', ['slot-0-source']),

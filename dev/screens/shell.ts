@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { APP_SIZES, KEYBOARD_SIZES, PLUGIN_SIZES, type ScreenState } from './screenState';
+import { PLUGIN_SIZES, type ScreenState } from './screenState';
 import { tap } from '../testing/previewDriver';
 import { reportVoiceLimit } from '../testing/voiceLimit';
 
@@ -12,7 +12,6 @@ export const SHELL_STATES: ScreenState[] = [
   { name: 'plugin-live-safe', path: '/?plugin', sizes: PLUGIN_SIZES, prepare: reduceVoiceLimit },
   {
     name: 'save-sheet',
-    sizes: [...APP_SIZES, ...KEYBOARD_SIZES],
     isFirstLaunch: true,
     prepare: (page) => tap(page, 'save'),
   },

@@ -1,20 +1,19 @@
 import { FACTORY_PRESETS } from '@/domain/presets/factoryPresets';
 import { getBuiltInTuning } from '@/domain/tuning/builtInTunings';
-import { SCREEN_SIZES } from '@dev/screens/screenState';
+import { SCREEN_SIZES, setScreenSize } from '@dev/screens/screenState';
+import { showSoftwareKeyboard } from '@dev/testing/deviceSimulation';
 import { openApp, tap } from '@dev/testing/previewDriver';
 import { reportVoiceLimit } from '@dev/testing/voiceLimit';
 
 import { expect, test } from './fixtures';
 
 async function openAtSize(page, sizeName, setup) {
-  const { width, height } = SCREEN_SIZES[sizeName];
-  await page.setViewportSize({ width, height });
+  await setScreenSize(page, sizeName);
   await openApp(page, setup);
 }
 
 async function rotateToLandscape(page) {
-  const { width, height } = SCREEN_SIZES.landscape;
-  await page.setViewportSize({ width, height });
+  await setScreenSize(page, 'landscape');
   await expect(page.getByTestId('redo')).toHaveCount(0); // The landscape header has no Redo.
 }
 
@@ -37,10 +36,12 @@ test('the smallest plug-in view filters the library from a menu', async ({ page 
 });
 
 test('a name and its error stay in view above the software keyboard in landscape', async ({ page }) => {
-  await openAtSize(page, 'landscape-keyboard', {});
+  await openAtSize(page, 'landscape', {});
   await tap(page, 'save');
   await page.getByTestId('prompt-input').fill('');
   await tap(page, 'sheet-confirm');
+  await page.getByTestId('prompt-input').focus();
+  await showSoftwareKeyboard(page, SCREEN_SIZES.landscape.keyboardHeight);
   await expect(page.getByTestId('prompt-input-note')).toBeInViewport({ ratio: 0.9 });
 });
 
