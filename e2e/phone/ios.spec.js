@@ -93,6 +93,13 @@ describe('the app', () => {
     });
   });
 
+  test('adopts the scene life cycle, without which a build with the iOS 27 SDK cannot launch', () => {
+    const { UISceneConfigurations } = readPlist(APP, 'INFOPLIST_FILE').UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
+  });
+
   test('supports all four orientations', () => {
     expect(readPlist(APP, 'INFOPLIST_FILE').UISupportedInterfaceOrientations).toHaveLength(4);
   });

@@ -13,7 +13,7 @@ const BUILD_TOOL_PATTERNS = [
   /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)$/,
   /^@types\//,
   /^babel-/,
-  /^expo-(dev-client|modules-autolinking)$/,
+  /^expo-(build-properties|dev-client|modules-autolinking)$/,
   /^(commander|convert-source-map|metro-source-map|react-devtools-core|tinyglobby|ws|xml2js|yargs)$/,
 ];
 
