@@ -1,6 +1,6 @@
 import { DEFAULT_ENGINE_SETTINGS, type EngineSettings } from '@/domain/engine/messages';
 import type { KnownMidiDevice } from '@/domain/midi/midiDevices';
-import { createPatch, type Patch } from '@/domain/patch/patch';
+import { createPatch, type ParameterValues, type Patch } from '@/domain/patch/patch';
 import type { Preset } from '@/domain/presets/preset';
 import type { SoundNames } from '@/domain/take/takeDraft';
 import { DEFAULT_TUNING } from '@/domain/tuning/builtInTunings';
@@ -25,6 +25,17 @@ export interface Snapshot {
   activeSlot: SlotId;
   tuning: Tuning;
   referencePitchHz: number;
+}
+
+/** Values that the host set, keyed by the slot and the preset id of the sound that it changed. */
+export type HostChanges = Partial<Record<string, Partial<ParameterValues>>>;
+
+export interface HistoryStep extends Snapshot {
+  /**
+   * Not yet applied to this step or to those below it in its stack. They are applied and passed down when
+   * the step is restored, so that automation updates one step and not all of them.
+   */
+  hostChanges: HostChanges;
 }
 
 export interface KeyboardPreferences {
@@ -52,8 +63,8 @@ export interface SessionState extends Snapshot, Preferences {
   patchOrigin: 'edit' | 'load';
   /** `changed`: the current gesture already has its undo step. */
   gesture: 'none' | 'started' | 'changed';
-  undoStack: Snapshot[];
-  redoStack: Snapshot[];
+  undoStack: HistoryStep[];
+  redoStack: HistoryStep[];
 }
 
 export const DEFAULT_PREFERENCES: Preferences = {

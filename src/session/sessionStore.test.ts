@@ -95,6 +95,52 @@ describe('undo', () => {
   });
 });
 
+describe('a host value', () => {
+  const editResonance = (...values) =>
+    values.forEach((value) => actions.setParameter('filterResonance', value));
+
+  test('outlasts several undo steps', () => {
+    editResonance(0.1, 0.2, 0.3);
+    actions.applyHostValues({ filterCutoffHz: 500 });
+    for (let index = 0; index < 3; index++) actions.undo();
+    expect(selectPatch(getState()).params).toMatchObject({ filterResonance: 0, filterCutoffHz: 500 });
+  });
+
+  test('replaces an older one in earlier steps', () => {
+    editResonance(0.1);
+    actions.applyHostValues({ filterCutoffHz: 500 });
+    editResonance(0.2);
+    actions.applyHostValues({ filterCutoffHz: 700 });
+    actions.undo();
+    actions.undo();
+    expect(getCutoffHz()).toBe(700);
+  });
+
+  test('does not replace a later edit that undo restores', () => {
+    editResonance(0.1);
+    actions.applyHostValues({ filterCutoffHz: 500 });
+    actions.setParameter('filterCutoffHz', 900);
+    editResonance(0.2);
+    actions.undo();
+    expect(getCutoffHz()).toBe(900);
+  });
+
+  test('leaves the other slot unchanged after undo', () => {
+    editResonance(0.1);
+    actions.applyHostValues({ filterCutoffHz: 500 });
+    actions.undo();
+    actions.selectSlot('B');
+    expect(getCutoffHz()).toBe(20000);
+  });
+
+  test('copies no earlier undo step', () => {
+    editResonance(0.1, 0.2);
+    const [firstStep] = getState().undoStack;
+    actions.applyHostValues({ filterCutoffHz: 500 });
+    expect(getState().undoStack[0]).toBe(firstStep);
+  });
+});
+
 describe('A/B', () => {
   test('each slot keeps its own patch', () => {
     actions.setParameter('filterCutoffHz', 500);

@@ -9,7 +9,7 @@ import { restoreTuning } from '@/domain/presets/storedTuning';
 import { clampReferencePitchHz } from '@/domain/tuning/pitch';
 import { isSameVersion, type Tuning } from '@/domain/tuning/tuning';
 
-import { updateAllSnapshots } from './history';
+import { recordHostValues, updateAllSnapshots } from './history';
 import {
   createSoundFromPreset,
   selectPatch,
@@ -45,21 +45,13 @@ export function setParameters(state: SessionState, values: Partial<ParameterValu
   return editPatch(state, assignValues);
 }
 
-/** Also writes `values` to the undo and redo steps that have the same sound in the active slot. */
+/** As setParameters, and undo and redo of edits to this sound keep `values`. */
 export function applyHostValues(state: SessionState, values: Partial<ParameterValues>): SessionState {
   const nextState = setParameters(state, values);
   if (nextState === state) return state;
-  const { activeSlot } = state;
-  const { presetId, patch } = selectSound(nextState);
+  const { params } = selectPatch(nextState);
   const ids = Object.keys(values) as ParameterId[];
-  const constrainedValues = Object.fromEntries(ids.map((id) => [id, patch.params[id]]));
-  return updateAllSnapshots(nextState, (snapshot) => {
-    const sound = snapshot.slots[activeSlot];
-    if (sound.presetId !== presetId) return snapshot;
-    const params = { ...sound.patch.params, ...constrainedValues };
-    const updatedSound = { ...sound, patch: { ...sound.patch, params }, isModified: true };
-    return { ...snapshot, slots: { ...snapshot.slots, [activeSlot]: updatedSound } };
-  });
+  return recordHostValues(nextState, Object.fromEntries(ids.map((id) => [id, params[id]])));
 }
 
 /** Returns `state` if the active slot already holds `sound`, so that no undo step is without effect. */
