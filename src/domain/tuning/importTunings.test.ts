@@ -119,8 +119,16 @@ test.each(['é', 'Hirajōshi', '平調子', 'Раст', '½ comma – 5¢'])(
   },
 );
 
-test('a Windows-1252 description stays intact', async () => {
-  expect((await readScale(Buffer.from('Gro\xdf \x92\r\n3\n5/4\n3/2\n2/1\n', 'latin1'))).description).toBe(
-    'Groß ’',
-  );
+test.each([
+  ['Gro\xdf \x92', 'Groß ’'],
+  ['Gr\xf6\xdfe', 'Größe'],
+  ['T\xfcrk', 'Türk'],
+  ['5\xa2', '5¢'],
+])('the short Windows-1252 description %j reads as %s', async (byteText, description) => {
+  const bytes = Buffer.from(`${byteText}\r\n3\n5/4\n3/2\n2/1\n`, 'latin1');
+  expect((await readScale(bytes)).description).toBe(description);
+});
+
+test('a long UTF-8 file keeps its description', async () => {
+  expect((await readScale(`平調子\n1\n2/1\n${'! 平調子\n'.repeat(5000)}`)).description).toBe('平調子');
 });
