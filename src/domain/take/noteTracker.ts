@@ -1,4 +1,4 @@
-import type { NoteSegment } from './pianoRoll';
+import { ROLL_COLUMN_COUNT, type NoteSegment } from './pianoRoll';
 import { MessageType } from '../engine/protocol';
 import type { ScriptEvent } from '../engine/script';
 import { convertRatioToCents } from '../tuning/cents';
@@ -14,7 +14,7 @@ export interface NoteTracker {
 interface HeldNote {
   /** Above the tuning's root. */
   unbentCents: number;
-  /** The bend with which `segment` started. */
+  /** The bend that `segment` shows. */
   bendCents: number;
   segment: NoteSegment;
 }
@@ -38,14 +38,16 @@ export function createNoteTracker(): NoteTracker {
     heldNoteById.delete(noteId);
   }
 
+  function computePitch(cents: number): Pick<NoteSegment, 'pitchCents' | 'periodFraction'> {
+    return {
+      pitchCents: convertRatioToCents(rootFrequencyHz) + cents,
+      periodFraction: computePeriodFraction(scale, cents),
+    };
+  }
+
   function startSegment(startSeconds: number, noteId: number, unbentCents: number, bendCents: number): void {
     endNote(startSeconds, noteId);
-    const segment = {
-      startSeconds,
-      endSeconds: Infinity,
-      pitchCents: convertRatioToCents(rootFrequencyHz) + unbentCents + bendCents,
-      periodFraction: computePeriodFraction(scale, unbentCents + bendCents),
-    };
+    const segment = { startSeconds, endSeconds: Infinity, ...computePitch(unbentCents + bendCents) };
     segments.push(segment);
     heldNoteById.set(noteId, { unbentCents, bendCents, segment });
   }
@@ -62,7 +64,12 @@ export function createNoteTracker(): NoteTracker {
   function bendNote(timeSeconds: number, noteId: number, bendCents: number): void {
     const note = heldNoteById.get(noteId);
     if (note === undefined || Math.abs(bendCents - note.bendCents) < MIN_SEGMENT_BEND_CENTS) return;
-    startSegment(timeSeconds, noteId, note.unbentCents, bendCents);
+    if (timeSeconds - note.segment.startSeconds >= timeSeconds / ROLL_COLUMN_COUNT) {
+      return startSegment(timeSeconds, noteId, note.unbentCents, bendCents);
+    }
+    // A segment narrower than a column takes the new pitch, which bounds the segment count under vibrato.
+    Object.assign(note.segment, computePitch(note.unbentCents + bendCents));
+    note.bendCents = bendCents;
   }
 
   function addEvent({ timeSeconds, message }: ScriptEvent): void {

@@ -1,8 +1,9 @@
 import { createTestRecording } from '@dev/testing/testTakes';
 
+import { createNoteTracker } from './noteTracker';
 import { createRollBars, ROLL_COLUMN_COUNT, ROLL_ROW_COUNT } from './pianoRoll';
 import { createTakeName, describeTake, joinRecordingScript } from './take';
-import { encodeTuning } from '../engine/messages';
+import { encodeNoteOn, encodeTuning } from '../engine/messages';
 import { MessageType } from '../engine/protocol';
 import { decodeScript } from '../engine/script';
 import { getBuiltInTuning } from '../tuning/builtInTunings';
@@ -96,6 +97,30 @@ describe('a bent note', () => {
   test('stays one bar under a light vibrato', () => {
     expect(recordBend(20).summary.bars).toHaveLength(1);
   });
+});
+
+test('a glide within one column ends at its last pitch', () => {
+  const events = [100, 200, 300].map((bendCents, index) => ({
+    timeSeconds: 100 + index / 100,
+    message: [MessageType.noteBend, 0, bendCents, 0],
+  }));
+  expect(getPeriodFractions(createTestRecording([[0, 0, 200]], 200, { events }))).toEqual([0, 0.25]);
+});
+
+test('a wide vibrato has at most one segment per column', () => {
+  const tracker = createNoteTracker();
+  tracker.addEvent({
+    timeSeconds: 0,
+    message: encodeTuning(computeTuningTable(getBuiltInTuning('12-tet'), 440)),
+  });
+  tracker.addEvent({ timeSeconds: 240, message: encodeNoteOn(0, 0, 1) });
+  for (let index = 0; index < 1000; index++)
+    tracker.addEvent({
+      timeSeconds: 240 + index / 100,
+      message: [MessageType.noteBend, 0, 100 * (index % 2), 0],
+    });
+  // After 240 s, a column spans at least 1 s.
+  expect(tracker.segments.length).toBeLessThanOrEqual(10);
 });
 
 describe('a take of 20,000 notes', () => {
