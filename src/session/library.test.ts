@@ -5,9 +5,11 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
 
+import { createRange } from '@/domain/arrays';
 import { MessageType } from '@/domain/engine/protocol';
 import { decodeScript } from '@/domain/engine/script';
 import { FACTORY_PRESETS } from '@/domain/presets/factoryPresets';
+import { readSchemaVersion } from '@/storage/migrate';
 import { findPreset, insertPreset, listPresetIds, setFavorite } from '@/storage/presets';
 import { listTakes, readTakeScript } from '@/storage/takes';
 import { listUserTunings } from '@/storage/tunings';
@@ -101,9 +103,15 @@ test('a damaged session row yields the first-launch session', async () => {
   expect(readSession(library).slots.A.name).toBe(FACTORY_PRESETS[0].name);
 });
 
-describe('a version 1 database', () => {
-  const openFixture = async () =>
-    createLibrary(await createMemoryDatabase(readFileSync(`${__dirname}/fixtures/library-v1.db`)));
+async function openFixtureLibrary(version) {
+  return createLibrary(
+    await createMemoryDatabase(readFileSync(`${__dirname}/fixtures/library-v${version}.db`)),
+  );
+}
+
+// The version 2 fixture is the version 1 one, migrated, with one more take.
+describe.each([1, 2])('a version %d database', (version) => {
+  const openFixture = () => openFixtureLibrary(version);
 
   test('opens with its presets', async () => {
     const preset = (await openFixture()).read((database) => findPreset(database, 'user-Café Pad'));
@@ -143,4 +151,14 @@ describe('a version 1 database', () => {
       settings: { maxVoices: 8 },
     });
   });
+});
+
+test('a version 2 take opens with the notes of its batch and of its end', async () => {
+  const script = (await openFixtureLibrary(2)).read((database) => readTakeScript(database, 'take-v2'));
+  const noteOns = decodeScript(script).filter(({ message }) => message[0] === MessageType.noteOn);
+  expect(noteOns.map(({ timeSeconds }) => timeSeconds)).toEqual(createRange(600).map((index) => index / 10));
+});
+
+test('a migrated database has the version that makes the first release refuse it', async () => {
+  expect((await openFixtureLibrary(1)).read(readSchemaVersion)).toBeGreaterThan(1);
 });

@@ -4,6 +4,8 @@ import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm
 import type { Patch } from '@/domain/patch/patch';
 import type { PresetTuning } from '@/domain/presets/preset';
 
+import { scriptColumn } from './scriptColumn';
+
 export const presets = sqliteTable(
   'presets',
   {
@@ -42,8 +44,8 @@ export const takes = sqliteTable('takes', {
   durationSeconds: real('duration_seconds').notNull(),
   /** JSON: what the list shows without reading the script. */
   summary: text('summary').notNull(),
-  /** The events after the take's last batch: Base64 of little-endian float64 words. */
-  script: text('script').notNull(),
+  /** The events after the take's last batch. */
+  script: scriptColumn('script').notNull(),
 });
 
 /** The start of a long take's script, in parts, so that a checkpoint writes only the new events. */
@@ -52,8 +54,7 @@ export const takeBatches = sqliteTable(
   {
     takeId: text('take_id').notNull(),
     batchIndex: integer('batch_index').notNull(),
-    /** Encoded as `takes.script` is. */
-    script: text('script').notNull(),
+    script: scriptColumn('script').notNull(),
   },
   (table) => [primaryKey({ columns: [table.takeId, table.batchIndex] })],
 );

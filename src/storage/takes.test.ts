@@ -1,3 +1,5 @@
+import { sql } from 'drizzle-orm';
+
 import { loadWasmModule } from '@dev/engine/nodeEngine';
 import { renderAudio } from '@dev/engine/offlineRender';
 import { measurePitchHz } from '@dev/testing/audioAnalysis';
@@ -57,7 +59,10 @@ describe('a take with a checkpoint', () => {
 describe('a version 1 take', () => {
   async function openFixture() {
     const database = await createDatabase();
-    database.insert(takes).values(takeRow).run();
+    database
+      .insert(takes)
+      .values({ ...takeRow, script: sql`${takeRow.script}` })
+      .run();
     return database;
   }
 

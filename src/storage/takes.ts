@@ -1,4 +1,3 @@
-import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { count, desc, eq } from 'drizzle-orm';
 
 import { joinScripts, type Script } from '@/domain/engine/script';
@@ -18,15 +17,6 @@ export function listTakes(database: Database): Take[] {
     .map((row) => ({ ...row, summary: JSON.parse(row.summary) as TakeSummary }));
 }
 
-/** Every supported processor is little-endian. */
-function convertScriptToBase64(script: Script): string {
-  return toBase64(new Uint8Array(script.buffer, script.byteOffset, script.byteLength));
-}
-
-function convertBase64ToScript(text: string): Script {
-  return new Float64Array(fromBase64(text, { format: 'arraybuffer' }));
-}
-
 export function readTakeScript(database: Database, id: string): Script | null {
   const takeRows = database.select({ script: takes.script }).from(takes).where(eq(takes.id, id)).all();
   if (takeRows.length === 0) return null;
@@ -36,7 +26,7 @@ export function readTakeScript(database: Database, id: string): Script | null {
     .where(eq(takeBatches.takeId, id))
     .orderBy(takeBatches.batchIndex)
     .all();
-  return joinScripts([...batchRows, ...takeRows].map(({ script }) => convertBase64ToScript(script)));
+  return joinScripts([...batchRows, ...takeRows].map(({ script }) => script));
 }
 
 function insertNewBatches(database: Database, { id, scriptBatches }: Recording): void {
@@ -46,8 +36,7 @@ function insertNewBatches(database: Database, { id, scriptBatches }: Recording):
     .where(eq(takeBatches.takeId, id))
     .all();
   for (let batchIndex = storedCount; batchIndex < scriptBatches.length; batchIndex++) {
-    const script = convertScriptToBase64(scriptBatches[batchIndex]);
-    database.insert(takeBatches).values({ takeId: id, batchIndex, script }).run();
+    database.insert(takeBatches).values({ takeId: id, batchIndex, script: scriptBatches[batchIndex] }).run();
   }
 }
 
@@ -56,11 +45,7 @@ export function saveTake(database: Database, recording: Recording): string {
   const { id, createdAt, durationSeconds, summary, scriptEnd } = recording;
   const rows = database.select({ id: takes.id, name: takes.name }).from(takes).all();
   const name = rows.find((row) => row.id === id)?.name ?? createTakeName(rows.map((row) => row.name));
-  const content = {
-    durationSeconds,
-    summary: JSON.stringify(summary),
-    script: convertScriptToBase64(scriptEnd),
-  };
+  const content = { durationSeconds, summary: JSON.stringify(summary), script: scriptEnd };
   database
     .insert(takes)
     .values({ id, name, createdAt, ...content })
