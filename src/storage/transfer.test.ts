@@ -52,6 +52,15 @@ test('restoring a backup into its own library adds nothing', async () => {
   });
 });
 
+test('a backup whose keys were reordered adds nothing to its own library', async () => {
+  const database = await createFilledDatabase();
+  insertPreset(database, createUserPreset('Routed', { patch: FACTORY_PRESETS[0].patch }), 0);
+  const reverseKeys = (_, value) =>
+    value?.constructor === Object ? Object.fromEntries(Object.entries(value).reverse()) : value;
+  const text = JSON.stringify(JSON.parse(formatPresetFile(readBackup(database))), reverseKeys);
+  expect(importContent(database, parsePresetFile(Buffer.from(text)), randomUUID).presetCount).toBe(0);
+});
+
 test('a backup does not replace a preset that was changed since', async () => {
   const database = await createFilledDatabase();
   const backup = passThroughFile(readBackup(database));

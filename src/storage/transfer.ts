@@ -1,3 +1,4 @@
+import { PARAMETERS } from '@/domain/patch/parameters';
 import { FACTORY_ID_PREFIX } from '@/domain/presets/preset';
 import type { FilePreset, PresetFileContent } from '@/domain/presets/presetFile';
 import { restoreTuning } from '@/domain/presets/storedTuning';
@@ -28,9 +29,18 @@ export function readBackup(database: Database): PresetFileContent {
   };
 }
 
+/** Built from arrays, so that the order of a file's keys does not affect it. */
 function computePresetKey({ name, tags, patch, tuning, trashedAt }: FilePreset): string {
+  const patchFields = [
+    PARAMETERS.map(({ id }) => patch.params[id]),
+    patch.modSlots.map(({ source, destination, amount }) => [source, destination, amount]),
+    patch.macros.map((macro) => [
+      macro.name,
+      macro.targets.map(({ paramId, min, max }) => [paramId, min, max]),
+    ]),
+  ];
   const tuningFields = tuning && [tuning.sclText, tuning.kbmText, tuning.referencePitchHz];
-  return JSON.stringify([name, tags, patch, tuningFields, trashedAt === null]);
+  return JSON.stringify([name, tags, patchFields, tuningFields, trashedAt === null]);
 }
 
 function importPresets(database: Database, presets: readonly FilePreset[], createUuid: () => string): number {

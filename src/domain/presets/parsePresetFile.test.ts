@@ -32,6 +32,7 @@ test('a missing parameter takes its default', () => {
 
 test.each([
   ['a newer version', (file) => (file.version = 2), /newer version/],
+  ['a version in quotes', (file) => (file.version = '1'), /version must be a number/],
   ['another format', (file) => delete file.format, /isn’t a preset file/],
   [
     'a value out of range',

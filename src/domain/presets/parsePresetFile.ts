@@ -42,8 +42,10 @@ const presetSchema = type({
   '+': 'delete',
 });
 
-const headerSchema = type({ format: type.unit(PRESET_FILE_FORMAT), version: 'number.integer >= 1' });
+const formatSchema = type({ format: type.unit(PRESET_FILE_FORMAT) });
+const newerVersionSchema = type({ version: type.number.moreThan(PRESET_FILE_VERSION) });
 const contentSchema = type({
+  version: 'number.integer >= 1',
   presets: 'unknown[]',
   tunings: tuningSourceSchema.array(),
   favoriteFactoryIds: 'string[]',
@@ -90,8 +92,8 @@ function parsePreset(data: unknown, index: number): FilePreset {
 /** Throws a PresetFileError that names the first fault. */
 export function parsePresetFile(bytes: Uint8Array): PresetFileContent {
   const data = parseJson(bytes);
-  if (!headerSchema.allows(data)) throw new PresetFileError('This isn’t a preset file.');
-  if (data.version > PRESET_FILE_VERSION)
+  if (!formatSchema.allows(data)) throw new PresetFileError('This isn’t a preset file.');
+  if (newerVersionSchema.allows(data))
     throw new PresetFileError('A newer version of the app made this file. Update the app to open it.');
 
   const content = contentSchema(data);

@@ -16,6 +16,7 @@ test.each([
   ['Bach 1722.scl', 'Bach 1722'],
   ['RAST.SCL', 'RAST'],
   ['mailed.scl.txt', 'mailed'],
+  ['Hirajo\u0304shi  2.scl', 'Hiraj\u014dshi 2'],
   ['.scl', 'Untitled tuning'],
 ])('%s is named %s', async (fileName, name) => {
   expect((await readFiles(createFile(fileName, TRIAD))).tunings[0].name).toBe(name);

@@ -10,7 +10,7 @@ export function getFileStem(fileName: string): string {
 }
 
 export function deriveTuningName(fileName: string): string {
-  const characters = [...getFileStem(fileName).trim()];
+  const characters = [...normalizeName(getFileStem(fileName))];
   return characters.slice(0, MAX_TUNING_NAME_LENGTH).join('') || UNTITLED_NAME;
 }
 
