@@ -1,4 +1,5 @@
 // The list of MIDI devices: which are present, which are enabled, and the engine source that each uses.
+import { createRange } from '../arrays';
 import { Limit } from '../engine/protocol';
 
 export type MidiTransport = 'usb' | 'bluetooth' | 'virtual' | 'other';
@@ -62,9 +63,7 @@ function limitDeviceCount(devices: MidiDevice[]): MidiDevice[] {
 function assignSourceIndices(devices: readonly MidiDevice[]): MidiDevice[] {
   const needsSource = (device: MidiDevice) => device.isPresent && device.isEnabled;
   const usedIndices = new Set(devices.filter(needsSource).map((device) => device.sourceIndex));
-  const freeIndices = Array.from({ length: Limit.midiSourceCount }, (_, index) => index).filter(
-    (index) => !usedIndices.has(index),
-  );
+  const freeIndices = createRange(Limit.midiSourceCount).filter((index) => !usedIndices.has(index));
   return devices.map((device) => ({
     ...device,
     sourceIndex: needsSource(device) ? (device.sourceIndex ?? freeIndices.shift() ?? null) : null,

@@ -1,6 +1,7 @@
 import type { RollBar } from './pianoRoll';
 import { joinScripts, type Script } from '../engine/script';
-import { getNameError } from '../presets/preset';
+import { findNameError } from '../name';
+import { MAX_NAME_LENGTH } from '../presets/preset';
 
 /** What a list shows of a take, so that it never reads a script. It is stored as JSON. */
 export interface TakeSummary {
@@ -40,7 +41,7 @@ export function createTakeName(existingNames: readonly string[]): string {
 
 /** Returns the user's explanation of why a normalized name is invalid, or null. */
 export function getTakeNameError(name: string): string | null {
-  return name === '' ? 'Give the take a name.' : getNameError(name);
+  return findNameError(name, 'take', MAX_NAME_LENGTH);
 }
 
 /** Whole minutes and seconds: `0:42`, `10:00`. */

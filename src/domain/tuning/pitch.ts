@@ -10,8 +10,6 @@ import type { TuningTable } from '../engine/messages';
 import { Limit } from '../engine/protocol';
 import { clamp } from '../math';
 
-export { computeStepCents };
-
 /** The part of a Tuning that determines pitch. */
 export interface MappedScale extends Scale {
   mapping: KeyboardMapping | null;

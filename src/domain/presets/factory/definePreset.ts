@@ -1,7 +1,7 @@
 // Factory presets state every modulation as the value that its destination reaches, in the destination's
 // own unit. This file converts those values to the normalized offsets that a patch stores.
-import { PARAMETER_BY_ID, type ParameterId } from '../../patch/parameters';
-import { normalizeValue } from '../../patch/parameterValue';
+import { computeOffset } from '../../patch/macroTargets';
+import type { ParameterId } from '../../patch/parameters';
 import {
   createPatch,
   MACRO_IDS,
@@ -50,17 +50,12 @@ function roundOffset(offset: number): number {
   return Number(offset.toFixed(OFFSET_DECIMAL_COUNT)) + 0;
 }
 
-function computeOffset(params: ParameterValues, id: ParameterId, peakValue: number): number {
-  const parameter = PARAMETER_BY_ID[id];
-  return roundOffset(normalizeValue(parameter, peakValue) - normalizeValue(parameter, params[id]));
-}
-
 function createMacro(params: ParameterValues, { name, position, targets }: MacroDescription): Macro {
   const entries = Object.entries(targets) as [ParameterId, number][];
   return {
     name,
     targets: entries.map(([paramId, peakValue]) => {
-      const max = computeOffset(params, paramId, peakValue);
+      const max = roundOffset(computeOffset(paramId, params[paramId], peakValue));
       return { paramId, min: roundOffset((-max * position) / (1 - position)), max };
     }),
   };
@@ -88,7 +83,7 @@ export function definePreset(description: PresetDescription): Preset {
   const modSlots = description.modSlots.map(([source, destination, peakValue]) => ({
     source,
     destination,
-    amount: computeOffset(params, destination, peakValue),
+    amount: roundOffset(computeOffset(destination, params[destination], peakValue)),
   }));
   const macros = description.macros.map((macro) => createMacro(params, macro));
   return {
