@@ -5,6 +5,7 @@ import { dirname, join } from 'node:path';
 import type { LicenseCatalog } from '@/screens/settings/licenseCatalog';
 
 import type { GeneratedFile } from './generatedFile';
+import { NATIVE_COMPONENTS, type Component } from './nativeComponents';
 
 /** Dependencies of shipped packages that only build or debug the app. The walk does not enter them. */
 const BUILD_TOOL_PATTERNS = [
@@ -17,29 +18,12 @@ const BUILD_TOOL_PATTERNS = [
   /^(commander|convert-source-map|metro-source-map|react-devtools-core|tinyglobby|ws|xml2js|yargs)$/,
 ];
 
-interface Component {
-  name: string;
-  /** SPDX identifier. */
-  license: string;
-  copyright: string;
-  /** Absent if the component has no license file here; the common text of its license stands in. */
-  terms?: string;
-}
-
 interface Manifest {
   name: string;
   license: string;
   author?: string | { name: string };
   dependencies?: Record<string, string>;
 }
-
-/** Libraries that Gradle and CocoaPods fetch, which npm does not list. */
-const NATIVE_COMPONENTS: Component[] = [
-  { name: 'Oboe', license: 'Apache-2.0', copyright: 'Copyright The Android Open Source Project' },
-  { name: 'AndroidX', license: 'Apache-2.0', copyright: 'Copyright The Android Open Source Project' },
-  { name: 'Folly', license: 'Apache-2.0', copyright: 'Copyright Meta Platforms, Inc. and affiliates' },
-  { name: 'Hermes', license: 'MIT', copyright: 'Copyright Meta Platforms, Inc. and affiliates' },
-];
 
 const COPYRIGHT_LINE = /^\s*(copyright (\(c\)|©|\d{4}).*)$/gim;
 const TITLE_LINE = /^[\s#(]*(the )?(mit|isc) license\)?( \(mit\))?\s*$/gim;
@@ -98,6 +82,8 @@ function findCommonTerms({ name, license }: Component): string {
     MIT: 'node_modules/react/LICENSE',
     'Apache-2.0': 'node_modules/typescript/LICENSE.txt',
     ISC: 'node_modules/semver/LICENSE',
+    'BSD-3-Clause': 'dev/tools/generators/licenseTexts/BSD-3-Clause.txt',
+    'BSL-1.0': 'dev/tools/generators/licenseTexts/BSL-1.0.txt',
   };
   const path = paths[license];
   if (!path)
