@@ -4,7 +4,7 @@ import { Path } from 'react-native-svg';
 import { computeEnvelopePeakHz, createFilterPath, type FilterValues } from '@/domain/graphs/filter';
 
 import { colors } from '../theme';
-import { FrequencyGrid } from './FrequencyGrid';
+import { FrequencyGrid, FrequencyLabels, getFrequencyPlotSize } from './FrequencyGrid';
 import { Plot, type GraphProps } from './Plot';
 
 interface FilterGraphProps extends GraphProps {
@@ -15,18 +15,23 @@ interface FilterGraphProps extends GraphProps {
 
 export function FilterGraph({ values, envOctaves = 0, color, ...size }: FilterGraphProps): ReactElement {
   const peakHz = computeEnvelopePeakHz(values.cutoffHz, envOctaves);
+  const plotSize = getFrequencyPlotSize(size);
   return (
-    <Plot {...size} color={color} path={createFilterPath(values, size)} isFilled>
-      <FrequencyGrid {...size} />
-      {peakHz !== values.cutoffHz && (
-        <Path
-          testID="filter-envelope-curve"
-          d={createFilterPath({ ...values, cutoffHz: peakHz }, size)}
-          stroke={colors.envelope}
-          strokeWidth={1.2}
-          strokeDasharray="3 4"
-        />
-      )}
-    </Plot>
+    <>
+      {' '}
+      <Plot {...plotSize} color={color} path={createFilterPath(values, plotSize)} isFilled>
+        <FrequencyGrid {...plotSize} />
+        {peakHz !== values.cutoffHz && (
+          <Path
+            testID="filter-envelope-curve"
+            d={createFilterPath({ ...values, cutoffHz: peakHz }, plotSize)}
+            stroke={colors.envelope}
+            strokeWidth={1.2}
+            strokeDasharray="3 4"
+          />
+        )}
+      </Plot>
+      {plotSize.height < size.height && <FrequencyLabels {...size} />}
+    </>
   );
 }

@@ -1,5 +1,4 @@
 // The arpeggio of an example chord as a piano roll.
-import { computeFlooredModulo } from '../math';
 import { getRandomLevel } from './oscillator';
 import { createLinePath, getBipolarY, getInset, type Picture } from './path';
 import type { Size } from '../geometry';
@@ -16,6 +15,13 @@ const MAX_STEP_COUNT = 16;
 export const ARPEGGIO_IDS = ['arpMode', 'arpOctaveCount', 'arpGate', 'arpSwing'] as const;
 export type ArpeggioValues = Pick<ParameterValues, (typeof ARPEGGIO_IDS)[number]>;
 
+/** Like the engine, never returns the note of the previous step. */
+function getRandomNote(stepIndex: number, noteCount: number): number {
+  if (stepIndex < 0) return 0;
+  const distance = 1 + Math.floor(Math.abs(getRandomLevel(stepIndex)) * (noteCount - 1));
+  return (getRandomNote(stepIndex - 1, noteCount) + distance) % noteCount;
+}
+
 /** Returns the note of step `stepIndex`, numbered upward through all octaves. */
 export function getArpeggioNote({ arpMode, arpOctaveCount }: ArpeggioValues, stepIndex: number): number {
   const noteCount = PLAYED_ORDER.length * arpOctaveCount;
@@ -30,7 +36,7 @@ export function getArpeggioNote({ arpMode, arpOctaveCount }: ArpeggioValues, ste
     case 'asPlayed':
       return position - (position % PLAYED_ORDER.length) + PLAYED_ORDER[position % PLAYED_ORDER.length];
     case 'random':
-      return computeFlooredModulo(Math.floor(getRandomLevel(stepIndex) * noteCount), noteCount);
+      return getRandomNote(stepIndex, noteCount);
   }
 }
 

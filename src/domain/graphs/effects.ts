@@ -122,23 +122,23 @@ function createStereoBar(fraction: number, leftLevel: number, rightLevel: number
   ]);
 }
 
+/** Returns the left and right gain of an echo of a centered sound, before the tone filter. */
+export function computeEchoGains(values: Values<'delay'>, echoIndex: number): [number, number] {
+  const gain = Math.sin((values.delayMix * Math.PI) / 2) * values.delayFeedback ** echoIndex;
+  if (!values.delayPingPong) return [gain, gain];
+  return echoIndex % 2 === 0 ? [Math.SQRT2 * gain, 0] : [0, Math.SQRT2 * gain];
+}
+
 /** The dry sound and each echo, with the left channel above the right. */
 function createDelayPicture(values: Values<'delay' | 'tempo'>, size: Size): Picture {
   const delaySeconds = computeDelaySeconds(values);
   const spacing = delaySeconds / Math.max(DELAY_MIN_WINDOW_SECONDS, 2 * delaySeconds);
-  const mixRadians = (values.delayMix * Math.PI) / 2;
-  const dryLevel = getLevelFraction(Math.cos(mixRadians), DELAY_RANGE_DB);
+  const dryLevel = getLevelFraction(Math.cos((values.delayMix * Math.PI) / 2), DELAY_RANGE_DB);
   const echoes = Array.from({ length: Math.floor(1 / spacing) }, (_, echoIndex) => {
-    const level = getLevelFraction(Math.sin(mixRadians) * values.delayFeedback ** echoIndex, DELAY_RANGE_DB);
-    const silentChannel = values.delayPingPong ? 1 - (echoIndex % 2) : null;
-    return level === 0
-      ? ''
-      : createStereoBar(
-          (echoIndex + 1) * spacing,
-          silentChannel === 0 ? 0 : level,
-          silentChannel === 1 ? 0 : level,
-          size,
-        );
+    const [left, right] = computeEchoGains(values, echoIndex).map((gain) =>
+      getLevelFraction(gain, DELAY_RANGE_DB),
+    );
+    return left + right === 0 ? '' : createStereoBar((echoIndex + 1) * spacing, left, right, size);
   });
   return {
     path: createStereoBar(0, dryLevel, dryLevel, size) + echoes.join(''),

@@ -2,9 +2,15 @@
 import { loadWasmModule } from '@dev/engine/nodeEngine';
 import { renderPatch } from '@dev/testing/renderPatch';
 
-import { computeCompressorOutputDb, computeDriveOutput, computePhaserGain } from './effects';
+import {
+  computeCompressorOutputDb,
+  computeDriveOutput,
+  computeEchoGains,
+  computePhaserGain,
+} from './effects';
 import { computeEnvelopeLayout, createEnvelopePath, getEnvelopeValues } from './envelope';
 import { computeFilterGain, getFilterValues } from './filter';
+import { computeLfoLevel } from './lfo';
 import { createSourceMix } from './oscillator';
 import { FILTER_TYPE_OPTIONS, WAVEFORM_OPTIONS } from '../patch/parameterOptions';
 import { createPatch } from '../patch/patch';
@@ -17,6 +23,12 @@ const wasm = loadWasmModule();
 
 const toDecibels = (gain) => 20 * Math.log10(gain);
 const findPeak = (samples) => samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
+
+/** Returns the peak of the millisecond around `seconds`. */
+function measureLevel(samples, seconds) {
+  const frame = seconds * SAMPLE_RATE_HZ;
+  return findPeak(samples.subarray(Math.max(0, frame - 24), frame + 24));
+}
 
 function renderSettledNote(params) {
   const { left } = renderPatch(wasm, createPatch({ params }), {
@@ -103,9 +115,6 @@ test('each point of the envelope curve is within 2% of the level of the audio', 
   const patch = createPatch({ params });
   const { left } = renderPatch(wasm, patch, { steps: [48], lengthSeconds: 1, tailSeconds: 0.7 });
   const peakLevel = findPeak(left);
-  const measureLevel = (seconds) =>
-    findPeak(left.subarray(Math.max(0, seconds * SAMPLE_RATE_HZ - 24), seconds * SAMPLE_RATE_HZ + 24)) /
-    peakLevel;
 
   const size = { width: 1000, height: 1000 };
   const values = getEnvelopeValues(patch.params, 'env1');
@@ -128,8 +137,58 @@ test('each point of the envelope curve is within 2% of the level of the audio', 
     .map((point) => point.split(' ').map(Number));
 
   expect(
-    findPeak(points.map(([x, y]) => (start.y - y) / (start.y - peak.y) - measureLevel(getSeconds(x)))),
+    findPeak(
+      points.map(
+        ([x, y]) => (start.y - y) / (start.y - peak.y) - measureLevel(left, getSeconds(x)) / peakLevel,
+      ),
+    ),
   ).toBeLessThan(0.02);
+});
+
+test.each(['sine', 'triangle', 'rampUp', 'rampDown', 'square'])(
+  'the %s LFO curve follows the level that it modulates',
+  (lfo1Waveform) => {
+    const patch = createPatch({
+      params: { osc1Waveform: 'sine', osc1Level: 0.5, lfo1Waveform, lfo1RateHz: 1 },
+      modSlots: [{ source: 'lfo1', destination: 'osc1Level', amount: 0.5 }],
+    });
+    const { left } = renderPatch(wasm, patch, { steps: [48], velocity: 1 });
+    const fullLevel = findPeak(renderSettledNote({ osc1Waveform: 'sine', osc1Level: 1 }));
+    const errors = [0.1, 0.25, 0.4, 0.6, 0.75, 0.9].map(
+      (seconds) =>
+        (2 * measureLevel(left, seconds)) / fullLevel -
+        1 -
+        computeLfoLevel(patch.params.lfo1Waveform, seconds),
+    );
+    expect(findPeak(errors)).toBeLessThan(0.02);
+  },
+);
+
+test.each([0, 1])('with delayPingPong=%d, the echoes have the gains of the audio', (delayPingPong) => {
+  const options = { steps: [12], lengthSeconds: 0.1, tailSeconds: 0.8 };
+  const dryParams = { osc1Waveform: 'sine', env1ReleaseSeconds: 0.01 };
+  const params = {
+    ...dryParams,
+    ...{
+      delayEnabled: 1,
+      delayTimeSeconds: 0.25,
+      delayFeedback: 0.6,
+      delayTone: 1,
+      delayMix: 0.4,
+      delayPingPong,
+    },
+  };
+  const dryLevel = findPeak(renderPatch(wasm, createPatch({ params: dryParams }), options).left);
+  const { left, right } = renderPatch(wasm, createPatch({ params }), options);
+  const errors = [0, 1, 2].flatMap((echoIndex) => {
+    const startFrame = (echoIndex + 1) * 0.25 * SAMPLE_RATE_HZ;
+    return [left, right].map(
+      (samples, channel) =>
+        findPeak(samples.subarray(startFrame, startFrame + 0.1 * SAMPLE_RATE_HZ)) / dryLevel -
+        computeEchoGains(params, echoIndex)[channel],
+    );
+  });
+  expect(findPeak(errors)).toBeLessThan(0.01);
 });
 
 test('the phaser curve is within 1 dB of the audio', () => {

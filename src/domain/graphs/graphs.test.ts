@@ -81,6 +81,12 @@ test.each([
   expect(expectedNotes.map((_, stepIndex) => getArpeggioNote(params, stepIndex))).toEqual(expectedNotes);
 });
 
+test('the random arpeggio never repeats a note at once', () => {
+  const { params } = createPatch({ params: { arpMode: 'random' } });
+  const notes = Array.from({ length: 16 }, (_, stepIndex) => getArpeggioNote(params, stepIndex));
+  expect(notes.filter((note, stepIndex) => note === notes[stepIndex - 1])).toEqual([]);
+});
+
 test('a dotted eighth delay at 100 BPM lasts 450 ms', () => {
   const { params } = createPatch({ params: { delayDivision: '1/8d', tempoBpm: 100 } });
   expect(computeDelaySeconds(params)).toBeCloseTo(0.45, 9);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { FilterGraph } from '@/components/graphs/FilterGraph';
+import { getFrequencyPlotSize } from '@/components/graphs/FrequencyGrid';
 import { getFilterHandlePoint, getFilterValues, getFrequencyX } from '@/domain/graphs/filter';
 import { SECTION_LABELS } from '@/domain/patch/labels';
 import { PARAMETER_BY_ID } from '@/domain/patch/parameters';
@@ -25,7 +26,7 @@ function FilterEditor(): ReactElement {
         <>
           <FilterGraph values={values} envOctaves={envOctaves} {...size} />
           <GraphHandle
-            point={getFilterHandlePoint(values, size)}
+            point={getFilterHandlePoint(values, getFrequencyPlotSize(size))}
             axes={[
               {
                 axis: 'x',
