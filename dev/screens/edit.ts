@@ -1,11 +1,18 @@
 import type { Page } from '@playwright/test';
 
 import { createPatch } from '@/domain/patch/patch';
-import { CHIP_BY_CARD } from '@/screens/edit/cardLayout';
+import { CARD_IDS, createRows, type CardId } from '@/screens/edit/cardLayout';
 import type { SessionActions } from '@/session/sessionStore';
 
-import { PLUGIN_SIZES, type ScreenState } from './screenState';
+import { createPluginState } from './pluginState';
+import { APP_SIZES, PLUGIN_SIZES, type ScreenState, type SizeName } from './screenState';
 import { tap } from '../testing/previewDriver';
+
+const COLUMN_COUNT_BY_SIZE: Partial<Record<SizeName, number>> = {
+  tablet: 2,
+  'tablet-landscape': 3,
+  'plugin-strip': 2,
+};
 
 const BUSY_PATCH = createPatch({
   params: {
@@ -71,11 +78,21 @@ function scrollToCard(page: Page, cardId: string): Promise<void> {
   return page.getByTestId(`card-${cardId}`).evaluate((card) => card.scrollIntoView());
 }
 
-const APP_STATES: ScreenState[] = [
-  { name: 'edit-new-sound', prepare: (page) => tap(page, 'tab-edit') },
-  ...Object.keys(CHIP_BY_CARD).map((cardId) =>
-    defineState(`card-${cardId}`, [], (page) => scrollToCard(page, cardId)),
-  ),
+/** A wide size shows a row of cards at once, so it is captured for the first card of each row only. */
+function getCardSizes(cardId: CardId, sizeNames: readonly SizeName[]): SizeName[] {
+  return sizeNames.filter((sizeName) =>
+    createRows(COLUMN_COUNT_BY_SIZE[sizeName] ?? 1).some((row) => row[0] === cardId),
+  );
+}
+
+function defineCardState(cardId: CardId, sizeNames: readonly SizeName[]): ScreenState {
+  return {
+    ...defineState(`card-${cardId}`, [], (page) => scrollToCard(page, cardId)),
+    sizes: getCardSizes(cardId, sizeNames),
+  };
+}
+
+const SHEET_STATES: ScreenState[] = [
   defineState('sheet-waveform', ['picker-osc1Waveform']),
   defineState('sheet-filter-type', ['picker-filterType']),
   defineState('sheet-lfo-shape', ['picker-lfo1Waveform']),
@@ -84,7 +101,7 @@ const APP_STATES: ScreenState[] = [
   defineState('sheet-value', ['knob-filterCutoffHz-value']),
   defineState('sheet-value-error', ['knob-filterCutoffHz-value'], async (page) => {
     await page.getByTestId('value-input').fill('30k');
-    await tap(page, 'sheet-confirm');
+    await page.getByTestId('value-input').press('Enter');
   }),
   defineState('sheet-macro', ['knob-filterCutoffHz-value', 'assign-macro']),
   defineState('sheet-macro-name', ['macro-rename']),
@@ -92,13 +109,19 @@ const APP_STATES: ScreenState[] = [
   defineState('sheet-destination', ['slot-0-destination']),
 ];
 
+const GO_TO_CONTROL_STATE: ScreenState = {
+  name: 'edit-go-to-control',
+  editSession: loadBusyPatch,
+  prepare: (page) => tap(page, 'tab-anatomy', 'go-to-control-filter'),
+};
+
 export const EDIT_STATES: ScreenState[] = [
-  ...APP_STATES,
-  // A plug-in instance ignores editSession and starts on the first factory preset.
-  ...APP_STATES.filter(({ name }) => name !== 'edit-new-sound').map((state) => ({
-    ...state,
-    name: `plugin-${state.name}`,
-    path: '/?plugin',
-    sizes: PLUGIN_SIZES,
-  })),
+  { name: 'edit-new-sound', prepare: (page) => tap(page, 'tab-edit') },
+  { name: 'edit-unconnected', prepare: (page) => tap(page, 'tab-edit', 'envelope-tab-env2', 'chip-env') },
+  { name: 'edit-no-macro-targets', prepare: (page) => tap(page, 'tab-edit', 'chip-macros') },
+  ...CARD_IDS.map((cardId) => defineCardState(cardId, APP_SIZES)),
+  ...SHEET_STATES,
+  GO_TO_CONTROL_STATE,
+  ...CARD_IDS.map((cardId) => createPluginState(defineCardState(cardId, PLUGIN_SIZES))),
+  ...[...SHEET_STATES, GO_TO_CONTROL_STATE].map(createPluginState),
 ];

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { ParameterValues } from '@/domain/patch/patch';
+import { SCREEN_SIZES, type SizeName } from '@dev/screens/screenState';
 import { measurePitchHz } from '@dev/testing/audioAnalysis';
 import { createFingers } from '@dev/testing/keyboardDriver';
 import { captureAudio, openApp, tap } from '@dev/testing/previewDriver';
@@ -71,4 +72,46 @@ test('the chips follow the scroll position', async ({ page }) => {
   await page.getByTestId('card-reverb').evaluate((card) => card.scrollIntoView());
   await expect(page.getByTestId('chip-fx')).toBeChecked();
   await expect(page.getByTestId('chip-fx')).toBeInViewport({ ratio: 1 });
+});
+
+test('the filter curve stays above its labels', async ({ page }) => {
+  await openEdit(page, { filterCutoffHz: 60 });
+  const graph = page.getByTestId('graph-filter');
+  const getEdges = (locator) => locator.evaluate((element) => element.getBoundingClientRect().toJSON());
+  const curve = await getEdges(graph.getByTestId('graph-curve'));
+  expect(curve.bottom).toBeLessThanOrEqual((await getEdges(graph.getByText('1 kHz'))).top);
+});
+
+test.describe('after a resize', () => {
+  async function resizeView(page: Page, sizeName: SizeName): Promise<void> {
+    const { width, height } = SCREEN_SIZES[sizeName];
+    const getCardWidth = () => page.getByTestId('card-osc1').evaluate((card) => card.clientWidth);
+    const previousCardWidth = await getCardWidth();
+    await page.setViewportSize({ width, height });
+    await expect.poll(getCardWidth).not.toBe(previousCardWidth);
+  }
+
+  async function getDistanceFromTop(page: Page, cardId: string): Promise<number> {
+    const card = await page.getByTestId(`card-${cardId}`).boundingBox();
+    return Math.abs(card.y - (await page.getByTestId('edit-scroll').boundingBox()).y);
+  }
+
+  test('the card that was scrolled to is at the top, for every column count', async ({ page }) => {
+    await openEdit(page);
+    await page.getByTestId('card-macros').waitFor();
+    await page.getByTestId('card-reverb').evaluate((card) => card.scrollIntoView());
+    await expect(page.getByTestId('chip-fx')).toBeChecked();
+    for (const sizeName of ['landscape', 'tablet', 'tablet-landscape', 'small'] as const) {
+      await resizeView(page, sizeName);
+      await expect.poll(() => getDistanceFromTop(page, 'reverb'), sizeName).toBeLessThan(2);
+    }
+  });
+
+  test('a card keeps its tab and its open sheet', async ({ page }) => {
+    await openEdit(page);
+    await tap(page, 'lfo-tab-lfo2', 'picker-lfo2Waveform');
+    await resizeView(page, 'tablet-landscape');
+    await tap(page, 'option-square');
+    await expect(page.getByTestId('picker-lfo2Waveform')).toHaveText('Square');
+  });
 });

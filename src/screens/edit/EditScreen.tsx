@@ -1,5 +1,5 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayoutClass } from '@/components/common/LayoutRoot';
@@ -7,49 +7,33 @@ import { useSize } from '@/components/common/useSize';
 import { ControlScrollView } from '@/components/knob/ControlScrollView';
 
 import { useScreenNavigation, type EditTarget, type TabParams } from '../navigation';
-import { computeCardLayout, getChips, type CardLayout, type ChipLabel } from './cardLayout';
-import { CardRow } from './CardRow';
+import { CardGrid } from './CardGrid';
+import { CHIP_BY_CARD, computeCardLayout, findChipCard, getChips, type CardLayout } from './cardLayout';
 import { HighlightContext } from './Highlight';
 import { CardSizeContext } from './SectionCard';
 import { SectionChips } from './SectionChips';
 import { useCardScrolling } from './useCardScrolling';
+import { useMountedCards } from './useMountedCards';
 
 interface CardPageProps {
   layout: CardLayout;
   target: EditTarget | undefined;
-  initialChip: ChipLabel;
-  onChangeChip: (chip: ChipLabel) => void;
   onBack: () => void;
 }
 
-function CardPage({
-  layout: {
-    rows,
-    cardWidth,
-    minGraphHeight,
-    maxGraphHeight,
-    isCompact,
-    pageMargin,
-    viewportHeight,
-    hasChipColumn,
-  },
-  target,
-  initialChip,
-  onChangeChip,
-  onBack,
-}: CardPageProps): ReactElement {
+function CardPage({ layout, target, onBack }: CardPageProps): ReactElement {
+  const { rows, cardWidth, minGraphHeight, maxGraphHeight, isCompact, pageMargin, hasChipColumn } = layout;
   const {
-    mountedRowCount,
-    selectedChip,
-    selectChip,
-    setRowHeight,
+    topCardId,
+    scrollToCard,
+    setCardHeight,
     bottomPadding,
     scrollViewRef,
     contentRef,
     outlineRef,
     scrollViewProps,
-  } = useCardScrolling(rows, viewportHeight, initialChip, target);
-  useEffect(() => onChangeChip(selectedChip), [onChangeChip, selectedChip]);
+  } = useCardScrolling(layout, target);
+  const cardIds = useMountedCards(rows, topCardId);
   const cardSize = useMemo(
     () => ({ cardWidth, minGraphHeight, maxGraphHeight, isCompact }),
     [cardWidth, minGraphHeight, maxGraphHeight, isCompact],
@@ -59,30 +43,25 @@ function CardPage({
     <View style={[styles.fill, hasChipColumn && styles.sideBySide]}>
       <SectionChips
         chips={getChips(rows)}
-        selectedChip={selectedChip}
+        selectedChip={CHIP_BY_CARD[topCardId]}
         isColumn={hasChipColumn}
-        onSelect={selectChip}
+        onSelect={(chip) => scrollToCard(findChipCard(rows, chip))}
         onBack={target && onBack}
       />
       <ControlScrollView ref={scrollViewRef} testID="edit-scroll" style={styles.fill} {...scrollViewProps}>
         <View
           ref={contentRef}
           collapsable={false}
+          // An explicit width keeps the cards from wrapping differently before they have their new size.
           style={{
-            paddingLeft: hasChipColumn ? 0 : pageMargin,
-            paddingRight: pageMargin,
+            width: layout.gridWidth,
+            marginLeft: hasChipColumn ? 0 : pageMargin,
             paddingBottom: bottomPadding,
           }}
         >
           <CardSizeContext value={cardSize}>
             <HighlightContext value={highlight}>
-              {rows.slice(0, mountedRowCount).map((cardIds, rowIndex) => (
-                <CardRow
-                  key={cardIds[0]}
-                  cardIds={cardIds}
-                  onLayout={({ nativeEvent }) => setRowHeight(rowIndex, nativeEvent.layout.height)}
-                />
-              ))}
+              <CardGrid cardIds={cardIds} onCardHeight={setCardHeight} />
             </HighlightContext>
           </CardSizeContext>
         </View>
@@ -96,9 +75,6 @@ export function EditScreen(): ReactElement {
   const target = useRoute<RouteProp<TabParams, 'Edit'>>().params?.target;
   const { isShort } = useLayoutClass();
   const [size, handleLayout] = useSize();
-  const layout = computeCardLayout(size, isShort);
-  // A rotation remounts the page, which then returns to this section.
-  const [lastChip, setLastChip] = useState<ChipLabel>('Osc');
 
   // The outline and the way back last until the user leaves the screen.
   useEffect(() => {
@@ -109,11 +85,8 @@ export function EditScreen(): ReactElement {
     <View testID="edit-screen" style={styles.fill} onLayout={handleLayout}>
       {size.width > 0 && (
         <CardPage
-          key={`${layout.rows.length}-${layout.hasChipColumn}-${isShort}`}
-          layout={layout}
+          layout={computeCardLayout(size, isShort)}
           target={target}
-          initialChip={lastChip}
-          onChangeChip={setLastChip}
           onBack={() => navigation.navigate('Anatomy')}
         />
       )}

@@ -31,6 +31,8 @@ export const CHIP_BY_CARD = {
 export type CardId = keyof typeof CHIP_BY_CARD;
 export type ChipLabel = (typeof CHIP_BY_CARD)[CardId];
 
+export const CARD_IDS = Object.keys(CHIP_BY_CARD) as CardId[];
+
 /** The first row has the three cards that shape a sound most. */
 const THREE_COLUMN_ROWS: CardId[][] = [
   ['osc1', 'filter', 'envelope'],
@@ -85,6 +87,7 @@ const PREFERRED_GRAPH_HEIGHT = 104;
 
 export interface CardLayout {
   rows: CardId[][];
+  gridWidth: number;
   cardWidth: number;
   minGraphHeight: number;
   /** A graph grows with its row, but not so far that its knobs leave the view. */
@@ -97,11 +100,10 @@ export interface CardLayout {
   hasChipColumn: boolean;
 }
 
-function createRows(columnCount: number): CardId[][] {
+export function createRows(columnCount: number): CardId[][] {
   if (columnCount === 3) return THREE_COLUMN_ROWS;
-  const cardIds = Object.keys(CHIP_BY_CARD) as CardId[];
-  return Array.from({ length: cardIds.length / columnCount }, (_, rowIndex) =>
-    cardIds.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  return Array.from({ length: CARD_IDS.length / columnCount }, (_, rowIndex) =>
+    CARD_IDS.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );
 }
 
@@ -110,14 +112,16 @@ export function computeCardLayout({ width, height }: Size, isShort: boolean): Ca
   const viewportHeight = height - (hasChipColumn ? 0 : CHIP_ROW_HEIGHT);
   const isCompact = viewportHeight < MIN_REGULAR_VIEWPORT_HEIGHT;
   const pageMargin = isCompact ? COMPACT_PAGE_MARGIN : PAGE_MARGIN;
-  const contentWidth = width - pageMargin - (hasChipColumn ? CHIP_COLUMN_WIDTH + PAGE_MARGIN : pageMargin);
+  const gridWidth = width - pageMargin - (hasChipColumn ? CHIP_COLUMN_WIDTH + PAGE_MARGIN : pageMargin);
   const minCardWidth = isShort ? MIN_SHORT_CARD_WIDTH : MIN_CARD_WIDTH;
-  const columnCount = clamp(Math.floor((contentWidth + CARD_GAP) / (minCardWidth + CARD_GAP)), 1, 3);
+  const columnCount = clamp(Math.floor((gridWidth + CARD_GAP) / (minCardWidth + CARD_GAP)), 1, 3);
   const heightWithoutGraph = isCompact ? COMPACT_CARD_HEIGHT_WITHOUT_GRAPH : CARD_HEIGHT_WITHOUT_GRAPH;
   const maxGraphHeight = Math.max(MIN_GRAPH_HEIGHT, viewportHeight - heightWithoutGraph);
   return {
     rows: createRows(columnCount),
-    cardWidth: (contentWidth + CARD_GAP) / columnCount - CARD_GAP,
+    gridWidth,
+    // Rounding down keeps the last card of a row from wrapping.
+    cardWidth: Math.floor((gridWidth + CARD_GAP) / columnCount) - CARD_GAP,
     minGraphHeight: Math.min(maxGraphHeight, PREFERRED_GRAPH_HEIGHT),
     maxGraphHeight,
     isCompact,
@@ -139,9 +143,9 @@ export function getChips(rows: readonly CardId[][]): ChipLabel[] {
   return [...new Set(rows.flat().map((cardId) => CHIP_BY_CARD[cardId]))];
 }
 
-/** Returns the chip for a row at the top of the view: `currentChip` if the row has it, otherwise its first. */
-export function getRowChip(row: readonly CardId[], currentChip: ChipLabel): ChipLabel {
-  return getChips([[...row]]).includes(currentChip) ? currentChip : CHIP_BY_CARD[row[0]];
+/** Returns the first card that has `chip`. */
+export function findChipCard(rows: readonly CardId[][], chip: ChipLabel): CardId {
+  return rows.flat().find((cardId) => CHIP_BY_CARD[cardId] === chip) ?? rows[0][0];
 }
 
 /** Returns the index of the row that contains `y`, or of the nearest row. */

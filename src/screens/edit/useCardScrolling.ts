@@ -1,4 +1,4 @@
-import { startTransition, useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import type { ScrollViewProps, View } from 'react-native';
 import type { ScrollView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -6,31 +6,29 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { spacing } from '@/components/theme';
 
 import type { EditTarget } from '../navigation';
-import {
-  CHIP_BY_CARD,
-  findRowIndex,
-  getRowChip,
-  getTargetCard,
-  type CardId,
-  type ChipLabel,
-} from './cardLayout';
+import { CARD_GAP, findRowIndex, getTargetCard, type CardId, type CardLayout } from './cardLayout';
 
-/** Rows that are rendered before the screen is first shown. The others follow one by one, at low priority. */
-const INITIAL_ROW_COUNT = 2;
-
-interface ScrollRequest {
+/** The card at the top of the view. */
+interface Anchor {
   cardId: CardId;
+  /** The view scrolls to a pinned card whenever that card moves. Scrolling by the user unpins it. */
+  isPinned: boolean;
   isAnimated?: boolean;
-  /** Set for "Go to control", which also brings the outlined control into view. */
+  /** Set for "Go to control", which also scrolls the outlined control into view. */
   target?: EditTarget;
 }
 
+interface ScrollMetrics {
+  offsetY: number;
+  viewportHeight: number;
+  contentHeight: number;
+}
+
 export interface CardScrolling {
-  mountedRowCount: number;
-  selectedChip: ChipLabel;
-  selectChip: (chip: ChipLabel) => void;
-  setRowHeight: (rowIndex: number, height: number) => void;
-  /** Space after the last row, so that each chip can bring its row to the top. */
+  topCardId: CardId;
+  scrollToCard: (cardId: CardId) => void;
+  setCardHeight: (cardId: CardId, height: number) => void;
+  /** Space after the last row, so that every row can reach the top. */
   bottomPadding: number;
   scrollViewRef: RefObject<ScrollView | null>;
   contentRef: RefObject<View | null>;
@@ -38,104 +36,110 @@ export interface CardScrolling {
   scrollViewProps: ScrollViewProps;
 }
 
-function findChipCard(rows: readonly CardId[][], chip: ChipLabel): CardId {
-  return rows.flat().find((cardId) => CHIP_BY_CARD[cardId] === chip) ?? rows[0][0];
+/** Platforms round offsets to pixels. */
+function isSameOffset(firstY: number, secondY: number): boolean {
+  return Math.abs(firstY - secondY) < 1;
 }
 
-/** Keeps the chips and the scroll position in step. Starts at `initialChip`, and scrolls to `target`. */
-export function useCardScrolling(
-  rows: readonly CardId[][],
-  viewportHeight: number,
-  initialChip: ChipLabel,
-  target: EditTarget | undefined,
-): CardScrolling {
+/** A resize also changes the offset, and the platform reports that as a scroll event. */
+function isUserScroll(previous: ScrollMetrics, current: ScrollMetrics): boolean {
+  return (
+    current.offsetY !== previous.offsetY &&
+    current.viewportHeight === previous.viewportHeight &&
+    current.contentHeight === previous.contentHeight
+  );
+}
+
+/** Tracks the card at the top of the view, keeps it there when `layout` changes, and scrolls to `target`. */
+export function useCardScrolling(layout: CardLayout, target: EditTarget | undefined): CardScrolling {
+  const { rows, viewportHeight } = layout;
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const outlineRef = useRef<View>(null);
-  /** Where the latest request scrolls to. Until it arrives, passing rows do not select their chips. */
+  const latestMetrics = useRef<ScrollMetrics | null>(null);
+  /** The destination of a programmatic scroll that is in progress. */
   const destinationY = useRef<number | null>(null);
   const isReducedMotion = useReducedMotion();
+  const [cardHeights, setCardHeights] = useState<Partial<Record<CardId, number>>>({});
+  const [anchor, setAnchor] = useState<Anchor>({ cardId: rows[0][0], isPinned: false });
 
-  const [rowHeights, setRowHeights] = useState<Partial<Record<number, number>>>({});
-  const [loadedRowCount, setLoadedRowCount] = useState(INITIAL_ROW_COUNT);
-  const [selectedChip, setSelectedChip] = useState(initialChip);
-  const [request, setRequest] = useState<ScrollRequest | null>(
-    initialChip === CHIP_BY_CARD[rows[0][0]] ? null : { cardId: findChipCard(rows, initialChip) },
-  );
+  const layoutKey = `${layout.cardWidth} ${layout.minGraphHeight} ${layout.isCompact}`;
+  const [appliedLayoutKey, setAppliedLayoutKey] = useState(layoutKey);
+  if (layoutKey !== appliedLayoutKey) {
+    setAppliedLayoutKey(layoutKey);
+    setAnchor({ ...anchor, isPinned: true, isAnimated: false });
+  }
   const [appliedTarget, setAppliedTarget] = useState<EditTarget>();
-
-  const findCardRow = (cardId: CardId): number => rows.findIndex((row) => row.includes(cardId));
-  const requestScroll = (newRequest: ScrollRequest): void => {
-    setRequest(newRequest);
-    setSelectedChip(CHIP_BY_CARD[newRequest.cardId]);
-    setLoadedRowCount(Math.max(loadedRowCount, findCardRow(newRequest.cardId) + INITIAL_ROW_COUNT + 1));
-  };
   if (target !== appliedTarget) {
     setAppliedTarget(target);
-    if (target) requestScroll({ cardId: getTargetCard(target), target });
+    if (target) setAnchor({ cardId: getTargetCard(target), isPinned: true, target });
   }
 
-  useEffect(() => {
-    if (loadedRowCount >= rows.length) return;
-    const frameId = requestAnimationFrame(() =>
-      startTransition(() => setLoadedRowCount((count) => count + 1)),
-    );
-    return () => cancelAnimationFrame(frameId);
-  }, [loadedRowCount, rows.length]);
-
-  const heights = rows.map((_, rowIndex) => rowHeights[rowIndex] ?? NaN);
+  // A row that is not measured yet makes its height, and the position of each later row, NaN.
+  const rowHeights = rows.map(([cardId]) => (cardHeights[cardId] ?? NaN) + CARD_GAP);
   const getRowY = (rowIndex: number): number =>
-    heights.slice(0, rowIndex).reduce((sum, height) => sum + height, 0);
+    rowHeights.slice(0, rowIndex).reduce((sum, height) => sum + height, 0);
+  const anchorY = getRowY(rows.findIndex((row) => row.includes(anchor.cardId)));
   // The scroll view cannot reach a row until enough content lies below it.
-  const requestedY = request ? getRowY(findCardRow(request.cardId)) : NaN;
   const isReachable =
-    rows.some((_, rowIndex) => getRowY(rowIndex + 1) >= requestedY + viewportHeight) ||
+    rows.some((_, rowIndex) => getRowY(rowIndex + 1) >= anchorY + viewportHeight) ||
     !Number.isNaN(getRowY(rows.length));
+  const bottomPadding = Math.max(0, viewportHeight - (rowHeights[rows.length - 1] || viewportHeight));
 
-  const scrollToRequest = useEffectEvent(() => {
-    if (request === null || !isReachable) return;
+  const getOffsetY = (): number => latestMetrics.current?.offsetY ?? 0;
+  const scrollToAnchor = useEffectEvent(() => {
+    if (!anchor.isPinned || !isReachable) return;
     const scrollTo = (y: number): void => {
-      destinationY.current = y;
-      scrollViewRef.current?.scrollTo({ y, animated: !isReducedMotion && request.isAnimated === true });
+      destinationY.current = isSameOffset(y, getOffsetY()) ? null : y;
+      scrollViewRef.current?.scrollTo({ y, animated: !isReducedMotion && anchor.isAnimated === true });
     };
-    scrollTo(requestedY);
-    if (request.target && contentRef.current) {
+    scrollTo(anchorY);
+    if (anchor.target && contentRef.current) {
       outlineRef.current?.measureLayout(contentRef.current, (_x, y, _width, height) =>
-        scrollTo(Math.max(requestedY, y + height + spacing.sm - viewportHeight)),
+        scrollTo(Math.max(anchorY, y + height + spacing.sm - viewportHeight)),
       );
     }
   });
-  useEffect(() => scrollToRequest(), [request, isReachable]);
+  useEffect(() => scrollToAnchor(), [anchor, anchorY, isReachable, bottomPadding]);
 
-  const handleScroll: ScrollViewProps['onScroll'] = ({ nativeEvent: { contentOffset } }) => {
-    if (destinationY.current !== null) {
-      if (Math.abs(contentOffset.y - destinationY.current) < 1) destinationY.current = null;
-      return;
-    }
-    const row = rows[findRowIndex(heights, contentOffset.y + viewportHeight / 4)];
-    setSelectedChip((chip) => getRowChip(row, chip));
+  const followOffset = (): void => {
+    const row = rows[findRowIndex(rowHeights, getOffsetY() + viewportHeight / 4)];
+    const cardId = row.includes(anchor.cardId) ? anchor.cardId : row[0];
+    if (anchor.isPinned || cardId !== anchor.cardId) setAnchor({ cardId, isPinned: false });
   };
-  const releaseDestination = (): void => {
+  const clearDestination = (): void => {
     destinationY.current = null;
+  };
+  const handleScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
+    const metrics = {
+      offsetY: nativeEvent.contentOffset.y,
+      viewportHeight: nativeEvent.layoutMeasurement.height,
+      contentHeight: nativeEvent.contentSize.height,
+    };
+    const previousMetrics = latestMetrics.current;
+    latestMetrics.current = metrics;
+    if (destinationY.current === null) {
+      if (previousMetrics === null || isUserScroll(previousMetrics, metrics)) followOffset();
+    } else if (isSameOffset(metrics.offsetY, destinationY.current)) clearDestination();
   };
 
   return {
-    mountedRowCount: loadedRowCount,
-    selectedChip,
-    selectChip: (chip) => requestScroll({ cardId: findChipCard(rows, chip), isAnimated: true }),
-    setRowHeight: (rowIndex, height) =>
-      setRowHeights((previous) =>
-        height === 0 || previous[rowIndex] === height ? previous : { ...previous, [rowIndex]: height },
+    topCardId: anchor.cardId,
+    scrollToCard: (cardId) => setAnchor({ cardId, isPinned: true, isAnimated: true }),
+    // A hidden tab measures 0.
+    setCardHeight: (cardId, height) =>
+      setCardHeights((previous) =>
+        height === 0 || previous[cardId] === height ? previous : { ...previous, [cardId]: height },
       ),
-    bottomPadding: Math.max(0, viewportHeight - (rowHeights[rows.length - 1] ?? viewportHeight)),
+    bottomPadding,
     scrollViewRef,
     contentRef,
     outlineRef,
     scrollViewProps: {
       scrollEventThrottle: 32,
       onScroll: handleScroll,
-      onTouchStart: releaseDestination,
-      onScrollBeginDrag: releaseDestination,
+      onTouchStart: clearDestination,
+      onScrollBeginDrag: clearDestination,
     },
   };
 }

@@ -11,6 +11,7 @@ import {
 } from '@/domain/graphs/envelope';
 import { SECTION_LABELS } from '@/domain/patch/labels';
 
+import { ConnectRow } from '../controls/ConnectRow';
 import { ControlGrid, KnobCell } from '../controls/ControlGrid';
 import { GraphHandle } from '../controls/GraphHandle';
 import { useSectionTab } from '../Highlight';
@@ -111,6 +112,7 @@ export function EnvelopeCard(): ReactElement {
         <KnobCell id={`${envelope}SustainLevel`} color="envelope" />
         <KnobCell id={`${envelope}ReleaseSeconds`} color="envelope" />
       </ControlGrid>
+      <ConnectRow source={envelope} />
     </SectionCard>
   );
 }

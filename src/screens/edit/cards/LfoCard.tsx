@@ -14,6 +14,7 @@ import { SECTION_LABELS } from '@/domain/patch/labels';
 import { MODULATION_SOURCES } from '@/domain/patch/patch';
 import { useParameter } from '@/session/useSession';
 
+import { ConnectRow } from '../controls/ConnectRow';
 import { ControlGrid, FreeTimeCell, KnobCell, ToggleCell } from '../controls/ControlGrid';
 import { ParameterPicker } from '../controls/ParameterPicker';
 import { useSectionTab } from '../Highlight';
@@ -80,6 +81,7 @@ export function LfoCard(): ReactElement {
         <KnobCell id={`${lfo}FadeInSeconds`} color="lfo" />
         <ToggleCell id={`${lfo}Retrigger`} />
       </ControlGrid>
+      <ConnectRow source={lfo} />
     </SectionCard>
   );
 }

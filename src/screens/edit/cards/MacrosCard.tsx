@@ -97,7 +97,7 @@ function MacroEditor({ macroIndex }: { macroIndex: number }): ReactElement {
   const openDestinationSheet = (): void =>
     openSheet((close) => (
       <DestinationSheet
-        title={`Add to ${macro.name}`}
+        source={MACRO_IDS[macroIndex]}
         selectedIds={macro.targets.map(({ paramId }) => paramId)}
         onSelect={addTarget}
         onClose={close}

@@ -18,30 +18,20 @@ import { defineContinuous } from '@/domain/patch/parameterDefinition';
 import { PARAMETER_BY_ID, type ParameterId } from '@/domain/patch/parameters';
 import { MODULATION_SLOT_COUNT, type ModSlot, type ModulationSource } from '@/domain/patch/patch';
 import { selectPatch } from '@/session/sessionState';
-import { useSession, useSessionActions } from '@/session/useSession';
+import { useSession } from '@/session/useSession';
 
 import { DestinationSheet } from '../controls/DestinationSheet';
 import { SourceSheet } from '../controls/SourceSheet';
 import { Highlight } from '../Highlight';
+import { NEW_SLOT_AMOUNT, useFirstEmptySlotIndex, useSlotUpdate } from '../modulationSlots';
 import { ColorDot, SectionCard } from '../SectionCard';
 
 const AMOUNT_RANGE = defineContinuous('percent', -1, 1, 0);
-const NEW_SLOT_AMOUNT = 0.25;
-
-function useSlotUpdate(slotIndex: number): (changes: Partial<ModSlot>) => void {
-  const { editPatch } = useSessionActions();
-  return (changes) =>
-    editPatch(({ modSlots }) => {
-      Object.assign(modSlots[slotIndex], changes);
-    });
-}
 
 /** Asks for a source and then a destination, and changes nothing until both are chosen. */
 function EmptySlot({ slotIndex }: { slotIndex: number }): ReactElement {
   const updateSlot = useSlotUpdate(slotIndex);
-  const isFirstEmpty = useSession(
-    (state) => selectPatch(state).modSlots.findIndex(({ destination }) => destination === null) === slotIndex,
-  );
+  const isFirstEmpty = useFirstEmptySlotIndex() === slotIndex;
   const [draft, setDraft] = useState<{ source: ModulationSource | null } | null>(null);
   const source = draft?.source ?? null;
   const color = isFirstEmpty ? 'accent' : 'textTertiary';
@@ -67,7 +57,7 @@ function EmptySlot({ slotIndex }: { slotIndex: number }): ReactElement {
       )}
       {source !== null && (
         <DestinationSheet
-          title="Destination"
+          source={source}
           selectedIds={[]}
           onSelect={(destination) => updateSlot({ source, destination, amount: NEW_SLOT_AMOUNT })}
           onClose={() => setDraft(null)}
@@ -184,7 +174,7 @@ function AssignedSlot({ slotIndex, source, destination, amount }: AssignedSlotPr
       )}
       {openPicker === 'destination' && (
         <DestinationSheet
-          title="Destination"
+          source={source}
           selectedIds={[destination]}
           footer={<RemoveButton slotIndex={slotIndex} style={styles.remove} onClose={closePicker} />}
           onSelect={(id) => updateAndClose({ destination: id })}

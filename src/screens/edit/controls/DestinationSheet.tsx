@@ -5,15 +5,18 @@ import { Chip } from '@/components/common/Chip';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { spacing } from '@/components/theme';
-import { SECTION_LABELS } from '@/domain/patch/labels';
+import { getSourceLabel, SECTION_LABELS } from '@/domain/patch/labels';
 import { isModulationDestination, PARAMETERS, type ParameterId } from '@/domain/patch/parameters';
+import type { ModulationSource } from '@/domain/patch/patch';
+import { selectPatch } from '@/session/sessionState';
+import { useSession } from '@/session/useSession';
 
 const DESTINATIONS = PARAMETERS.filter(isModulationDestination);
 const SECTIONS = [...new Set(DESTINATIONS.map(({ section }) => section))];
 
 interface DestinationSheetProps {
-  title: string;
-  selectedIds: readonly (ParameterId | null)[];
+  source: ModulationSource;
+  selectedIds: readonly ParameterId[];
   onSelect: (id: ParameterId) => void;
   onClose: () => void;
   footer?: ReactNode;
@@ -21,12 +24,14 @@ interface DestinationSheetProps {
 
 /** Every parameter that can be modulated, by section. */
 export function DestinationSheet({
+  source,
   selectedIds,
   onSelect,
   ...sheetProps
 }: DestinationSheetProps): ReactElement {
+  const sourceLabel = useSession((state) => getSourceLabel(source, selectPatch(state).macros));
   return (
-    <Sheet testID="destination-sheet" {...sheetProps}>
+    <Sheet title={`What should ${sourceLabel} move?`} testID="destination-sheet" {...sheetProps}>
       {SECTIONS.map((section) => (
         <View key={section} role="radiogroup" aria-label={SECTION_LABELS[section]}>
           <Text variant="overline" color="textTertiary">

@@ -10,8 +10,8 @@ import { fireLayout, renderWithInstrument } from '@dev/testing/renderWithInstrum
 import { createTestInstrument } from '@dev/testing/testInstrument';
 import { createTestServices } from '@dev/testing/testServices';
 
+import { CardGrid } from './CardGrid';
 import { CHIP_BY_CARD, getTargetCard } from './cardLayout';
-import { CardRow } from './CardRow';
 import { HighlightContext } from './Highlight';
 
 const GRAPH_SIZE = { width: 337, height: 104 };
@@ -29,7 +29,7 @@ async function renderCards(cardIds, description, serviceOverrides) {
     setHighlight = setState;
     return (
       <HighlightContext value={highlight}>
-        <CardRow cardIds={cardIds} />
+        <CardGrid cardIds={cardIds} />
       </HighlightContext>
     );
   }
@@ -159,6 +159,29 @@ describe('the matrix', () => {
     const { setTarget } = await renderCards(['matrix'], { modSlots: [LFO_SLOT] });
     setTarget({ slotIndex: 0 });
     expect(screen.getByTestId('highlight-0')).toBeOnTheScreen();
+  });
+});
+
+describe('a source without a destination', () => {
+  test('is connected through the first empty slot', async () => {
+    const { getPatch } = await renderCards(['lfo'], { modSlots: [LFO_SLOT] });
+    press('lfo-tab-lfo2', 'connect-lfo2', 'destination-filterCutoffHz');
+    expect(getPatch().modSlots[1]).toEqual({ source: 'lfo2', destination: 'filterCutoffHz', amount: 0.25 });
+  });
+
+  test('cannot be connected while the matrix is full', async () => {
+    await renderCards(['lfo'], { modSlots: Array(8).fill(LFO_SLOT) });
+    press('lfo-tab-lfo2');
+    expect(screen.getByTestId('connect-lfo2')).toBeDisabled();
+  });
+
+  test.each([
+    [0, 1],
+    [2, 0],
+  ])('with filterEnvOctaves=%d, envelope 2 shows %d hints', async (filterEnvOctaves, expectedCount) => {
+    await renderCards(['envelope'], { params: { filterEnvOctaves } });
+    press('envelope-tab-env2');
+    expect(screen.queryAllByTestId('unconnected-env2')).toHaveLength(expectedCount);
   });
 });
 

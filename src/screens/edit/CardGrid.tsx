@@ -1,5 +1,5 @@
-import { type ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { use, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { CARD_GAP, type CardId } from './cardLayout';
 import { ArpCard } from './cards/ArpCard';
@@ -14,6 +14,7 @@ import { OscillatorCard } from './cards/OscillatorCard';
 import { OutputCard } from './cards/OutputCard';
 import { UnisonCard } from './cards/UnisonCard';
 import { VoiceCard } from './cards/VoiceCard';
+import { CardSizeContext } from './SectionCard';
 
 const CARDS: Record<CardId, ReactElement> = {
   osc1: <OscillatorCard oscillator="osc1" />,
@@ -36,18 +37,26 @@ const CARDS: Record<CardId, ReactElement> = {
   macros: <MacrosCard />,
 };
 
-/** Cards of equal width and height. The elements are constant, so a render of the row renders no card. */
-export function CardRow({
-  cardIds,
-  onLayout,
-}: {
+interface CardGridProps {
   cardIds: readonly CardId[];
-  onLayout: ViewProps['onLayout'];
-}): ReactElement {
+  onCardHeight: (cardId: CardId, height: number) => void;
+}
+
+/**
+ * Cards that wrap into rows. They share one parent, so a new column count keeps each card's tab and open sheet.
+ * The elements are constant, so a render of the grid renders no card.
+ */
+export function CardGrid({ cardIds, onCardHeight }: CardGridProps): ReactElement {
+  const { cardWidth } = use(CardSizeContext);
   return (
-    <View testID={`row-${cardIds[0]}`} style={styles.row} onLayout={onLayout}>
+    <View style={styles.grid}>
       {cardIds.map((cardId) => (
-        <View key={cardId} testID={`card-${cardId}`} style={styles.cell}>
+        <View
+          key={cardId}
+          testID={`card-${cardId}`}
+          style={{ width: cardWidth }}
+          onLayout={({ nativeEvent }) => onCardHeight(cardId, nativeEvent.layout.height)}
+        >
           {CARDS[cardId]}
         </View>
       ))}
@@ -56,6 +65,5 @@ export function CardRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: CARD_GAP, paddingBottom: CARD_GAP },
-  cell: { flex: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP, paddingBottom: CARD_GAP },
 });
