@@ -6,6 +6,7 @@ import { generateEqualDivision, OCTAVE } from '@/domain/tuning/scaleGenerators';
 import { createValidTuning, type Tuning } from '@/domain/tuning/tuning';
 import { insertTuning } from '@/storage/tunings';
 
+import { createPluginState } from './pluginState';
 import type { ScreenState } from './screenState';
 import { pickFiles, tap, type AppSetup } from '../testing/previewDriver';
 
@@ -49,6 +50,7 @@ function createState(
 ): ScreenState {
   const prepare = async (page: Page): Promise<void> => {
     await tap(page, 'tuning-button', ...testIds);
+    await page.getByTestId('tuning-screen').waitFor();
     await finish?.(page);
   };
   return { name: `tuning-${name}`, ...setup, prepare };
@@ -65,17 +67,18 @@ function openGuide(query: string, tuningId: string): (page: Page) => Promise<voi
   };
 }
 
-export const TUNING_STATES: ScreenState[] = [
+const OPTIONS_STATE = createState('options', {}, ['tuning-options']);
+
+const STATES: ScreenState[] = [
   createState('list', IN_31_EDO, []),
   createState('list-imports', WITH_IMPORTS, []),
   createState('list-unlisted', { editSession: ({ setTuning }) => setTuning(DENSE_TUNING) }, []),
   createState('search', {}, [], (page) => page.getByTestId('tuning-search').fill('five')),
   createState('search-empty', {}, [], (page) => page.getByTestId('tuning-search').fill('zither')),
-  {
-    ...createState('reference', {}, ['reference-pitch']),
-    sizes: ['small', 'phone', 'tablet', 'tablet-landscape'],
-  },
-  { ...createState('options', {}, ['tuning-options']), sizes: ['landscape'] },
+  createState('reference', {}, [], async (page) => {
+    if (await page.getByTestId('tuning-options').isVisible()) await tap(page, 'tuning-options');
+    await tap(page, 'reference-pitch');
+  }),
   createState('import-failures', {}, [], (page) =>
     pickFiles(page, 'import-tuning', [
       { name: 'short.scl', content: 'Short\n5\n9/8\n5/4\n3/2\n2/1\n' },
@@ -90,14 +93,24 @@ export const TUNING_STATES: ScreenState[] = [
   createState('guide-tritave', {}, [], openGuide('bohlen', 'bohlen-pierce')),
   createState('guide-dense', WITH_IMPORTS, [], openGuide('256', 'dense')),
   createState('guide-mapped', WITH_IMPORTS, ['tuning-guide-mapped'], scrollTo('guide-keyboard')),
+  createState('guide-steps', {}, ['tuning-guide-19-edo'], scrollTo('guide-play-scale')),
   createState('menu', WITH_IMPORTS, ['tuning-guide-mapped', 'tuning-menu']),
   createState('delete', WITH_IMPORTS, ['tuning-guide-mapped', 'tuning-menu', 'menu-delete']),
-  createState('divisions', IN_31_EDO, ['open-divisions']),
-  createState('divisions-table', IN_31_EDO, ['open-divisions'], scrollTo('play-triad-31-edo')),
+  createState('divisions', {}, ['open-divisions']),
+  createState('divisions-table', {}, ['open-divisions'], scrollTo('play-triad-31-edo')),
   createState('new-equal', {}, ['new-tuning']),
   createState('new-harmonics', {}, ['new-tuning', 'draft-kind-harmonics']),
   createState('new-typed-error', {}, ['new-tuning', 'draft-kind-typed'], (page) =>
     page.getByTestId('draft-pitches').fill('9/8\n386\n2/1'),
   ),
   createState('new-discard', {}, ['new-tuning', 'draft-stepCount-increase', 'page-back']),
+];
+
+const PLUGIN_STATE_NAMES =
+  /^tuning-(search-empty|reference|import-failures|guide|guide-dense|new-typed-error)$/;
+
+export const TUNING_STATES: ScreenState[] = [
+  ...STATES,
+  { ...OPTIONS_STATE, sizes: ['small', 'landscape'] },
+  ...[OPTIONS_STATE, ...STATES.filter(({ name }) => PLUGIN_STATE_NAMES.test(name))].map(createPluginState),
 ];

@@ -2,6 +2,8 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { getOptionValue } from '@/domain/patch/parameterValue';
+import { getBuiltInTuning } from '@/domain/tuning/builtInTunings';
+import { SCREEN_SIZES } from '@dev/screens/screenState';
 import { findPartialsHz, measurePitchHz } from '@dev/testing/audioAnalysis';
 import { createFingers } from '@dev/testing/keyboardDriver';
 import { captureAudio, openApp, openFile, pickFiles, restartApp, tap } from '@dev/testing/previewDriver';
@@ -175,6 +177,16 @@ test.describe('the user’s own tunings', () => {
     await expect(findRow(page, '12-TET \\+ c_256')).toBeChecked();
   });
 });
+
+for (const sizeName of ['small', 'phone', 'landscape']) {
+  test(`at size ${sizeName}, Search, Import and New stay in view above the last tuning`, async ({ page }) => {
+    await page.setViewportSize(SCREEN_SIZES[sizeName]);
+    await openApp(page, { editSession: (actions) => actions.setTuning(getBuiltInTuning('bohlen-pierce')) });
+    await tap(page, 'tab-tuning');
+    for (const testId of ['tuning-row-bohlen-pierce', 'tuning-search', 'import-tuning', 'new-tuning'])
+      await expect(page.getByTestId(testId)).toBeInViewport({ ratio: 0.9 });
+  });
+}
 
 test('a guide plays an interval of a tuning that is not in use', async ({ page }) => {
   await openTuning(page);

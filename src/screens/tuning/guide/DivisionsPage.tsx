@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { PageTitle } from '@/components/common/PageTitle';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { PitchWheel } from '@/components/pitch/PitchWheel';
@@ -21,7 +22,6 @@ import { compareInterval, computeErrorCents, type PureRatio } from '@/domain/tun
 
 import { GuideSection } from './GuideSection';
 import { TableHeader, VALUE_COLUMN_WIDTH } from './PlayableRow';
-import { PageHeader } from '../PageHeader';
 import { pageStyles } from '../pageStyles';
 import { useAudition } from '../useAudition';
 import { UseTuningButton } from '../UseTuningButton';
@@ -96,7 +96,7 @@ function ComparisonRow({ ratio }: { ratio: PureRatio }): ReactElement {
 export function DivisionsPage({ onBack }: { onBack: () => void }): ReactElement {
   return (
     <View testID="divisions-page" style={pageStyles.fill}>
-      <PageHeader title="19, 24 or 31?" onBack={onBack} />
+      <PageTitle title="19, 24 or 31?" onBack={onBack} />
       <ScrollView contentContainerStyle={[pageStyles.column, pageStyles.stack]}>
         <Text color="textSecondary">{DIVISION_INTRODUCTION}</Text>
         {DIVISION_CHOICES.map((choice) => (

@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { PageTitle } from '@/components/common/PageTitle';
 import { Text } from '@/components/common/Text';
 import { useSize } from '@/components/common/useSize';
 import { spacing, TOUCH_TARGET_SIZE } from '@/components/theme';
@@ -19,7 +20,6 @@ import { IntervalCard } from './IntervalCard';
 import { MappingButtons } from './MappingButtons';
 import { PlayableRow, TableHeader } from './PlayableRow';
 import { TuningMenu } from './TuningMenu';
-import { PageHeader } from '../PageHeader';
 import { pageStyles } from '../pageStyles';
 import { TuningOverview } from '../TuningOverview';
 import { useAudition } from '../useAudition';
@@ -117,10 +117,10 @@ export function GuidePage({ tuning, isEditable, onOpenGuide, onBack }: GuidePage
 
   return (
     <View testID="tuning-guide" style={pageStyles.fill} onLayout={handleLayout}>
-      <PageHeader title={tuning.name} onBack={onBack}>
+      <PageTitle title={tuning.name} onBack={onBack}>
         {isEditable && <TuningMenu tuning={tuning} onDeleted={onBack} />}
         <UseTuningButton tuning={tuning} />
-      </PageHeader>
+      </PageTitle>
       {width > 0 && (
         <LegendList
           testID="guide-list"

@@ -1,8 +1,10 @@
 import { LegendList } from '@legendapp/list/react-native';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
 import { Text } from '@/components/common/Text';
 import { useScrollToSelection } from '@/components/common/useScrollToSelection';
 import { spacing, TOUCH_TARGET_SIZE } from '@/components/theme';
@@ -10,8 +12,9 @@ import type { Tuning } from '@/domain/tuning/tuning';
 import { EQUAL_DIVISIONS_GROUP_ID, groupTunings, type TuningGroup } from '@/domain/tuning/tuningGroups';
 import { useSession } from '@/session/useSession';
 
-import { ListHeader } from './ListHeader';
+import { ListToolbar } from './ListToolbar';
 import { TUNING_ROW_HEIGHT, TuningRow } from './TuningRow';
+import { UnlistedTuningCard } from './UnlistedTuningCard';
 import { pageStyles } from '../pageStyles';
 
 type ListItem = TuningGroup | Tuning;
@@ -35,24 +38,24 @@ function getItemKey(item: ListItem): string {
 
 function NoResults({ onClear }: { onClear: () => void }): ReactElement {
   return (
-    <View testID="tuning-no-results" style={styles.noResults}>
-      <Text role="heading" variant="title">
-        No tunings found
-      </Text>
-      <Text color="textSecondary" style={styles.noResultsMessage}>
-        Try a name, a word from the description or a number of steps.
-      </Text>
+    <EmptyState
+      icon={SearchX}
+      title="No tunings found"
+      message="Try a name, a word from the description or a number of steps."
+      testID="tuning-no-results"
+    >
       <Button label="Show all tunings" testID="tuning-show-all" onPress={onClear} />
-    </View>
+    </EmptyState>
   );
 }
 
 export function TuningList({
   userTunings,
+  isActiveTuningListed,
   onSelect,
   onOpenGuide,
   onOpenDivisions,
-  ...headerProps
+  onCreate,
 }: TuningListProps): ReactElement {
   const [query, setQuery] = useState('');
   const items = useMemo(
@@ -78,23 +81,29 @@ export function TuningList({
   };
 
   return (
-    <View style={pageStyles.fill} onLayout={onFrameLayout}>
-      <LegendList
-        {...listProps}
-        testID="tuning-list"
-        data={items}
-        keyExtractor={getItemKey}
-        getItemType={getItemType}
-        renderItem={renderItem}
-        estimatedItemSize={TUNING_ROW_HEIGHT}
-        recycleItems
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        ListHeaderComponent={<ListHeader query={query} onChangeQuery={setQuery} {...headerProps} />}
-        ListEmptyComponent={<NoResults onClear={() => setQuery('')} />}
-        style={pageStyles.fill}
-        contentContainerStyle={styles.content}
-      />
+    <View style={pageStyles.fill}>
+      <ListToolbar query={query} onChangeQuery={setQuery} onCreate={onCreate} />
+      {items.length === 0 ? (
+        <NoResults onClear={() => setQuery('')} />
+      ) : (
+        <View style={pageStyles.fill} onLayout={onFrameLayout}>
+          <LegendList
+            {...listProps}
+            testID="tuning-list"
+            data={items}
+            keyExtractor={getItemKey}
+            getItemType={getItemType}
+            renderItem={renderItem}
+            estimatedItemSize={TUNING_ROW_HEIGHT}
+            recycleItems
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            ListHeaderComponent={isActiveTuningListed || query !== '' ? null : <UnlistedTuningCard />}
+            style={pageStyles.fill}
+            contentContainerStyle={styles.content}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -108,6 +117,4 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },
-  noResults: { alignItems: 'center', gap: spacing.sm, padding: spacing.xl },
-  noResultsMessage: { marginBottom: spacing.sm, textAlign: 'center' },
 });

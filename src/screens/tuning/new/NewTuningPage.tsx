@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { PageTitle } from '@/components/common/PageTitle';
 import { Segmented } from '@/components/common/Segmented';
 import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
@@ -22,7 +23,6 @@ import { insertTuning } from '@/storage/tunings';
 import { DraftFields } from './DraftFields';
 import { FormScrollView } from './FormScrollView';
 import { useDraftPreview } from './useDraftPreview';
-import { PageHeader } from '../PageHeader';
 import { pageStyles } from '../pageStyles';
 import { TuningOverview } from '../TuningOverview';
 import { useAudition } from '../useAudition';
@@ -81,7 +81,7 @@ export function NewTuningPage({ form, onChange, onClose }: NewTuningPageProps): 
 
   return (
     <View testID="new-tuning-page" style={pageStyles.fill}>
-      <PageHeader title="New tuning" onBack={handleBack}>
+      <PageTitle title="New tuning" onBack={handleBack}>
         <Button
           label="Add to list"
           variant="link"
@@ -89,7 +89,7 @@ export function NewTuningPage({ form, onChange, onClose }: NewTuningPageProps): 
           testID="draft-save"
           onPress={saveTuning}
         />
-      </PageHeader>
+      </PageTitle>
       <FormScrollView>
         <Segmented
           label="Kind of tuning"

@@ -2,13 +2,13 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
 import { useLayoutClass } from '@/components/common/LayoutRoot';
 import { SearchField } from '@/components/common/SearchField';
+import { SettingRow } from '@/components/common/SettingRow';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { useToast } from '@/components/common/Toast';
@@ -16,23 +16,24 @@ import { Toggle } from '@/components/common/Toggle';
 import { useFilePicker } from '@/components/common/useFilePicker';
 import { spacing } from '@/components/theme';
 import type { ImportFailure } from '@/domain/tuning/importTunings';
-import { useLibrary } from '@/session/useLibrary';
+import { formatReferenceLabel } from '@/domain/tuning/pitch';
 import { useSession, useSessionActions } from '@/session/useSession';
-import { insertTuning } from '@/storage/tunings';
 
 import { ReferencePitchCard } from './ReferencePitchCard';
 import { ImportFailureSheet } from '../ImportFailureSheet';
 import { pageStyles } from '../pageStyles';
 import { useTuningImport } from '../useTuningImport';
 
-interface ListHeaderProps {
+/** In a lower view, three rows of controls would leave too little of the list. */
+const MIN_FULL_TOOLBAR_VIEW_HEIGHT = 720;
+
+interface ListToolbarProps {
   query: string;
-  isActiveTuningListed: boolean;
   onChangeQuery: (query: string) => void;
   onCreate: () => void;
 }
 
-function KeepTuningToggle({ style }: { style: ViewStyle }): ReactElement {
+function KeepTuningToggle(): ReactElement {
   const isTuningKept = useSession((state) => state.isTuningKept);
   const { setTuningKept } = useSessionActions();
   const showToast = useToast();
@@ -44,44 +45,20 @@ function KeepTuningToggle({ style }: { style: ViewStyle }): ReactElement {
         : 'Sounds now load with their own tuning',
     });
   };
-  return (
-    <View style={[pageStyles.row, style]}>
-      <Text variant="secondary" color="textSecondary">
-        Keep tuning
-      </Text>
-      <Toggle label="Keep tuning" value={isTuningKept} testID="keep-tuning" onChange={handleChange} />
-    </View>
-  );
+  return <Toggle label="Keep tuning" value={isTuningKept} testID="keep-tuning" onChange={handleChange} />;
 }
 
-/** For a tuning that was deleted while in use, or that came with a preset or a host project. */
-function UnlistedTuningCard(): ReactElement {
-  const tuning = useSession((state) => state.tuning);
-  const library = useLibrary();
-  return (
-    <Card testID="unlisted-tuning" style={[pageStyles.row, styles.unlisted]}>
-      <Text variant="secondary" color="textSecondary" style={pageStyles.fill}>
-        The tuning in use isn’t in your list.
-      </Text>
-      <Button
-        label="Add it"
-        variant="link"
-        testID="unlisted-tuning-add"
-        onPress={() => library.write((database) => insertTuning(database, tuning))}
-      />
-    </Card>
-  );
-}
-
-/** On a short screen, the reference pitch and Keep tuning move into a sheet to leave room for the list. */
+/** The compact toolbar has the reference pitch and Keep tuning in a sheet. */
 function OptionsButton(): ReactElement {
+  const referenceLabel = useSession((state) => formatReferenceLabel(state.tuning, state.referencePitchHz));
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <IconButton
-        label="Reference pitch and Keep tuning"
+      <Button
+        label={referenceLabel}
+        aria-label={`${referenceLabel}: reference pitch and Keep tuning`}
         icon={SlidersHorizontal}
-        hasBackground
+        style={styles.optionsButton}
         testID="tuning-options"
         onPress={() => setIsOpen(true)}
       />
@@ -90,20 +67,21 @@ function OptionsButton(): ReactElement {
           <View style={styles.sheetCard}>
             <ReferencePitchCard />
           </View>
-          <KeepTuningToggle style={styles.keepTuningRow} />
+          <SettingRow
+            label="Keep tuning"
+            description="Sounds that you load play in this tuning, not their own"
+          >
+            <KeepTuningToggle />
+          </SettingRow>
         </Sheet>
       )}
     </>
   );
 }
 
-export function ListHeader({
-  query,
-  isActiveTuningListed,
-  onChangeQuery,
-  onCreate,
-}: ListHeaderProps): ReactElement {
-  const { isShort } = useLayoutClass();
+/** The controls that stay above the list while it scrolls. */
+export function ListToolbar({ query, onChangeQuery, onCreate }: ListToolbarProps): ReactElement {
+  const isCompact = useLayoutClass().height < MIN_FULL_TOOLBAR_VIEW_HEIGHT;
   const [failures, setFailures] = useState<ImportFailure[]>([]);
   const { openPicker, isReading } = useFilePicker(useTuningImport(setFailures));
   // A search takes the space of the other controls, so that its results clear the software keyboard.
@@ -117,19 +95,24 @@ export function ListHeader({
     onPress: openPicker,
   };
   const createProps = { label: 'New tuning', icon: Plus, testID: 'new-tuning', onPress: onCreate };
-  const searchRowControls = isShort ? (
+  const searchRowControls = isCompact ? (
     <>
       <OptionsButton />
       <IconButton hasBackground {...importProps} />
       <IconButton hasBackground {...createProps} />
     </>
   ) : (
-    <KeepTuningToggle style={styles.keepTuning} />
+    <View style={[pageStyles.row, styles.keepTuning]}>
+      <Text variant="secondary" color="textSecondary">
+        Keep tuning
+      </Text>
+      <KeepTuningToggle />
+    </View>
   );
 
   return (
-    <View style={styles.header}>
-      {!isSearching && !isShort && (
+    <View style={styles.toolbar}>
+      {!isSearching && !isCompact && (
         <>
           <ReferencePitchCard />
           <View style={[pageStyles.row, styles.buttons]}>
@@ -148,19 +131,17 @@ export function ListHeader({
         />
         {!isSearching && searchRowControls}
       </View>
-      {!isSearching && !isActiveTuningListed && <UnlistedTuningCard />}
       {failures.length > 0 && <ImportFailureSheet failures={failures} onClose={() => setFailures([])} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   buttons: { flexWrap: 'wrap' },
   button: { flexGrow: 1, paddingHorizontal: spacing.sm },
   keepTuning: { paddingLeft: spacing.xs },
   // The card has the sheet's color, so its padding would read as an indent.
   sheetCard: { marginLeft: -spacing.md, marginRight: -spacing.sm },
-  keepTuningRow: { justifyContent: 'space-between' },
-  unlisted: { paddingVertical: 0 },
+  optionsButton: { gap: 6, paddingHorizontal: spacing.md },
 });
