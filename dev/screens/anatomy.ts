@@ -36,6 +36,9 @@ export const ANATOMY_STATES: ScreenState[] = [
   defineState('controls', loadFirstPreset, (page) =>
     page.getByText('Change it as you play').evaluate((heading) => heading.scrollIntoView()),
   ),
+  defineState('glossary', undefined, (page) =>
+    page.getByTestId('anatomy-ranked').evaluate((note) => note.scrollIntoView()),
+  ),
   defineState('hear-without', loadFirstPreset, async (page) => {
     await page.getByTestId('hear-without-osc1').hover();
     await page.mouse.down();

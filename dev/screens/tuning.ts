@@ -56,7 +56,7 @@ function createState(
   return { name: `tuning-${name}`, ...setup, prepare };
 }
 
-function scrollTo(testId: string): (page: Page) => Promise<void> {
+function scrollToElement(testId: string): (page: Page) => Promise<void> {
   return (page) => page.getByTestId(testId).evaluate((element) => element.scrollIntoView());
 }
 
@@ -88,20 +88,27 @@ const STATES: ScreenState[] = [
   createState('guide', IN_31_EDO, [], openGuide('31', '31-edo')),
   createState('guide-advice', {}, [], async (page) => {
     await openGuide('koto', 'hirajoshi')(page);
-    await scrollTo('interval-version')(page);
+    await scrollToElement('interval-version')(page);
   }),
   createState('guide-tritave', {}, [], openGuide('bohlen', 'bohlen-pierce')),
   createState('guide-dense', WITH_IMPORTS, [], openGuide('256', 'dense')),
-  createState('guide-mapped', WITH_IMPORTS, ['tuning-guide-mapped'], scrollTo('guide-keyboard')),
-  createState('guide-steps', {}, ['tuning-guide-19-edo'], scrollTo('guide-play-scale')),
+  createState('guide-mapped', WITH_IMPORTS, ['tuning-guide-mapped'], scrollToElement('guide-keyboard')),
+  createState('guide-steps', {}, ['tuning-guide-19-edo'], scrollToElement('add-mapping')),
   createState('menu', WITH_IMPORTS, ['tuning-guide-mapped', 'tuning-menu']),
   createState('delete', WITH_IMPORTS, ['tuning-guide-mapped', 'tuning-menu', 'menu-delete']),
   createState('divisions', {}, ['open-divisions']),
-  createState('divisions-table', {}, ['open-divisions'], scrollTo('play-triad-31-edo')),
+  createState('divisions-table', {}, ['open-divisions'], scrollToElement('play-triad-31-edo')),
   createState('new-equal', {}, ['new-tuning']),
   createState('new-harmonics', {}, ['new-tuning', 'draft-kind-harmonics']),
   createState('new-typed-error', {}, ['new-tuning', 'draft-kind-typed'], (page) =>
     page.getByTestId('draft-pitches').fill('9/8\n386\n2/1'),
+  ),
+  createState('new-name-error', {}, ['new-tuning'], (page) =>
+    page
+      .getByTestId('draft-name')
+      .fill(
+        'Seventeen equal steps to the octave, as Ivor Darreg and Easley Blackwood used them in their studies',
+      ),
   ),
   createState('new-discard', {}, ['new-tuning', 'draft-stepCount-increase', 'page-back']),
 ];

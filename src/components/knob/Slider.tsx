@@ -20,7 +20,7 @@ interface SliderProps {
   testID: string;
 }
 
-function toPercentage(fraction: number): DimensionValue {
+function formatPercentage(fraction: number): DimensionValue {
   return `${fraction * 100}%`;
 }
 
@@ -43,8 +43,8 @@ export function Slider({ control, color = 'accent', testID }: SliderProps): Reac
   const position = normalizeValue(range, value);
   const origin = getFillOrigin(range);
   const fillStyle = {
-    left: toPercentage(Math.min(origin, position)),
-    width: toPercentage(Math.abs(position - origin)),
+    left: formatPercentage(Math.min(origin, position)),
+    width: formatPercentage(Math.abs(position - origin)),
     backgroundColor: colors[color],
   };
   return (
@@ -53,7 +53,11 @@ export function Slider({ control, color = 'accent', testID }: SliderProps): Reac
         <View style={styles.track}>
           <View style={[styles.fill, fillStyle]} />
           <View
-            style={[styles.thumb, precision !== null && styles.activeThumb, { left: toPercentage(position) }]}
+            style={[
+              styles.thumb,
+              precision !== null && styles.activeThumb,
+              { left: formatPercentage(position) },
+            ]}
           />
         </View>
       </View>

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import Svg, { Circle, G, Line, Polygon, Text as SvgText } from 'react-native-svg';
 
+import type { Point } from '@/domain/geometry';
 import { clamp } from '@/domain/math';
 import { OCTAVE_CENTS, SEMITONE_CENTS } from '@/domain/tuning/cents';
 import { getStepKind, getStepLabel, hasNoteNames, type LabeledScale } from '@/domain/tuning/labels';
@@ -41,12 +42,12 @@ const MAX_TICK_COUNT = 24;
 const NO_STEPS: readonly number[] = [];
 
 /** Position relative to the center. Step 0 is at the top and pitch rises clockwise. */
-function computePoint(tuning: LabeledScale, cents: number, radius: number): { x: number; y: number } {
+function computePoint(tuning: LabeledScale, cents: number, radius: number): Point {
   const angle = 2 * Math.PI * computePeriodFraction(tuning, cents);
   return { x: radius * Math.sin(angle), y: -radius * Math.cos(angle) };
 }
 
-function computeStepPoint(tuning: LabeledScale, step: number, radius: number): { x: number; y: number } {
+function computeStepPoint(tuning: LabeledScale, step: number, radius: number): Point {
   return computePoint(tuning, computeStepCents(tuning, step), radius);
 }
 
@@ -54,16 +55,16 @@ function listDegrees(tuning: LabeledScale): number[] {
   return tuning.degreeCents.map((_, degree) => degree);
 }
 
-/** The active degrees, then landmarks, leaving out each label that would touch an earlier one. */
+/** The active degrees, then the naturals or every nth degree, without any label that would overlap an earlier one. */
 function chooseLabeledDegrees(tuning: LabeledScale, activeDegrees: number[], radius: number): number[] {
   const stride = Math.ceil(getStepCount(tuning) / MAX_NUMBERED_LABEL_COUNT);
-  const landmarkDegrees = listDegrees(tuning).filter((degree) =>
+  const defaultDegrees = listDegrees(tuning).filter((degree) =>
     hasNoteNames(tuning) && getStepCount(tuning) >= 12
       ? getStepKind(tuning, degree) === 'natural'
       : degree % stride === 0,
   );
   const labeledDegrees: number[] = [];
-  for (const degree of [...activeDegrees, ...landmarkDegrees]) {
+  for (const degree of [...activeDegrees, ...defaultDegrees]) {
     const point = computeStepPoint(tuning, degree, radius);
     const hasRoom = labeledDegrees.every((other) => {
       const otherPoint = computeStepPoint(tuning, other, radius);

@@ -31,7 +31,7 @@ const COMPRESSOR_MAKEUP_REFERENCE_DB = -12;
 /** Level axes run from this many decibels below full scale. */
 const LEVEL_RANGE_DB = 60;
 
-function saturate(level: number): number {
+function saturateLevel(level: number): number {
   const x = clamp(level, -3, 3);
   return (x * (27 + x * x)) / (27 + 9 * x * x);
 }
@@ -39,7 +39,8 @@ function saturate(level: number): number {
 /** Returns the output for one sample, before the tone filter. */
 export function computeDriveOutput({ driveAmount, driveMix }: Values<'drive'>, level: number): number {
   const gain = 2 * 10 ** ((DRIVE_RANGE_DB * driveAmount) / 20);
-  const wetLevel = (DRIVE_UNITY_LEVEL * saturate(gain * level)) / saturate(gain * DRIVE_UNITY_LEVEL);
+  const wetLevel =
+    (DRIVE_UNITY_LEVEL * saturateLevel(gain * level)) / saturateLevel(gain * DRIVE_UNITY_LEVEL);
   return level + driveMix * (wetLevel - level);
 }
 

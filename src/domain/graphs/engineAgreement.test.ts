@@ -21,7 +21,7 @@ const NOTE = { step: -3, frequencyHz: 110, windowFrameCount: 4800 };
 const HARMONICS = [1, 2, 3, 5, 7, 9, 10, 14, 19, 27];
 const wasm = loadWasmModule();
 
-const toDecibels = (gain) => 20 * Math.log10(gain);
+const convertToDecibels = (gain) => 20 * Math.log10(gain);
 const findPeak = (samples) => samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
 
 /** Returns the peak of the millisecond around `seconds`. */
@@ -53,7 +53,7 @@ function measureResponseErrorDb(params, getGain) {
   const visibleHarmonics = HARMONICS.filter((harmonic) => getGain(harmonic * NOTE.frequencyHz) > 0.05);
   return findPeak(
     visibleHarmonics.map((harmonic) =>
-      toDecibels(
+      convertToDecibels(
         measureHarmonic(samples, harmonic) /
           measureHarmonic(plainSamples, harmonic) /
           getGain(harmonic * NOTE.frequencyHz),
@@ -213,8 +213,8 @@ test('the compressor curve is within 0.5 dB of the settled audio', () => {
     compressorThresholdDb: -36,
     compressorRatio: 4,
   };
-  const inputDb = toDecibels(findPeak(renderSettledNote({ osc1Waveform: 'sine' })));
-  expect(toDecibels(findPeak(renderSettledNote(params)))).toBeCloseTo(
+  const inputDb = convertToDecibels(findPeak(renderSettledNote({ osc1Waveform: 'sine' })));
+  expect(convertToDecibels(findPeak(renderSettledNote(params)))).toBeCloseTo(
     computeCompressorOutputDb(params, inputDb),
     0,
   );

@@ -20,7 +20,7 @@ const CLEARED = encodeOverrides(NO_OVERRIDES);
 /** By rule order the filter precedes the reverb; by measurement it follows. */
 const PARAMS = { filterCutoffHz: 14000, reverbEnabled: 1, reverbMix: 0.6 };
 
-function advance(milliseconds) {
+function advanceTime(milliseconds) {
   return act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
@@ -65,7 +65,7 @@ function getHoldHandlers() {
 
 async function holdButton() {
   act(() => getHoldHandlers().onStart());
-  await advance(0);
+  await advanceTime(0);
 }
 
 afterEach(() => jest.useRealTimers());
@@ -74,14 +74,14 @@ test('the text follows a change within 300 ms, without waiting for a render', as
   const { actions, services } = await openAnatomy();
   services.offlineRenderer.renderAudio = () => new Promise(() => {});
   act(() => actions.setParameter('filterCutoffHz', 700));
-  await advance(300);
+  await advanceTime(300);
   expect(screen.getByText(/above 700\sHz/)).toBeTruthy();
 });
 
 test('cards are reordered once they are measured', async () => {
   await openAnatomy();
   const initialOrder = getOrder();
-  await advance(200);
+  await advanceTime(200);
   expect(getOrder()).toEqual([...initialOrder].reverse());
 });
 
@@ -89,10 +89,10 @@ test('cards keep their order until the finger has left', async () => {
   await openAnatomy();
   const initialOrder = getOrder();
   fireEvent(screen.getByTestId('anatomy-scroll'), 'touchStart');
-  await advance(2000);
+  await advanceTime(2000);
   const touchedOrder = getOrder();
   fireEvent(screen.getByTestId('anatomy-scroll'), 'touchEnd');
-  await advance(1000);
+  await advanceTime(1000);
   expect([touchedOrder, getOrder()]).toEqual([initialOrder, [...initialOrder].reverse()]);
 });
 
@@ -100,7 +100,7 @@ test('a hidden screen renders no audio', async () => {
   const { actions, services, hide } = await openAnatomy();
   hide();
   act(() => actions.setParameter('filterCutoffHz', 700));
-  await advance(1000);
+  await advanceTime(1000);
   expect(services.offlineRenderer.renderAudio).not.toHaveBeenCalled();
 });
 
@@ -138,7 +138,7 @@ test('a release before the gain is measured leaves no override', async () => {
   const { getOverrides, playback } = await openAnatomy();
   act(() => getHoldHandlers().onStart());
   act(() => getHoldHandlers().onFinalize());
-  await advance(0);
+  await advanceTime(0);
   expect([getOverrides(), playback.isPlaying]).toEqual([CLEARED, false]);
 });
 
@@ -156,9 +156,9 @@ test.each([
 test('a tap, as from a screen reader, bypasses the part for one phrase', async () => {
   const { getOverrides } = await openAnatomy();
   fireEvent.press(screen.getByTestId('hear-without-reverb'));
-  await advance(2000);
+  await advanceTime(2000);
   const overridesDuringPhrase = getOverrides();
-  await advance(500);
+  await advanceTime(500);
   expect([overridesDuringPhrase, getOverrides()]).toEqual([
     expect.arrayContaining([PARAMETER_BY_ID.reverbEnabled.address]),
     CLEARED,

@@ -64,7 +64,7 @@ export function AnatomyScreen(): ReactElement {
   const gridWidth = width - 2 * spacing.lg + CARD_GAP;
   const columnCount = clamp(Math.floor(gridWidth / (MIN_CARD_WIDTH + CARD_GAP)), 1, MAX_COLUMN_COUNT);
   const cardWidth = Math.floor(gridWidth / columnCount) - CARD_GAP;
-  const isHeaderRow = columnCount > 1;
+  const isHeaderRow = columnCount >= (isShort ? 2 : MAX_COLUMN_COUNT);
   const partCards = rankedCards.filter((card) => !card.isPerformanceControl);
   const controlCards = rankedCards.filter((card) => card.isPerformanceControl);
   const renderCard = (card: AnatomyCard): ReactElement => (

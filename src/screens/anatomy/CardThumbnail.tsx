@@ -58,8 +58,18 @@ function Drawing({ picture, params, tuning }: CardThumbnailProps): ReactElement 
           values={{ waveform: params[`${picture.lfo}Waveform`], depth: params[`${picture.lfo}Depth`] }}
         />
       );
-    case 'effect':
-      return <EffectGraph {...SIZE} effect={picture.effect} params={params} />;
+    case 'effect': {
+      const { effect } = picture;
+      const isEnabled = effect === 'limiter' || params[`${effect}Enabled`] === 1;
+      return (
+        <EffectGraph
+          {...SIZE}
+          effect={effect}
+          params={params}
+          color={isEnabled ? 'accent' : 'textDisabled'}
+        />
+      );
+    }
     case 'arpeggio':
       return <ArpeggioGraph {...SIZE} values={params} />;
     case 'glide':

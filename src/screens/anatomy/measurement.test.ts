@@ -22,7 +22,7 @@ function renderPhrase(input, card, variant) {
   });
 }
 
-async function rank(params, ruleIds) {
+async function measureRanking(params, ruleIds) {
   const input = createAnatomyInput({ params });
   const cards = describeSound(input).cards.filter(({ ruleId }) => ruleIds.includes(ruleId));
   return rankCards(cards, await measureScores(renderer, input, cards, new AbortController().signal));
@@ -30,12 +30,12 @@ async function rank(params, ruleIds) {
 
 test('a closed filter ranks above a faint reverb', async () => {
   const params = { filterCutoffHz: 400, reverbEnabled: 1, reverbMix: 0.02 };
-  expect(await rank(params, ['filter', 'reverb'])).toEqual(['filter', 'reverb']);
+  expect(await measureRanking(params, ['filter', 'reverb'])).toEqual(['filter', 'reverb']);
 });
 
 test('a strong reverb ranks above a nearly open filter', async () => {
   const params = { filterCutoffHz: 14000, reverbEnabled: 1, reverbMix: 0.6 };
-  expect(await rank(params, ['filter', 'reverb'])).toEqual(['reverb', 'filter']);
+  expect(await measureRanking(params, ['filter', 'reverb'])).toEqual(['reverb', 'filter']);
 });
 
 test('an aborted measurement renders no further part', async () => {

@@ -41,9 +41,9 @@ export async function measureScores(
   signal: AbortSignal,
 ): Promise<Scores | null> {
   const computeFingerprint = createFingerprinter();
-  const render = (variant: Variant): Promise<StereoAudio> =>
+  const renderVariant = (variant: Variant): Promise<StereoAudio> =>
     renderPhrase(renderer, input, variant, {}, PHRASE_REST_SECONDS);
-  const fingerprint = computeFingerprint(await render({}));
+  const fingerprint = computeFingerprint(await renderVariant({}));
   const scores: Scores = {};
   for (const { ruleId, stage, bypass, gesture } of cards) {
     if (signal.aborted) return null;
@@ -51,7 +51,7 @@ export async function measureScores(
     if (!bypass && stage === 'osc') scores[ruleId] = 1;
     // Every note has a velocity, but the other gestures change nothing until they are performed.
     if (!bypass || (gesture && gesture !== 'velocity')) continue;
-    scores[ruleId] = compareFingerprints(fingerprint, computeFingerprint(await render(bypass)));
+    scores[ruleId] = compareFingerprints(fingerprint, computeFingerprint(await renderVariant(bypass)));
   }
   return signal.aborted ? null : scores;
 }

@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 
 /** Covers the gap between two touches, and most of a fling. */
-const SETTLING_MS = 700;
+const RELEASE_DELAY_MS = 700;
 
-/** Whether a finger is on a scroll view or has just left it, and the handlers that tell. */
+/** Returns whether a scroll view is touched or was within RELEASE_DELAY_MS, and the handlers that track it. */
 export function useIsTouched(): [boolean, ScrollViewProps] {
   const [isPressed, setIsPressed] = useState(false);
   // A native scroll cancels the touch that began it, so dragging is tracked separately.
@@ -15,7 +15,7 @@ export function useIsTouched(): [boolean, ScrollViewProps] {
 
   useEffect(() => {
     if (isDown || !isSettling) return;
-    const timeoutId = setTimeout(() => setIsSettling(false), SETTLING_MS);
+    const timeoutId = setTimeout(() => setIsSettling(false), RELEASE_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [isDown, isSettling]);
 

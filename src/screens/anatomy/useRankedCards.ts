@@ -8,7 +8,7 @@ import { useIsVisible } from '@/session/useTelemetry';
 
 import { measureScores } from './measurement';
 
-/** The patch must rest this long before it is rendered. */
+/** Debounce interval between a change of the patch and its offline renders. */
 const MEASUREMENT_DELAY_MS = 150;
 
 interface Measurement {

@@ -11,7 +11,7 @@ import { createTestInstrument } from '@dev/testing/testInstrument';
 import { createTestServices } from '@dev/testing/testServices';
 
 import { CardGrid } from './CardGrid';
-import { CHIP_BY_CARD, getTargetCard } from './cardLayout';
+import { CARD_IDS, getTargetCard } from './cardLayout';
 import { HighlightContext } from './Highlight';
 
 const GRAPH_SIZE = { width: 337, height: 104 };
@@ -43,11 +43,11 @@ async function renderCards(cardIds, description, serviceOverrides) {
   };
 }
 
-function press(...testIds) {
+function pressControls(...testIds) {
   for (const testId of testIds) fireEvent.press(screen.getByTestId(testId));
 }
 
-test.each(Object.keys(CHIP_BY_CARD).filter((cardId) => cardId !== 'matrix'))(
+test.each(CARD_IDS.filter((cardId) => cardId !== 'matrix'))(
   'each parameter of the %s card is shown and outlined as a target',
   async (cardId) => {
     const { setTarget } = await renderCards([cardId]);
@@ -67,11 +67,11 @@ test.each(Object.keys(CHIP_BY_CARD).filter((cardId) => cardId !== 'matrix'))(
 
 test('every parameter belongs to a card that has controls', () => {
   const cardIds = new Set(PARAMETERS.map(({ id }) => getTargetCard({ parameterId: id })));
-  expect([...cardIds, 'matrix'].sort()).toEqual(Object.keys(CHIP_BY_CARD).sort());
+  expect([...cardIds, 'matrix'].sort()).toEqual(CARD_IDS.toSorted());
 });
 
-test('a knob drag renders nothing outside the knob and its graph', async () => {
-  await renderCards(Object.keys(CHIP_BY_CARD), {
+test('a knob drag renders nothing but the knob, its graph and the card of its macro', async () => {
+  await renderCards(CARD_IDS, {
     params: { filterCutoffHz: 1000 },
     macros: [{ name: 'Bright', targets: [{ paramId: 'filterCutoffHz', min: 0, max: 0.2 }] }],
   });
@@ -90,7 +90,7 @@ test('a knob drag renders nothing outside the knob and its graph', async () => {
   const owners = getElements()
     .filter(({ props }) => !previousProps.has(props))
     .map(findOwner);
-  expect(new Set(owners)).toEqual(new Set(['graph-filter', 'knob-filterCutoffHz']));
+  expect(new Set(owners)).toEqual(new Set(['graph-filter', 'knob-filterCutoffHz', 'card-macros']));
 });
 
 describe('graph handles', () => {
@@ -106,7 +106,7 @@ describe('graph handles', () => {
 
   test('the release handle lengthens the release of the selected envelope', async () => {
     const { getPatch } = await renderCards(['envelope']);
-    press('envelope-tab-env3');
+    pressControls('envelope-tab-env3');
     await fireDrag('handle-release-pan', [[-200, 0]]);
     expect(getPatch().params).toMatchObject({ env1ReleaseSeconds: 0.1, env3ReleaseSeconds: 20 });
   });
@@ -120,7 +120,7 @@ describe('graph handles', () => {
 
 test('the waveform picker selects a wavetable', async () => {
   await renderCards(['osc1']);
-  press('picker-osc1Waveform', 'option-glass');
+  pressControls('picker-osc1Waveform', 'option-glass');
   expect(screen.getByTestId('picker-osc1Waveform')).toHaveTextContent('Wavetable · Glass');
 });
 
@@ -133,13 +133,13 @@ test('unison 7 of 14 voices shows that two notes can sound', async () => {
 describe('the matrix', () => {
   test('fills a slot from a source and a destination', async () => {
     const { getPatch } = await renderCards(['matrix']);
-    press('slot-7-add', 'menu-slide', 'destination-reverbMix');
+    pressControls('slot-7-add', 'menu-slide', 'destination-reverbMix');
     expect(getPatch().modSlots[7]).toEqual({ source: 'slide', destination: 'reverbMix', amount: 0.25 });
   });
 
   test('changes nothing if no destination is chosen', async () => {
     const { getPatch } = await renderCards(['matrix']);
-    press('slot-0-add', 'menu-slide', 'sheet-close');
+    pressControls('slot-0-add', 'menu-slide', 'sheet-close');
     expect(getPatch()).toEqual(createPatch());
   });
 
@@ -151,7 +151,7 @@ describe('the matrix', () => {
 
   test('removes a slot', async () => {
     await renderCards(['matrix'], { modSlots: [LFO_SLOT] });
-    press('slot-0-destination', 'slot-remove');
+    pressControls('slot-0-destination', 'slot-remove');
     expect(screen.getByText('0 of 8')).toBeOnTheScreen();
   });
 
@@ -165,13 +165,13 @@ describe('the matrix', () => {
 describe('a source without a destination', () => {
   test('is connected through the first empty slot', async () => {
     const { getPatch } = await renderCards(['lfo'], { modSlots: [LFO_SLOT] });
-    press('lfo-tab-lfo2', 'connect-lfo2', 'destination-filterCutoffHz');
+    pressControls('lfo-tab-lfo2', 'connect-lfo2', 'destination-filterCutoffHz');
     expect(getPatch().modSlots[1]).toEqual({ source: 'lfo2', destination: 'filterCutoffHz', amount: 0.25 });
   });
 
   test('cannot be connected while the matrix is full', async () => {
     await renderCards(['lfo'], { modSlots: Array(8).fill(LFO_SLOT) });
-    press('lfo-tab-lfo2');
+    pressControls('lfo-tab-lfo2');
     expect(screen.getByTestId('connect-lfo2')).toBeDisabled();
   });
 
@@ -180,16 +180,16 @@ describe('a source without a destination', () => {
     [2, 0],
   ])('with filterEnvOctaves=%d, envelope 2 shows %d hints', async (filterEnvOctaves, expectedCount) => {
     await renderCards(['envelope'], { params: { filterEnvOctaves } });
-    press('envelope-tab-env2');
+    pressControls('envelope-tab-env2');
     expect(screen.queryAllByTestId('unconnected-env2')).toHaveLength(expectedCount);
   });
 });
 
 describe('macros', () => {
   function renameMacro(name) {
-    press('macro-tab-2', 'macro-rename');
+    pressControls('macro-tab-2', 'macro-rename');
     fireEvent.changeText(screen.getByTestId('prompt-input'), name);
-    press('sheet-confirm');
+    pressControls('sheet-confirm');
   }
 
   test('a renamed macro labels its knob', async () => {
@@ -209,15 +209,23 @@ describe('macros', () => {
 
   test('a target is added from the list of controls', async () => {
     const { getPatch } = await renderCards(['macros']);
-    press('macro-add-target', 'destination-fmAmount');
+    pressControls('macro-add-target', 'destination-fmAmount');
     expect(getPatch().macros[0].targets).toEqual([{ paramId: 'fmAmount', min: 0, max: 0.5 }]);
+  });
+
+  test("a target's range is in the unit of its knob", async () => {
+    await renderCards(['macros'], {
+      params: { filterCutoffHz: 200 },
+      macros: [{ name: 'Bright', targets: [{ paramId: 'filterCutoffHz', min: 0, max: 1 / 3 }] }],
+    });
+    expect(screen.getByText('200 Hz to 2.00 kHz')).toBeOnTheScreen();
   });
 
   test('a target is removed', async () => {
     const { getPatch } = await renderCards(['macros'], {
       macros: [{ name: 'Grit', targets: [{ paramId: 'fmAmount', min: 0, max: 1 }] }],
     });
-    press('macro-target-fmAmount-remove');
+    pressControls('macro-target-fmAmount-remove');
     expect(getPatch().macros[0].targets).toEqual([]);
   });
 });
@@ -228,9 +236,9 @@ describe('tempo', () => {
   test('taps 600 ms apart set 100 BPM', async () => {
     const { getPatch } = await renderCards(['arp']);
     jest.useFakeTimers();
-    press('tap-tempo');
+    pressControls('tap-tempo');
     jest.advanceTimersByTime(600);
-    press('tap-tempo');
+    pressControls('tap-tempo');
     expect(getPatch().params.tempoBpm).toBe(100);
   });
 

@@ -1,4 +1,4 @@
-import { CHIP_BY_CARD, computeCardLayout, findRowIndex } from './cardLayout';
+import { CARD_IDS, computeCardLayout, findRowIndex } from './cardLayout';
 
 describe.each([
   ['a phone', { width: 393, height: 520 }, false, 1],
@@ -14,7 +14,7 @@ describe.each([
   });
 
   test('each card appears once', () => {
-    expect(rows.flat().sort()).toEqual(Object.keys(CHIP_BY_CARD).sort());
+    expect(rows.flat().sort()).toEqual(CARD_IDS.toSorted());
   });
 });
 

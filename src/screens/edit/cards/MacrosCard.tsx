@@ -14,12 +14,12 @@ import { Touchable } from '@/components/common/Touchable';
 import { MacroAssignmentSheet } from '@/components/knob/MacroAssignmentSheet';
 import { colors, radius, spacing } from '@/components/theme';
 import { findNameError, normalizeName } from '@/domain/name';
-import { formatPercent } from '@/domain/patch/formatValue';
-import { addMacroTarget, isMacroFull, removeMacroTarget } from '@/domain/patch/macroTargets';
+import { formatValue } from '@/domain/patch/formatValue';
+import { addMacroTarget, applyOffset, isMacroFull, removeMacroTarget } from '@/domain/patch/macroTargets';
 import { PARAMETER_BY_ID, type ParameterId } from '@/domain/patch/parameters';
 import { MACRO_IDS, MAX_MACRO_NAME_LENGTH, type MacroTarget } from '@/domain/patch/patch';
 import { selectPatch } from '@/session/sessionState';
-import { useSession, useSessionActions } from '@/session/useSession';
+import { useParameter, useSession, useSessionActions } from '@/session/useSession';
 
 import { ControlGrid, KnobCell } from '../controls/ControlGrid';
 import { DestinationSheet } from '../controls/DestinationSheet';
@@ -34,8 +34,12 @@ interface TargetRowProps {
 }
 
 function TargetRow({ target: { paramId, min, max }, onEdit, onRemove }: TargetRowProps): ReactElement {
-  const { name } = PARAMETER_BY_ID[paramId];
-  const rangeText = `${formatPercent(min, true)} to ${formatPercent(max, true)}`;
+  const parameter = PARAMETER_BY_ID[paramId];
+  const { name } = parameter;
+  const storedValue = useParameter(paramId);
+  const rangeText = [min, max]
+    .map((offset) => formatValue(parameter, applyOffset(paramId, storedValue, offset)))
+    .join(' to ');
   return (
     <View style={styles.row}>
       <Touchable

@@ -103,7 +103,11 @@ export function DivisionsPage({ onBack }: { onBack: () => void }): ReactElement 
           <ChoiceCard key={choice.tuningId} {...choice} />
         ))}
         <Card style={styles.card}>
-          <TableHeader title="From pure" columnTitles={COMPARED_TUNINGS.map(({ name }) => name)} />
+          <TableHeader
+            title="From pure"
+            textAlign="center"
+            columnTitles={COMPARED_TUNINGS.map(({ name }) => name)}
+          />
           {DIVISION_RATIOS.map((ratio) => (
             <ComparisonRow key={ratio} ratio={ratio} />
           ))}

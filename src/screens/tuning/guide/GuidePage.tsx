@@ -8,7 +8,6 @@ import { PageTitle } from '@/components/common/PageTitle';
 import { Text } from '@/components/common/Text';
 import { useSize } from '@/components/common/useSize';
 import { spacing, TOUCH_TARGET_SIZE } from '@/components/theme';
-import { clamp } from '@/domain/math';
 import { createScaleRun } from '@/domain/tuning/guide/audition';
 import { findBuiltInGuide } from '@/domain/tuning/guide/builtInGuides';
 import { describeKeyboard, listStepFacts, type StepFacts } from '@/domain/tuning/guide/facts';
@@ -33,8 +32,7 @@ interface GuidePageProps {
   onBack?: () => void;
 }
 
-const WHEEL_SIZE_RANGE = { min: 110, max: 300 };
-const FACTS_WIDTH = 165;
+const MIN_WIDTH_FOR_SIDE_TEXT = 620;
 /** Stays free below the wheel in a short view, which shows that the page continues. */
 const VISIBLE_TEXT_HEIGHT = 56;
 const MAX_DESCRIPTION_LINE_COUNT = 12;
@@ -52,28 +50,40 @@ export function GuidePage({ tuning, isEditable, onOpenGuide, onBack }: GuidePage
     playPhrase(tuning, [[0, step]]);
   };
 
-  const wheelSize = clamp(
-    Math.min(width - FACTS_WIDTH, height - TOUCH_TARGET_SIZE - VISIBLE_TEXT_HEIGHT),
-    WHEEL_SIZE_RANGE.min,
-    WHEEL_SIZE_RANGE.max,
-  );
+  const hasSideText = width >= MIN_WIDTH_FOR_SIDE_TEXT;
   const introduction = guide?.character ?? tuning.description;
   const header = (
     <View style={[pageStyles.column, styles.header]}>
-      <TuningOverview tuning={tuning} wheelSize={wheelSize} activeSteps={activeSteps} />
-      {introduction !== '' && (
-        <Text numberOfLines={MAX_DESCRIPTION_LINE_COUNT} testID="guide-description">
-          {introduction}
-        </Text>
-      )}
+      <View style={hasSideText ? styles.sideBySide : styles.header}>
+        <View style={hasSideText && styles.sideOverview}>
+          <TuningOverview
+            tuning={tuning}
+            availableHeight={height - TOUCH_TARGET_SIZE - VISIBLE_TEXT_HEIGHT}
+            activeSteps={activeSteps}
+          />
+        </View>
+        <View style={[styles.header, hasSideText && pageStyles.fill]}>
+          {introduction !== '' && (
+            <Text numberOfLines={MAX_DESCRIPTION_LINE_COUNT} testID="guide-description">
+              {introduction}
+            </Text>
+          )}
+          {tuning.sourceFile !== null && (
+            <Text variant="secondary" color="textSecondary">
+              Imported from {tuning.sourceFile}
+            </Text>
+          )}
+          <Button
+            label="Hear the scale"
+            icon={Play}
+            testID="guide-play-scale"
+            onPress={() => playPhrase(tuning, createScaleRun(tuning))}
+          />
+        </View>
+      </View>
       {guide?.caveat !== undefined && (
         <Text variant="secondary" color="textSecondary">
           {guide.caveat}
-        </Text>
-      )}
-      {tuning.sourceFile !== null && (
-        <Text variant="secondary" color="textSecondary">
-          Imported from {tuning.sourceFile}
         </Text>
       )}
       <IntervalCard tuning={tuning} ratios={ratios} onPlay={setActiveSteps} />
@@ -91,12 +101,6 @@ export function GuidePage({ tuning, isEditable, onOpenGuide, onBack }: GuidePage
       <GuideSection title="On a MIDI keyboard" text={describeKeyboard(tuning)} testID="guide-keyboard">
         <MappingButtons tuning={tuning} isEditable={isEditable} onCopy={onOpenGuide} />
       </GuideSection>
-      <Button
-        label="Hear the scale"
-        icon={Play}
-        testID="guide-play-scale"
-        onPress={() => playPhrase(tuning, createScaleRun(tuning))}
-      />
       <TableHeader title={`Every step above ${tuning.labels[0]}`} columnTitles={['Cents', '± 12-TET']} />
     </View>
   );
@@ -141,5 +145,7 @@ export function GuidePage({ tuning, isEditable, onOpenGuide, onBack }: GuidePage
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+  sideOverview: { width: '52%' },
   content: { paddingBottom: spacing.sm },
 });

@@ -44,16 +44,17 @@ export function PlayableRow({ title, detail, values, isActive, ...props }: Playa
 interface TableHeaderProps {
   title: string;
   columnTitles: readonly string[];
+  textAlign?: 'center' | 'right';
 }
 
-export function TableHeader({ title, columnTitles }: TableHeaderProps): ReactElement {
+export function TableHeader({ title, columnTitles, textAlign = 'right' }: TableHeaderProps): ReactElement {
   return (
     <View style={styles.row}>
       <Text role="heading" variant="heading" style={styles.title}>
         {title}
       </Text>
       {columnTitles.map((columnTitle, index) => (
-        <Text key={index} variant="secondary" color="textTertiary" style={styles.value}>
+        <Text key={index} variant="secondary" color="textTertiary" style={[styles.value, { textAlign }]}>
           {columnTitle}
         </Text>
       ))}

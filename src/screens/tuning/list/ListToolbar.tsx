@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
-import { useLayoutClass } from '@/components/common/LayoutRoot';
+import { useOpenSheet } from '@/components/common/Overlay';
 import { SearchField } from '@/components/common/SearchField';
 import { SettingRow } from '@/components/common/SettingRow';
 import { Sheet } from '@/components/common/Sheet';
@@ -22,10 +22,8 @@ import { useSession, useSessionActions } from '@/session/useSession';
 import { ReferencePitchCard } from './ReferencePitchCard';
 import { ImportFailureSheet } from '../ImportFailureSheet';
 import { pageStyles } from '../pageStyles';
+import { useIsLowView } from '../useIsLowView';
 import { useTuningImport } from '../useTuningImport';
-
-/** In a lower view, three rows of controls would leave too little of the list. */
-const MIN_FULL_TOOLBAR_VIEW_HEIGHT = 720;
 
 interface ListToolbarProps {
   query: string;
@@ -49,39 +47,37 @@ function KeepTuningToggle(): ReactElement {
 }
 
 /** The compact toolbar has the reference pitch and Keep tuning in a sheet. */
+function OptionsSheet({ onClose }: { onClose: () => void }): ReactElement {
+  return (
+    <Sheet title="Tuning options" onClose={onClose}>
+      <View style={styles.sheetCard}>
+        <ReferencePitchCard />
+      </View>
+      <SettingRow label="Keep tuning" description="Loading a sound doesn’t change the tuning">
+        <KeepTuningToggle />
+      </SettingRow>
+    </Sheet>
+  );
+}
+
 function OptionsButton(): ReactElement {
   const referenceLabel = useSession((state) => formatReferenceLabel(state.tuning, state.referencePitchHz));
-  const [isOpen, setIsOpen] = useState(false);
+  const openSheet = useOpenSheet();
   return (
-    <>
-      <Button
-        label={referenceLabel}
-        aria-label={`${referenceLabel}: reference pitch and Keep tuning`}
-        icon={SlidersHorizontal}
-        style={styles.optionsButton}
-        testID="tuning-options"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <Sheet title="Tuning options" onClose={() => setIsOpen(false)}>
-          <View style={styles.sheetCard}>
-            <ReferencePitchCard />
-          </View>
-          <SettingRow
-            label="Keep tuning"
-            description="Sounds that you load play in this tuning, not their own"
-          >
-            <KeepTuningToggle />
-          </SettingRow>
-        </Sheet>
-      )}
-    </>
+    <Button
+      label={referenceLabel}
+      aria-label={`${referenceLabel}: reference pitch and Keep tuning`}
+      icon={SlidersHorizontal}
+      testID="tuning-options"
+      style={styles.optionsButton}
+      onPress={() => openSheet((close) => <OptionsSheet onClose={close} />)}
+    />
   );
 }
 
 /** The controls that stay above the list while it scrolls. */
 export function ListToolbar({ query, onChangeQuery, onCreate }: ListToolbarProps): ReactElement {
-  const isCompact = useLayoutClass().height < MIN_FULL_TOOLBAR_VIEW_HEIGHT;
+  const isCompact = useIsLowView();
   const [failures, setFailures] = useState<ImportFailure[]>([]);
   const { openPicker, isReading } = useFilePicker(useTuningImport(setFailures));
   // A search takes the space of the other controls, so that its results clear the software keyboard.

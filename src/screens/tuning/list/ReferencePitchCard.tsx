@@ -77,7 +77,7 @@ export function ReferencePitchCard(): ReactElement {
       </View>
       {mapping && (
         <Text variant="secondary" color="textSecondary" testID="reference-pitch-reason">
-          This tuning’s .kbm file sets the pitch. To change it here, remove the mapping in the tuning’s guide.
+          Set by this tuning’s .kbm mapping, which you can remove in its guide.
         </Text>
       )}
     </Card>

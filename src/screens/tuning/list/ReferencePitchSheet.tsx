@@ -71,10 +71,9 @@ export function ReferencePitchSheet({ onClose }: { onClose: () => void }): React
 const styles = StyleSheet.create({
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   preset: {
-    minWidth: 58,
     flexGrow: 1,
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     paddingVertical: spacing.sm,
     borderRadius: radius.button,
     backgroundColor: colors.control,

@@ -41,7 +41,7 @@ export function TuningRow({ tuning, onSelect, onOpenGuide }: TuningRowProps): Re
           <Text variant="heading" color={isInUse ? 'accent' : 'text'} numberOfLines={1}>
             {tuning.name}
           </Text>
-          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
             {summary}
           </Text>
         </View>

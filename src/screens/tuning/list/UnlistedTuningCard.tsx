@@ -31,5 +31,5 @@ export function UnlistedTuningCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: spacing.lg, marginTop: spacing.xs, paddingVertical: 0 },
+  card: { marginHorizontal: spacing.lg, marginTop: spacing.xs, paddingVertical: spacing.xs },
 });

@@ -8,6 +8,7 @@ import { Limit } from '@/domain/engine/protocol';
 import { MAX_HARMONIC, type DraftError, type DraftField, type TuningDraft } from '@/domain/tuning/draft';
 
 import { CountField } from './CountField';
+import { useIsLowView } from '../useIsLowView';
 
 const COMMON_PERIODS = [
   { label: 'Octave', notation: '2/1' },
@@ -26,6 +27,7 @@ interface DraftFieldsProps {
 
 /** The fields of the draft's kind. */
 export function DraftFields({ draft, error, onChange }: DraftFieldsProps): ReactElement {
+  const isLowView = useIsLowView();
   const getFieldProps = (field: DraftField): { value: string; error: string | null; testID: string } => ({
     value: draft[field],
     error: error?.field === field ? error.message : null,
@@ -86,7 +88,7 @@ export function DraftFields({ draft, error, onChange }: DraftFieldsProps): React
           label="Pitches, one on each line"
           hint="Ratios (5/4), cents (386.3) or steps of an octave (7\12). The scale repeats at the last pitch."
           multiline
-          style={styles.pitches}
+          style={[styles.pitches, isLowView && styles.lowPitches]}
           onChangeText={(text) => onChange('pitches', text)}
           {...PITCH_INPUT_PROPS}
           {...getFieldProps('pitches')}
@@ -98,4 +100,6 @@ export function DraftFields({ draft, error, onChange }: DraftFieldsProps): React
 const styles = StyleSheet.create({
   periods: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: spacing.xs },
   pitches: { height: 132, textAlignVertical: 'top' },
+  // Leaves room for the error between the field and the software keyboard.
+  lowPitches: { height: 80 },
 });

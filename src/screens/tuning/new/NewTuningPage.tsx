@@ -35,7 +35,6 @@ export interface TuningForm {
 
 export const INITIAL_FORM: TuningForm = { name: '', draft: INITIAL_DRAFT };
 
-const WHEEL_SIZE = 96;
 const KINDS = [
   { value: 'equal', label: 'Equal' },
   { value: 'harmonics', label: 'Harmonics' },
@@ -101,7 +100,7 @@ export function NewTuningPage({ form, onChange, onClose }: NewTuningPageProps): 
         <DraftFields draft={draft} error={error} onChange={(field, text) => changeDraft({ [field]: text })} />
         {tuning && (
           <Card testID="draft-preview" style={styles.preview}>
-            <TuningOverview tuning={tuning} wheelSize={WHEEL_SIZE} />
+            <TuningOverview tuning={tuning} />
             <View style={pageStyles.row}>
               <Text variant="secondary" color="textSecondary" style={pageStyles.fill}>
                 {error
