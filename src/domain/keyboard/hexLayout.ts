@@ -5,7 +5,6 @@ import { createColumnLattice, createLetterLattice, listHexagonCorners, type HexL
 import { clamp } from '../math';
 
 const MIN_KEY_WIDTH = 30;
-const MIN_SCROLLED_KEY_WIDTH = 34;
 const IDEAL_KEY_WIDTH = 50;
 const MAX_ROW_COUNT = 16;
 /** Hexagons stretch along one axis, by at most this factor, into space that would be left empty. */
@@ -99,9 +98,7 @@ function fitLattices(request: LayoutRequest, lattices: readonly HexLattice[]): K
   if (computeKeyWidth(largestBand) >= MIN_KEY_WIDTH)
     return arrangeKeys(request, largestBand, computeKeyWidth(largestBand));
 
-  const scrolledBands = bands.filter(
-    (band) => band.bandCount === 1 && height / band.height >= MIN_SCROLLED_KEY_WIDTH,
-  );
+  const scrolledBands = bands.filter((band) => band.bandCount === 1 && height / band.height >= MIN_KEY_WIDTH);
   if (scrolledBands.length === 0) return null;
   const shortestBand = findBest(scrolledBands, (band) => -band.width);
   return arrangeKeys(request, shortestBand, Math.min(IDEAL_KEY_WIDTH, height / shortestBand.height));

@@ -7,6 +7,7 @@ import { findBuiltInTuning } from '../tuning/builtInTunings';
 import { createLabels } from '../tuning/labels';
 
 const PORTRAIT = { width: 381, height: 340 };
+const SMALL_PORTRAIT = { width: 344, height: 222 };
 const LANDSCAPE = { width: 730, height: 250 };
 const TABLET = { width: 1060, height: 440 };
 const MINI = { width: 381, height: 72 };
@@ -113,6 +114,14 @@ describe('automatic choice', () => {
     );
   });
 
+  test('a 256-step tuning on a tablet scrolls instead of showing all 512 keys', () => {
+    expect(listKeys(createEqualScale(256), TABLET).length).toBeLessThanOrEqual(256);
+  });
+
+  test('the scroll strip on the smallest phone is 44 points high', () => {
+    expect(plan(getScale('31-edo'), SMALL_PORTRAIT).stripHeight).toBe(44);
+  });
+
   test('Piano is ignored for a scale without seven naturals', () => {
     expect(plan(getScale('slendro'), PORTRAIT, { layout: 'piano' }).layout).toBe('steps');
   });
@@ -131,6 +140,16 @@ describe('Piano', () => {
     const keys = listKeys(getScale('31-edo'), PORTRAIT);
     const stack = keys.filter((key) => key.step < 31 && key.x === findKey(keys, 1).x);
     expect(stack.sort((first, second) => second.y - first.y).map(({ step }) => step)).toEqual([1, 2, 3, 4]);
+  });
+
+  test.each([
+    [2, PORTRAIT, 31],
+    [4, PORTRAIT, 44],
+    [2, SMALL_PORTRAIT, 33],
+    [4, LANDSCAPE, 39],
+  ])('%d octaves of 31-EDO in %j have no key lower than %d points', (octaveCount, size, minHeight) => {
+    const heights = listKeys(getScale('31-edo'), size, { octaveCount }).map(({ height }) => height);
+    expect(Math.min(...heights)).toBeGreaterThanOrEqual(minHeight);
   });
 
   test('a raised key takes the touch from the long key below it', () => {

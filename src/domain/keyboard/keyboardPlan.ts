@@ -40,8 +40,8 @@ const MIN_AUTOMATIC_HEX_SIZE_RATIO = 0.68;
 const MIN_AUTOMATIC_HEX_COVERAGE = 0.7;
 const MIN_MINI_KEY_WIDTH = 40;
 const STRIP_HEIGHT = 44;
-const COMPACT_STRIP_HEIGHT = 28;
-const MIN_HEIGHT_FOR_FULL_STRIP = 260;
+const COMPACT_STRIP_HEIGHT = 30;
+const MIN_HEIGHT_FOR_FULL_STRIP = 200;
 
 function createPlan(
   factory: GeometryFactory,

@@ -8,13 +8,17 @@ const MIN_NATURAL_WIDTH = 34;
 const SCROLLED_NATURAL_WIDTH = 40;
 const IDEAL_NATURAL_WIDTH = 48;
 const IDEAL_ROW_HEIGHT = 140;
-const MIN_ROW_HEIGHT = 44;
-const MIN_RAISED_HEIGHT = 21;
+const IDEAL_TARGET_HEIGHT = 44;
+/** Lower split keys are used only where even a single row has no more room. */
+const MIN_RAISED_HEIGHT = 28;
+const MIN_SINGLE_ROW_RAISED_HEIGHT = 23;
 const MAX_SPLIT_COUNT = 5;
 
 /** Raised keys, as fractions of a long key's width and height. */
 const WHOLE_RAISED_SIZE = { width: 0.72, height: 0.6 };
 const SPLIT_RAISED_SIZE = { width: 0.84, height: 0.67 };
+/** Split keys that are lower than IDEAL_TARGET_HEIGHT grow into the long key, up to this fraction. */
+const MAX_SPLIT_HEIGHT = 0.76;
 const ROW_END_RAISED_WIDTH = 0.56;
 
 /** The raised key above each natural of a meantone keyboard, whose most used triads are in tune. */
@@ -42,8 +46,13 @@ function countSplits(gaps: Gaps): number {
   return Math.max(1, ...gaps.map((steps) => steps.length));
 }
 
-function computeMinRowHeight(gaps: Gaps): number {
-  return Math.max(MIN_ROW_HEIGHT, (countSplits(gaps) * MIN_RAISED_HEIGHT) / SPLIT_RAISED_SIZE.height);
+/** The height of one raised key in a row of `rowHeight`. */
+function computeRaisedHeight(gaps: Gaps, rowHeight: number): number {
+  const splitCount = countSplits(gaps);
+  if (splitCount === 1) return rowHeight * WHOLE_RAISED_SIZE.height;
+  const maxStackHeight = Math.min(rowHeight * MAX_SPLIT_HEIGHT, rowHeight - IDEAL_TARGET_HEIGHT);
+  const grownHeight = Math.min(IDEAL_TARGET_HEIGHT, maxStackHeight / splitCount);
+  return Math.max(grownHeight, (rowHeight * SPLIT_RAISED_SIZE.height) / splitCount);
 }
 
 export function supportsPianoLayout(scale: KeyboardScale): boolean {
@@ -57,7 +66,9 @@ function arrangeKeys(request: LayoutRequest, gaps: Gaps): KeyboardGeometry {
       (width * rowCount) / (octaveCount * NATURAL_COUNT * IDEAL_NATURAL_WIDTH),
       height / rowCount / IDEAL_ROW_HEIGHT,
     );
-  const rowCounts = listDivisors(octaveCount).filter((count) => height / count >= computeMinRowHeight(gaps));
+  const rowCounts = listDivisors(octaveCount).filter(
+    (count) => count === 1 || computeRaisedHeight(gaps, height / count) >= MIN_RAISED_HEIGHT,
+  );
   const rowCount = findBest(rowCounts, computeKeySizeRatio);
   const rowHeight = height / rowCount;
 
@@ -70,9 +81,8 @@ function arrangeKeys(request: LayoutRequest, gaps: Gaps): KeyboardGeometry {
   const firstNatural = computeScrollIndex(scrollFraction, scrollPositionCount);
   const naturalWidth = width / visibleCount;
 
-  const splitCount = countSplits(gaps);
-  const raisedSize = splitCount > 1 ? SPLIT_RAISED_SIZE : WHOLE_RAISED_SIZE;
-  const raisedHeight = (rowHeight * raisedSize.height) / splitCount;
+  const raisedSize = countSplits(gaps) > 1 ? SPLIT_RAISED_SIZE : WHOLE_RAISED_SIZE;
+  const raisedHeight = computeRaisedHeight(gaps, rowHeight);
   const longKeys: Key[] = [];
   const raisedKeys: Key[] = [];
   for (const row of createRange(rowCount)) {
@@ -118,11 +128,12 @@ function arrangeKeys(request: LayoutRequest, gaps: Gaps): KeyboardGeometry {
 export function createPianoGeometry(request: LayoutRequest): KeyboardGeometry | null {
   if (!supportsPianoLayout(request.scale)) return null;
   const gaps = listGaps(request.scale);
-  return request.height >= computeMinRowHeight(gaps) ? arrangeKeys(request, gaps) : null;
+  const hasRoom = computeRaisedHeight(gaps, request.height) >= MIN_SINGLE_ROW_RAISED_HEIGHT;
+  return hasRoom ? arrangeKeys(request, gaps) : null;
 }
 
 /** A piano of at most twelve keys per octave, for a height at which the split keys do not fit. */
 export function createReducedPianoGeometry(request: LayoutRequest): KeyboardGeometry | null {
-  if (!supportsPianoLayout(request.scale) || request.height < MIN_ROW_HEIGHT) return null;
+  if (!supportsPianoLayout(request.scale) || request.height < IDEAL_TARGET_HEIGHT) return null;
   return arrangeKeys(request, reduceGaps(listGaps(request.scale), request.scale));
 }

@@ -3,8 +3,8 @@ import { computeScrollIndex, type Key, type KeyboardGeometry, type LayoutRequest
 import { createRange, findBest, listDivisors } from '../arrays';
 import type { Size } from '../geometry';
 
-const MIN_KEY_SIZE: Size = { width: 28, height: 28 };
-const SCROLLED_KEY_SIZE: Size = { width: 38, height: 38 };
+const MIN_KEY_SIZE: Size = { width: 30, height: 36 };
+const SCROLLED_KEY_SIZE: Size = { width: 42, height: 42 };
 const IDEAL_KEY_SIZE: Size = { width: 48, height: 72 };
 
 /** A group is one octave in several rows, or one row of whole octaves, so a degree keeps its column. */
