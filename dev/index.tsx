@@ -11,6 +11,7 @@ import { fonts } from '@/components/theme';
 
 import { StandInHost } from './host/StandInHost';
 import { createTrackFactory } from './host/track';
+import { ignoreListPropWarnings } from './ignoreListPropWarnings';
 import { createPreviewServices } from './standIns/previewServices';
 
 function loadFonts(): Promise<void> {
@@ -34,4 +35,5 @@ async function startPreview(): Promise<void> {
   registerRootComponent(() => rootElement);
 }
 
+ignoreListPropWarnings();
 void startPreview();
