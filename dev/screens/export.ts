@@ -9,10 +9,10 @@ import { renameTake, saveTake } from '@/storage/takes';
 
 import type { ScreenState } from './screenState';
 import {
-  exhaustStorageDuringExport,
   limitStorage,
   openExport,
   recordNote,
+  recordTake,
   refuseTakeWrites,
   typeSeconds,
 } from '../testing/exportDriver';
@@ -96,20 +96,12 @@ export const EXPORT_STATES: ScreenState[] = [
       await tap(page, 'tab-tuning');
     },
   },
-  {
-    name: 'record-saved',
-    prepare: async (page) => {
-      await recordNote(page);
-      await tap(page, 'record');
-      await page.getByTestId('toast').waitFor();
-    },
-  },
+  { name: 'record-saved', prepare: recordTake },
   {
     name: 'export-unsaved-take',
     editLibrary: refuseTakeWrites,
     prepare: async (page) => {
-      await recordNote(page);
-      await tap(page, 'record');
+      await recordTake(page);
       await openExport(page);
     },
   },
@@ -124,7 +116,11 @@ export const EXPORT_STATES: ScreenState[] = [
     await (await createFingers(page, 'export-keyboard')).tap(10, 18);
   }),
   createExportState('quality', (page) => tap(page, 'export-quality')),
-  createExportState('invalid-length', (page) => typeSeconds(page, 'length', '601')),
+  createExportState('invalid-length', async (page) => {
+    await typeSeconds(page, 'length', '601');
+    await page.getByTestId('prompt-input').focus();
+  }),
+  createExportState('rename', (page) => tap(page, 'take-menu', 'menu-rename')),
   createExportState('delete', (page) => tap(page, 'take-menu', 'menu-delete')),
   createExportState('rendering', (page) =>
     tap(page, 'take-row-0', 'export-quality', 'menu-offlineHQ', 'export-start'),
@@ -142,7 +138,7 @@ export const EXPORT_STATES: ScreenState[] = [
       await tap(page, 'take-row-1', 'export-start');
       await page.getByTestId('export-error').waitFor();
     }),
-    beforeOpen: exhaustStorageDuringExport,
+    beforeOpen: (page) => limitStorage(page, 1e12, 0),
   },
   {
     name: 'export-glide',

@@ -57,6 +57,13 @@ export const LIBRARY_STATES: ScreenState[] = [
   ),
   defineState('unreadable', ['tab-library'], { databaseBytes: new Uint8Array(4096).fill(7) }),
   {
+    name: 'library-search',
+    prepare: async (page) => {
+      await tap(page, 'tab-library');
+      await page.getByTestId('preset-search').fill('pad');
+    },
+  },
+  {
     name: 'library-no-results',
     prepare: async (page) => {
       await tap(page, 'tab-library');

@@ -18,6 +18,7 @@ export const PLUGIN_STATES: ScreenState[] = [
   defineState('anatomy', ['tab-anatomy']),
   defineState('new-tuning', ['tab-tuning', 'new-tuning']),
   defineState('save', ['header-menu', 'menu-save']),
+  defineState('toast', ['header-menu', 'menu-copy-slot']),
   defineState('menu', ['header-menu']),
   defineState('settings', ['header-menu', 'menu-settings']),
 ];

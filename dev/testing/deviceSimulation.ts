@@ -1,11 +1,16 @@
 // Simulates, in the preview, what a phone does to the layout: large text and the software keyboard.
 import type { Page } from '@playwright/test';
 
-import { MAX_FONT_SCALE } from '@/components/theme';
+import { MAX_FONT_SCALE, spacing } from '@/components/theme';
 
-/** The sound's name and the labels of keys have allowFontScaling={false}. */
-const SCALED_TEXT_SELECTOR =
-  ':is([dir="auto"], input, textarea):not([data-testid="sound-name"], [aria-label="Keyboard"][role="group"] *)';
+/** Text in these elements has allowFontScaling={false}. */
+const FIXED_TEXT_SELECTOR = [
+  '[data-testid="sound-name"]',
+  '[data-testid="tuning-button"] *',
+  '[data-testid="voice-badge"] *',
+  '[aria-label="Keyboard"][role="group"] *',
+].join();
+const SCALED_TEXT_SELECTOR = `:is([dir="auto"], input, textarea):not(${FIXED_TEXT_SELECTOR})`;
 
 /** Scales the text that is on the page now, as a phone's accessibility setting does. */
 export async function enlargeText(page: Page): Promise<void> {
@@ -40,7 +45,8 @@ export async function showSoftwareKeyboard(page: Page, height: number): Promise<
         content: 'Software keyboard'; position: fixed; inset: auto 0 0; z-index: 1;
         font: 13px/${height}px sans-serif; text-align: center; color: #aaa; background: #333;
       }
-      :has(> * > [role='dialog']) { padding-bottom: ${height}px !important; }`,
+      :has(> * > [role='dialog']) { padding-bottom: ${height}px !important; }
+      [role='dialog'] { padding-bottom: ${spacing.sm}px !important; }`,
   });
   await styleTag.evaluate((style, keyboardHeight) => {
     const field = document.activeElement!;

@@ -17,18 +17,14 @@ export async function typeSeconds(page: Page, field: 'length' | 'tail', text: st
   await page.getByTestId('prompt-input').press('Enter');
 }
 
-/** Makes the browser report `freeByteCount` bytes of free storage. Call it before the page loads. */
-export async function limitStorage(page: Page, freeByteCount: number): Promise<void> {
-  await page.addInitScript(
-    `navigator.storage.estimate = async () => ({ quota: ${freeByteCount}, usage: 0 });`,
-  );
-}
-
-/** Makes storage run out once an export has passed its storage check. Call it before the page loads. */
-export async function exhaustStorageDuringExport(page: Page): Promise<void> {
+/**
+ * Makes the browser report each of `freeByteCounts` in turn as its free storage, and then the last again.
+ * An export asks once before it renders. Call it before the page loads.
+ */
+export async function limitStorage(page: Page, ...freeByteCounts: number[]): Promise<void> {
   await page.addInitScript(`{
-    const quotas = [1e12];
-    navigator.storage.estimate = async () => ({ quota: quotas.pop() ?? 0, usage: 0 });
+    const quotas = [${freeByteCounts}];
+    navigator.storage.estimate = async () => ({ quota: quotas.length > 1 ? quotas.shift() : quotas[0], usage: 0 });
   }`);
 }
 
@@ -44,4 +40,10 @@ export async function recordNote(page: Page): Promise<void> {
   await fingers.press(0);
   await page.getByTestId('record').filter({ hasNotText: '0:00' }).waitFor();
   await fingers.release(0);
+}
+
+export async function recordTake(page: Page): Promise<void> {
+  await recordNote(page);
+  await tap(page, 'record');
+  await page.getByTestId('toast').waitFor();
 }

@@ -7,6 +7,7 @@ import { chromium, type Browser, type BrowserContext, type Page } from '@playwri
 import { SCREEN_STATES } from '../screens';
 import {
   APP_SIZES,
+  PLUGIN_SIZES,
   SCREEN_SIZES,
   setScreenSize,
   type ScreenState,
@@ -68,10 +69,12 @@ async function captureSize(page: Page, state: ScreenState, sizeName: SizeName): 
   } catch (error) {
     reportFailure(`${basePath}: ${error}`);
   }
+  if ((await page.getByTestId('screen-error').count()) > 0) reportFailure(`${basePath}: a screen threw`);
   await writePictures(page, basePath, sizeName);
   if (options.audit)
     for (const violation of await auditAccessibility(page)) reportFailure(`${basePath}: ${violation}`);
-  if (options['large-text']) {
+  // A plug-in view does not scale its text.
+  if (options['large-text'] && !PLUGIN_SIZES.includes(sizeName)) {
     await enlargeText(page);
     await page.waitForTimeout(LAYOUT_DURATION_MS);
     await writePictures(page, `${basePath}.large-text`, sizeName);

@@ -7,10 +7,10 @@ import { getBuiltInTuning } from '@/domain/tuning/builtInTunings';
 import { saveTake } from '@/storage/takes';
 import { findPartialsHz, measurePitchHz, measureRms } from '@dev/testing/audioAnalysis';
 import {
-  exhaustStorageDuringExport,
   limitStorage,
   openExport,
   recordNote,
+  recordTake,
   refuseTakeWrites,
   typeSeconds,
 } from '@dev/testing/exportDriver';
@@ -114,8 +114,7 @@ test('a take that was being recorded when the app closed is kept', async ({ page
 
 test('a take that cannot be stored can still be exported', async ({ page }) => {
   await openApp(page, { editLibrary: refuseTakeWrites });
-  await recordNote(page);
-  await tap(page, 'record');
+  await recordTake(page);
   await openExport(page);
   await expect(page.getByTestId('unsaved-takes')).toBeVisible();
   expect(measureRms((await receiveWav(page)).left)).toBeGreaterThan(SILENCE_RMS);
@@ -188,7 +187,7 @@ test('too little storage is reported before the render starts', async ({ page })
 });
 
 test('storage that runs out during a render is reported', async ({ page }) => {
-  await exhaustStorageDuringExport(page);
+  await limitStorage(page, 1e12, 0);
   await openApp(page);
   await openExport(page);
   await tap(page, 'export-source-notes', 'export-start');

@@ -19,6 +19,8 @@ export const test = base.extend<object, { previewUrl: string }>({
     page.on('pageerror', (error) => errors.push(error));
     await provide(page);
     expect(errors).toEqual([]);
+    // React reports no page error for an exception that ScreenErrorBoundary has caught.
+    await expect(page.getByTestId('screen-error')).toHaveCount(0);
   },
 });
 

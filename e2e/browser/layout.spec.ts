@@ -1,7 +1,7 @@
 import { FACTORY_PRESETS } from '@/domain/presets/factoryPresets';
 import { getBuiltInTuning } from '@/domain/tuning/builtInTunings';
 import { SCREEN_SIZES, setScreenSize } from '@dev/screens/screenState';
-import { showSoftwareKeyboard } from '@dev/testing/deviceSimulation';
+import { enlargeText, showSoftwareKeyboard } from '@dev/testing/deviceSimulation';
 import { openApp, tap } from '@dev/testing/previewDriver';
 import { reportVoiceLimit } from '@dev/testing/voiceLimit';
 
@@ -16,6 +16,9 @@ async function rotateToLandscape(page) {
   await setScreenSize(page, 'landscape');
   await expect(page.getByTestId('redo')).toHaveCount(0); // The landscape header has no Redo.
 }
+
+const measureOverflow = (page, testId) =>
+  page.getByTestId(testId).evaluate((text) => text.scrollWidth - text.clientWidth);
 
 test('the keyboard does not overflow the plug-in view', async ({ page }) => {
   await openAtSize(page, 'plugin-strip', { path: '/?plugin' });
@@ -69,9 +72,7 @@ test("the Live Safe badge does not truncate the sound's name in the smallest plu
   await openAtSize(page, 'plugin-small', { path: '/?plugin' });
   await reportVoiceLimit(page, 6);
   await expect(page.getByTestId('voice-badge')).toHaveText('6/16');
-  expect(await page.getByTestId('sound-name').evaluate((name) => name.scrollWidth - name.clientWidth)).toBe(
-    0,
-  );
+  expect(await measureOverflow(page, 'sound-name')).toBe(0);
 });
 
 for (const [sheetName, testIds, inputId] of [
@@ -86,6 +87,44 @@ for (const [sheetName, testIds, inputId] of [
     await expect(page.getByTestId(inputId)).toHaveValue('43');
   });
 }
+
+for (const [menuId, testIds] of [
+  ['header-menu-sheet', ['header-menu']],
+  ['keyboard-options-sheet', ['keyboard-options']],
+  ['menu-studio', ['header-menu', 'menu-export', 'export-source-notes', 'export-quality']],
+] as const) {
+  test(`${menuId} stays open through a rotation`, async ({ page }) => {
+    await openAtSize(page, 'phone', {});
+    await tap(page, ...testIds);
+    await rotateToLandscape(page);
+    await expect(page.getByTestId(menuId)).toBeVisible();
+  });
+}
+
+async function expectToastAbove(page, keyboardId) {
+  await expect(async () => {
+    const toast = await page.getByTestId('toast').boundingBox();
+    expect(toast.y + toast.height).toBeLessThanOrEqual((await page.getByTestId(keyboardId).boundingBox()).y);
+  }).toPass({ timeout: 3000 });
+}
+
+for (const sizeName of ['small', 'landscape']) {
+  test(`a toast stays clear of the keys when the tab changes, at size ${sizeName}`, async ({ page }) => {
+    await openAtSize(page, sizeName, {});
+    await tap(page, 'tab-library', 'tab-play', 'record', 'record', 'tab-library');
+    await expectToastAbove(page, 'mini-keyboard');
+    await tap(page, 'tab-play');
+    await expectToastAbove(page, 'keyboard');
+  });
+}
+
+test('the Live Safe badge truncates no title at large text', async ({ page }) => {
+  await openAtSize(page, 'small', {});
+  await reportVoiceLimit(page, 6);
+  await expect(page.getByTestId('voice-badge')).toHaveText('Live Safe: 6/16');
+  await enlargeText(page);
+  expect(await measureOverflow(page, 'chord-title')).toBe(0);
+});
 
 test('Edit stays on its section through a rotation', async ({ page }) => {
   await openAtSize(page, 'phone', {});

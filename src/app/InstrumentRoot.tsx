@@ -6,7 +6,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { LayoutRoot } from '@/components/common/LayoutRoot';
 import { OverlayHost } from '@/components/common/Overlay';
 import { ToastHost, useToast } from '@/components/common/Toast';
-import { SaveSoundHost } from '@/screens/library/SaveSoundHost';
 import { InstrumentContext, useInstrument, type Instrument } from '@/session/instrument';
 
 const FULL_STORAGE_MESSAGE =
@@ -50,9 +49,7 @@ export function InstrumentRoot({ instrument, children }: InstrumentRootProps): R
           <LayoutRoot allowsFontScaling={instrument.services.standalone !== undefined}>
             <ToastHost>
               <LibraryObserver />
-              <OverlayHost>
-                <SaveSoundHost>{children}</SaveSoundHost>
-              </OverlayHost>
+              <OverlayHost>{children}</OverlayHost>
             </ToastHost>
           </LayoutRoot>
         </SafeAreaProvider>

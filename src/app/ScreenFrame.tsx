@@ -4,6 +4,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { colors } from '@/components/theme';
 import { useIsVisible, VisibilityContext } from '@/session/useTelemetry';
 
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
+
 export const NAVIGATION_THEME: Theme = {
   ...DarkTheme,
   colors: {
@@ -17,10 +19,14 @@ export const NAVIGATION_THEME: Theme = {
 function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
   const isFocused = useIsFocused();
   const isParentVisible = useIsVisible();
-  return <VisibilityContext value={isFocused && isParentVisible}>{children}</VisibilityContext>;
+  return (
+    <VisibilityContext value={isFocused && isParentVisible}>
+      <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+    </VisibilityContext>
+  );
 }
 
-/** A navigator's screenLayout: tells a mounted screen whether it is shown. */
+/** A navigator's screenLayout: tells a mounted screen whether it is shown, and catches its errors. */
 export function renderScreenFrame({ children }: { children: ReactNode }): ReactElement {
   return <ScreenFrame>{children}</ScreenFrame>;
 }

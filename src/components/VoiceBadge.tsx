@@ -40,7 +40,14 @@ export function VoiceBadge({
       testID="voice-badge"
       style={[styles.badge, isReduced && styles.reduced]}
     >
-      <Text variant="label" color={isReduced ? 'accent' : 'textSecondary'} isNumeric numberOfLines={1}>
+      <Text
+        variant="label"
+        color={isReduced ? 'accent' : 'textSecondary'}
+        isNumeric
+        // It shares a row with a title, which it would otherwise truncate.
+        allowFontScaling={false}
+        numberOfLines={1}
+      >
         {`${prefix}${isReduced ? voiceLimit : voiceCount}/${maxVoices}`}
       </Text>
     </View>

@@ -4,17 +4,18 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 import Save from 'lucide-react-native/icons/save';
 import SaveAll from 'lucide-react-native/icons/save-all';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { useLayoutClass } from '@/components/common/LayoutRoot';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
+import { useOpenSheet } from '@/components/common/Overlay';
 import { Text } from '@/components/common/Text';
 import { useToast } from '@/components/common/Toast';
 import { spacing } from '@/components/theme';
 import { MessageType } from '@/domain/engine/protocol';
-import { useSaveSound } from '@/screens/library/SaveSoundHost';
+import { useSaveSound } from '@/screens/library/useSaveSound';
 import { useServices } from '@/session/instrument';
 import { selectSound } from '@/session/sessionState';
 import { useSession, useSessionActions } from '@/session/useSession';
@@ -22,8 +23,11 @@ import { useSession, useSessionActions } from '@/session/useSession';
 import { AdjacentPresetButton } from './AdjacentPresetButton';
 import { RedoButton, UndoButton } from './HistoryButtons';
 
-export function HeaderMenu({ extraItems }: { extraItems: readonly MenuItem[] }): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+interface HeaderMenuProps {
+  extraItems: readonly MenuItem[];
+}
+
+function HeaderMenuSheet({ extraItems, onClose }: HeaderMenuProps & { onClose: () => void }): ReactElement {
   const { engine } = useServices();
   const actions = useSessionActions();
   const name = useSession((state) => selectSound(state).name);
@@ -52,29 +56,31 @@ export function HeaderMenu({ extraItems }: { extraItems: readonly MenuItem[] }):
   ];
 
   return (
-    <>
-      <IconButton label="More" icon={Ellipsis} testID="header-menu" onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <MenuSheet
-          hasTwoColumns={isShort}
-          title={name}
-          items={items}
-          testID="header-menu-sheet"
-          onClose={() => setIsOpen(false)}
-        >
-          <View style={styles.toolbar}>
-            <AdjacentPresetButton offset={-1} hasBackground />
-            <AdjacentPresetButton offset={1} hasBackground />
-            <Text variant="secondary" color="textSecondary" style={styles.caption}>
-              Browse sounds
-            </Text>
-            <UndoButton testID="menu-undo" />
-            <RedoButton testID="menu-redo" />
-          </View>
-        </MenuSheet>
-      )}
-    </>
+    <MenuSheet
+      hasTwoColumns={isShort}
+      title={name}
+      items={items}
+      testID="header-menu-sheet"
+      onClose={onClose}
+    >
+      <View style={styles.toolbar}>
+        <AdjacentPresetButton offset={-1} hasBackground />
+        <AdjacentPresetButton offset={1} hasBackground />
+        <Text variant="secondary" color="textSecondary" style={styles.caption}>
+          Browse sounds
+        </Text>
+        <UndoButton testID="menu-undo" />
+        <RedoButton testID="menu-redo" />
+      </View>
+    </MenuSheet>
   );
+}
+
+export function HeaderMenu({ extraItems }: HeaderMenuProps): ReactElement {
+  const openSheet = useOpenSheet();
+  const openMenu = (): void =>
+    openSheet((close) => <HeaderMenuSheet extraItems={extraItems} onClose={close} />);
+  return <IconButton label="More" icon={Ellipsis} testID="header-menu" onPress={openMenu} />;
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { spacing } from '@/components/theme';
-import { useSaveSound } from '@/screens/library/SaveSoundHost';
+import { useSaveSound } from '@/screens/library/useSaveSound';
 
 export function SaveButton(): ReactElement {
   const { save } = useSaveSound();

@@ -38,9 +38,7 @@ export function SoundNameButton({ variant, onPress }: SoundNameButtonProps): Rea
         </Text>
       )}
       {isModified && <View testID="modified-dot" style={styles.dot} />}
-      <View>
-        <Icon glyph={ChevronDown} size={18} color="textSecondary" />
-      </View>
+      <Icon glyph={ChevronDown} size={18} color="textSecondary" />
     </Touchable>
   );
 }

@@ -9,6 +9,7 @@ import { formatReferenceLabel } from '@/domain/tuning/pitch';
 import { selectAudibleTuning } from '@/session/sessionState';
 import { useSession } from '@/session/useSession';
 
+/** Like the sound's name beside it, its text keeps its size, since scaling would only truncate it. */
 export function TuningButton({ onPress }: { onPress: () => void }): ReactElement {
   const tuning = useSession(selectAudibleTuning);
   const referenceLabel = useSession((state) =>
@@ -25,10 +26,14 @@ export function TuningButton({ onPress }: { onPress: () => void }): ReactElement
         <View style={styles.wheel}>
           <PitchWheel tuning={tuning} size={22} />
         </View>
-        <Text variant="button" numberOfLines={1} style={styles.name}>
+        <Text variant="button" allowFontScaling={false} numberOfLines={1} style={styles.name}>
           {tuning.name}
         </Text>
-        <Text variant="button" style={styles.reference}>{`\u00a0· ${referenceLabel}`}</Text>
+        <Text
+          variant="button"
+          allowFontScaling={false}
+          style={styles.reference}
+        >{`\u00a0· ${referenceLabel}`}</Text>
       </View>
     </Touchable>
   );

@@ -41,7 +41,12 @@ function TabView(props: TabViewProps): ReactElement {
         onNavigate={(tab, params) => navigation.navigate(tab, params)}
       >
         {mountedKeys.map((key) => (
-          <View key={key} style={key === activeRoute.key ? styles.shown : styles.hidden}>
+          <View
+            key={key}
+            collapsable={false}
+            aria-hidden={key !== activeRoute.key}
+            style={[StyleSheet.absoluteFill, key !== activeRoute.key && styles.hidden]}
+          >
             {descriptors[key].render()}
           </View>
         ))}
@@ -62,4 +67,7 @@ export function PluginNavigator(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  // With display: 'none', a list would measure its rows as 0 high and mount all of them.
+  hidden: { opacity: 0, pointerEvents: 'none', zIndex: -1 },
+});

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useLayoutClass, type LayoutClass } from '@/components/common/LayoutRoot';
 import { Segmented } from '@/components/common/Segmented';
+import { useToastPosition } from '@/components/common/Toast';
+import { useSize } from '@/components/common/useSize';
 import { MiniKeyboard } from '@/components/keyboard/MiniKeyboard';
 import { spacing, TOUCH_TARGET_SIZE } from '@/components/theme';
 import { VoiceBadge } from '@/components/VoiceBadge';
@@ -43,6 +45,15 @@ export function PluginShell({ activeTab, onNavigate, children }: PluginShellProp
   const iconTabs = <IconTabs activeTab={activeTab} isRail={tabPosition === 'rail'} onSelect={onNavigate} />;
   const selectTabOption = (value: string): void =>
     onNavigate(TAB_NAMES[TAB_OPTIONS.findIndex((option) => option.value === value)]);
+  // A host shows its own keyboard, so a short view spends no height on a second one.
+  const hasMiniKeyboard = activeTab !== 'Play' && !layoutClass.isShort;
+
+  const [miniKeyboard, handleKeyboardLayout] = useSize();
+  useToastPosition(
+    activeTab === 'Play'
+      ? { edge: 'top', offset: spacing.xs }
+      : { edge: 'bottom', offset: (hasMiniKeyboard ? miniKeyboard.height : 0) + spacing.sm },
+  );
 
   return (
     <View style={styles.shell}>
@@ -78,8 +89,11 @@ export function PluginShell({ activeTab, onNavigate, children }: PluginShellProp
           </View>
         )}
         <View style={styles.column}>{children}</View>
-        {/* A host shows its own keyboard, so a short view spends no height on a second one. */}
-        {activeTab !== 'Play' && !layoutClass.isShort && <MiniKeyboard />}
+        {hasMiniKeyboard && (
+          <View onLayout={handleKeyboardLayout}>
+            <MiniKeyboard />
+          </View>
+        )}
       </View>
     </View>
   );

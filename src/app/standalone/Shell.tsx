@@ -7,8 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayoutClass } from '@/components/common/LayoutRoot';
 import type { MenuItem } from '@/components/common/MenuSheet';
-import { MultitouchContext } from '@/components/common/Touchable';
+import { useToastPosition } from '@/components/common/Toast';
+import { useSize } from '@/components/common/useSize';
 import { MiniKeyboard } from '@/components/keyboard/MiniKeyboard';
+import { spacing } from '@/components/theme';
 import type { PageName, RootParams, TabName } from '@/screens/navigation';
 
 import { Header } from './Header';
@@ -22,7 +24,7 @@ interface ShellProps {
 
 /** What surrounds the current screen: header, mini keyboard, and the tab bar or rail. */
 export function Shell({ activeScreen, navigation, children }: ShellProps): ReactElement {
-  const { hasRail } = useLayoutClass();
+  const { hasRail, isShort } = useLayoutClass();
   const insets = useSafeAreaInsets();
 
   const activeTab = activeScreen === 'Settings' || activeScreen === 'Export' ? null : activeScreen;
@@ -50,6 +52,17 @@ export function Shell({ activeScreen, navigation, children }: ShellProps): React
   ];
   const tabBar = activeTab && <TabBar activeTab={activeTab} isRail={hasRail} onSelect={openTab} />;
   const paddingBottom = hasRail || activeTab === null ? insets.bottom : 0;
+  const hasMiniKeyboard = activeTab !== null && activeTab !== 'Play';
+
+  // A toast covers no key: it lies above the mini keyboard, on Play's monitor, or else on the header.
+  const [header, handleHeaderLayout] = useSize();
+  const [footer, handleFooterLayout] = useSize();
+  const hasMonitor = activeTab === 'Play' && !isShort;
+  useToastPosition(
+    hasMiniKeyboard
+      ? { edge: 'bottom', offset: paddingBottom + footer.height + spacing.sm }
+      : { edge: 'top', offset: insets.top + (hasMonitor ? header.height : 0) + spacing.xs },
+  );
 
   return (
     <View
@@ -57,12 +70,14 @@ export function Shell({ activeScreen, navigation, children }: ShellProps): React
     >
       {hasRail && tabBar}
       <View style={[styles.column, { paddingBottom }]}>
-        <MultitouchContext value>
+        <View onLayout={handleHeaderLayout}>
           <Header menuItems={pageItems} onPressName={openPicker} onPressTuning={() => openTab('Tuning')} />
-        </MultitouchContext>
+        </View>
         <View style={styles.column}>{children}</View>
-        {activeTab !== null && activeTab !== 'Play' && <MiniKeyboard />}
-        {!hasRail && tabBar}
+        <View onLayout={handleFooterLayout}>
+          {hasMiniKeyboard && <MiniKeyboard />}
+          {!hasRail && tabBar}
+        </View>
       </View>
     </View>
   );

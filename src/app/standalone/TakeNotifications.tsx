@@ -33,7 +33,7 @@ export function TakeNotifications({ isExportScreenOpen, onOpenExport }: TakeNoti
       case 'writeFailed':
         return showToast({
           isError: true,
-          message: 'Your take couldn’t be saved. It’s kept in Export while the app is open.',
+          message: 'Your take isn’t saved yet. Keep the app open.',
           action: { label: 'Try again', onPress: recorder.saveRecordings },
         });
     }

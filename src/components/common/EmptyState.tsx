@@ -13,6 +13,8 @@ const MIN_PICTURE_SIZE = 72;
 const MAX_PICTURE_SIZE = 132;
 /** The height of the title, a message of two lines, the action and their gaps. */
 const TEXT_HEIGHT = 188;
+/** From this width, a view that is too low for the picture above the text has it beside the text. */
+const MIN_ROW_WIDTH = 500;
 const ICON_SIZE_RATIO = 0.3;
 const PICTURE_TUNING = findBuiltInTuning('19-edo')!;
 
@@ -27,31 +29,34 @@ interface EmptyStateProps {
 
 /** Fills the space of a list that has no rows. */
 export function EmptyState({ icon, title, message, testID, children }: EmptyStateProps): ReactElement {
-  const [{ height }, handleLayout] = useSize();
-  const pictureSize = Math.min(height - TEXT_HEIGHT, MAX_PICTURE_SIZE);
+  const [{ width, height }, handleLayout] = useSize();
+  const isRow = height - TEXT_HEIGHT < MIN_PICTURE_SIZE && width >= MIN_ROW_WIDTH;
+  const pictureSize = Math.min(height - (isRow ? 2 * spacing.lg : TEXT_HEIGHT), MAX_PICTURE_SIZE);
   return (
     <ScrollView
       testID={testID}
       keyboardShouldPersistTaps="handled"
       style={styles.fill}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isRow && styles.row]}
       onLayout={handleLayout}
     >
       {pictureSize >= MIN_PICTURE_SIZE && (
-        <View aria-hidden style={styles.picture}>
+        <View aria-hidden>
           <PitchWheel tuning={PICTURE_TUNING} size={pictureSize} />
           <View style={[StyleSheet.absoluteFill, styles.icon]}>
             <Icon glyph={icon} size={ICON_SIZE_RATIO * pictureSize} color="textSecondary" />
           </View>
         </View>
       )}
-      <Text role="heading" variant="title" style={styles.text}>
-        {title}
-      </Text>
-      <Text color="textSecondary" style={styles.text}>
-        {message}
-      </Text>
-      {children !== undefined && <View style={styles.action}>{children}</View>}
+      <View style={[styles.texts, isRow && styles.rowTexts]}>
+        <Text role="heading" variant="title" style={!isRow && styles.centered}>
+          {title}
+        </Text>
+        <Text color="textSecondary" style={!isRow && styles.centered}>
+          {message}
+        </Text>
+        {children !== undefined && <View style={styles.action}>{children}</View>}
+      </View>
     </ScrollView>
   );
 }
@@ -62,12 +67,14 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.sm,
+    gap: spacing.lg,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
   },
-  picture: { marginBottom: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.xl },
   icon: { alignItems: 'center', justifyContent: 'center' },
-  text: { maxWidth: 340, textAlign: 'center' },
+  texts: { maxWidth: 340, alignItems: 'center', gap: spacing.sm },
+  rowTexts: { flexShrink: 1, alignItems: 'flex-start' },
+  centered: { textAlign: 'center' },
   action: { maxWidth: '100%', marginTop: spacing.sm },
 });

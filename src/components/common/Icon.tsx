@@ -2,6 +2,7 @@
 // import Star from 'lucide-react-native/icons/star';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { colors, type ColorName } from '../theme';
 
@@ -15,5 +16,15 @@ interface IconProps {
 }
 
 export function Icon({ glyph: Glyph, size = 20, color = 'text', isFilled = false }: IconProps): ReactElement {
-  return <Glyph size={size} color={colors[color]} fill={isFilled ? colors[color] : 'none'} aria-hidden />;
+  return (
+    <Glyph
+      style={styles.icon}
+      size={size}
+      color={colors[color]}
+      fill={isFilled ? colors[color] : 'none'}
+      aria-hidden
+    />
+  );
 }
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

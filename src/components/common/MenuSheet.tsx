@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
   },
   text: { flex: 1 },
   // The check mark follows the label, since at the row's end it would seem to belong to the next column.

@@ -52,7 +52,7 @@ export function Overlay({ children }: { children: ReactNode }): null {
 }
 
 /**
- * Opens a sheet that outlives the caller, so that typed text survives a rotation that remounts the caller.
+ * Opens a sheet that outlives the caller, so that it survives a rotation that remounts the caller.
  * `renderSheet` runs once, so the sheet must subscribe to any value that changes. It replaces the caller's last sheet.
  */
 export function useOpenSheet(): (renderSheet: (close: () => void) => ReactNode) => void {

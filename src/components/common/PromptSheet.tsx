@@ -7,7 +7,10 @@ import { TextField, type TextFieldProps } from './TextField';
 interface PromptSheetProps
   extends
     Pick<SheetProps, 'title' | 'onClose' | 'testID'>,
-    Pick<TextFieldProps, 'label' | 'hint' | 'placeholder' | 'inputMode' | 'keyboardType' | 'autoCapitalize'> {
+    Pick<
+      TextFieldProps,
+      'label' | 'hint' | 'placeholder' | 'inputMode' | 'keyboardType' | 'autoCapitalize' | 'selectTextOnFocus'
+    > {
   initialValue: string;
   confirmLabel: string;
   /** Returns the error to show beside the field, or null to close the sheet. */

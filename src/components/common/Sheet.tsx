@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { useLayoutClass } from './LayoutRoot';
+import { MultitouchPressable } from './MultitouchPressable';
 import { Overlay } from './Overlay';
 import { SheetContent } from './SheetContent';
 import { Text } from './Text';
@@ -60,11 +61,17 @@ function SheetLayer({
   useBackButton(onClose);
 
   const hasFooterInTitle = hasTextField && isShort && width >= MAX_SHEET_WIDTH;
-  const paddingBottom = isTablet ? spacing.lg : Math.max(insets.bottom, isShort ? spacing.sm : spacing.lg);
+  const minPaddingBottom = isShort ? spacing.sm : spacing.lg;
+  const paddingBottom = Math.max(minPaddingBottom, isTablet ? 0 : insets.bottom);
   return (
-    <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+    // The software keyboard covers the bottom inset, so the panel may overlap it by that much.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={minPaddingBottom - paddingBottom}
+      style={StyleSheet.absoluteFill}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
-        <Pressable
+        <MultitouchPressable
           aria-hidden
           tabIndex={-1}
           disabled={hasUnsavedInput}

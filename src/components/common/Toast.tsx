@@ -1,19 +1,10 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {
-  createContext,
-  use,
-  useCallback,
-  useEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, use, useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastMessage, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { colors, radius, spacing } from '../theme';
+import { colors, radius, spacing, TOUCH_TARGET_SIZE } from '../theme';
 import { Button } from './Button';
 import { Icon, type IconGlyph } from './Icon';
 import { useLayoutClass } from './LayoutRoot';
@@ -21,9 +12,6 @@ import { Text } from './Text';
 
 const CONFIRMATION_DURATION_MS = 2500;
 const READING_DURATION_MS = 6000;
-/** The height of the tab bar and the mini keyboard, which a toast leaves uncovered. */
-const PHONE_CLEARANCE = 150;
-const TABLET_CLEARANCE = 208;
 
 export interface ToastRequest {
   message: string;
@@ -32,14 +20,33 @@ export interface ToastRequest {
   action?: { label: string; onPress: () => void };
 }
 
-type ShowToast = (request: ToastRequest) => void;
+/** The edge of the view at which toasts appear, and their distance from it. */
+interface ToastPosition {
+  edge: 'top' | 'bottom';
+  offset: number;
+}
 
-const ToastContext = createContext<ShowToast | null>(null);
+interface ToastControls {
+  showToast: (request: ToastRequest) => void;
+  setPosition: (position: ToastPosition) => void;
+}
 
-export function useToast(): ShowToast {
-  const showToast = use(ToastContext);
-  if (showToast === null) throw new Error('useToast requires a ToastHost ancestor');
-  return showToast;
+const ToastContext = createContext<ToastControls | null>(null);
+
+function useToastControls(): ToastControls {
+  const controls = use(ToastContext);
+  if (controls === null) throw new Error('A toast requires a ToastHost ancestor');
+  return controls;
+}
+
+export function useToast(): ToastControls['showToast'] {
+  return useToastControls().showToast;
+}
+
+/** For the shell, which knows where the keys are. A visible toast moves too. */
+export function useToastPosition({ edge, offset }: ToastPosition): void {
+  const { setPosition } = useToastControls();
+  useEffect(() => setPosition({ edge, offset }), [setPosition, edge, offset]);
 }
 
 function ToastCard({
@@ -47,13 +54,17 @@ function ToastCard({
   hide,
   isVisible,
 }: ToastConfigParams<ToastRequest>): ReactElement | null {
+  const { isShort } = useLayoutClass();
   if (!isVisible) return null;
   const handleAction = (): void => {
     hide();
     action?.onPress();
   };
   return (
-    <View testID="toast" style={[styles.card, action === undefined && styles.passive]}>
+    <View
+      testID="toast"
+      style={[styles.card, isShort && styles.shortCard, action === undefined && styles.passive]}
+    >
       <Icon
         glyph={icon ?? (isError ? TriangleAlert : CircleCheck)}
         color={isError ? 'danger' : 'textSecondary'}
@@ -67,38 +78,34 @@ function ToastCard({
 const TOAST_CONFIG: ToastConfig = { success: (params) => <ToastCard {...params} /> };
 
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
-  const [toast, setToast] = useState<{ key: number; request: ToastRequest } | null>(null);
-  const showToast = useCallback<ShowToast>(
-    (request) => setToast((previous) => ({ key: (previous?.key ?? 0) + 1, request })),
-    [],
-  );
-  const insets = useSafeAreaInsets();
-  const { isShort, isTablet } = useLayoutClass();
-  const clearance = isTablet ? TABLET_CLEARANCE : PHONE_CLEARANCE;
+  const [{ key, request }, setToast] = useState({ key: 0, request: null as ToastRequest | null });
+  const [position, setPosition] = useState<ToastPosition>({ edge: 'top', offset: 0 });
+  const controls = useMemo((): ToastControls => {
+    const showToast = (newRequest: ToastRequest): void => {
+      setToast((previous) => ({ key: previous.key + 1, request: newRequest }));
+      AccessibilityInfo.announceForAccessibility(newRequest.message);
+    };
+    return { showToast, setPosition };
+  }, []);
 
   useEffect(() => {
-    if (toast === null) return;
-    const { message, isError, action } = toast.request;
+    if (request === null) return;
     ToastMessage.show({
-      props: toast.request,
-      visibilityTime: isError || action ? READING_DURATION_MS : CONFIRMATION_DURATION_MS,
+      props: request,
+      position: position.edge,
+      topOffset: position.offset,
+      bottomOffset: position.offset,
+      visibilityTime: request.isError || request.action ? READING_DURATION_MS : CONFIRMATION_DURATION_MS,
+      onHide: () => setToast((previous) => ({ ...previous, request: null })),
     });
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [toast]);
+  }, [request, position]);
 
-  // The library shows a toast in the component that mounted last. A new key for each toast makes
-  // that this instance's component when several plug-in views share the runtime.
+  // The library shows a toast in the component that mounted last. A new key for each call of show()
+  // makes that this instance's component when several plug-in views share the runtime.
   return (
-    <ToastContext value={showToast}>
+    <ToastContext value={controls}>
       {children}
-      {toast && (
-        <ToastMessage
-          key={toast.key}
-          config={TOAST_CONFIG}
-          position="bottom"
-          bottomOffset={insets.bottom + (isShort ? spacing.sm : clearance)}
-        />
-      )}
+      {request && <ToastMessage key={`${key}-${position.edge}-${position.offset}`} config={TOAST_CONFIG} />}
     </ToastContext>
   );
 }
@@ -114,7 +121,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radius.card,
     backgroundColor: colors.line,
+    boxShadow: `0 4px 16px ${colors.scrim}`,
   },
+  shortCard: { minHeight: TOUCH_TARGET_SIZE, borderRadius: radius.button },
   passive: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: spacing.sm, fontSize: 14 },
 });

@@ -1,16 +1,13 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { DISABLED_OPACITY, PRESSED_OPACITY, TOUCH_TARGET_SIZE } from '../theme';
 import { MultitouchPressable, type MultitouchPressableProps } from './MultitouchPressable';
 
-/**
- * True around controls that are used while keys are held. Do not provide it inside React Native's own
- * scroll views, where on Android a tap that stops a fling would press the control.
- */
-export const MultitouchContext = createContext(false);
-
-export interface TouchableProps extends Omit<MultitouchPressableProps, 'style' | 'children'> {
+export interface TouchableProps extends Omit<
+  MultitouchPressableProps,
+  'style' | 'pressedStyle' | 'children'
+> {
   /** What a screen reader announces. */
   label: string;
   style?: StyleProp<ViewStyle>;
@@ -25,13 +22,13 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps): ReactElement {
-  const PressableView = use(MultitouchContext) ? MultitouchPressable : Pressable;
   return (
-    <PressableView
+    <MultitouchPressable
       role={role}
       aria-label={label}
       disabled={disabled}
-      style={({ pressed }) => [styles.target, pressed && styles.pressed, disabled && styles.disabled, style]}
+      style={[styles.target, disabled && styles.disabled, style]}
+      pressedStyle={styles.pressed}
       {...props}
     />
   );

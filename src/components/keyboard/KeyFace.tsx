@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 
@@ -16,7 +16,7 @@ const HEXAGON_CORNER_RADIUS = 3;
 const HEXAGON_OVERHANG = 0.08;
 /** From this height, a key has its label at the bottom, and from the next, a long key has a pitch mark. */
 const BOTTOM_LABEL_HEIGHT = 56;
-const PITCH_MARK_HEIGHT = 84;
+const PITCH_MARK_HEIGHT = 96;
 /** Average advance of a label's characters, as a fraction of the font size. */
 const CHARACTER_WIDTH = 0.72;
 /** Limit of the font size, as a fraction of the key's height. */
@@ -25,18 +25,13 @@ const MIN_FONT_SIZE = 11;
 /** At most the keyboard's margin, so that no label leaves the screen. */
 const LABEL_OVERHANG = 8;
 
-interface KeyFaceProps {
-  keyGeometry: Key;
+interface KeyFaceProps extends Pick<Key, 'width' | 'height' | 'shape'> {
   appearance: KeyAppearance;
   rotationRadians: number;
   isLit: boolean;
 }
 
-function Hexagon({
-  keyGeometry: { width, height },
-  rotationRadians,
-  color,
-}: KeyFaceProps & { color: string }): ReactElement {
+function Hexagon({ width, height, rotationRadians, color }: KeyFaceProps & { color: string }): ReactElement {
   // The stroke rounds the corners and widens the polygon to the key's size, less the gap.
   const inset = KEY_GAP + 2 * HEXAGON_CORNER_RADIUS;
   const points = listHexagonCorners(rotationRadians).map(
@@ -62,7 +57,7 @@ function Hexagon({
   );
 }
 
-function KeyLabel({ keyGeometry: { width, height, shape }, appearance, isLit }: KeyFaceProps): ReactElement {
+function KeyLabel({ width, height, shape, appearance, isLit }: KeyFaceProps): ReactElement {
   const { label, kind, pitchColor, isRoot } = appearance;
   const maxFontSize = Math.min(shape === 'raised' ? 13 : 15, Math.floor(height * LABEL_HEIGHT));
   const fittingFontSize = Math.floor((width - 2 * KEY_GAP) / (label.length * CHARACTER_WIDTH));
@@ -84,10 +79,9 @@ function KeyLabel({ keyGeometry: { width, height, shape }, appearance, isLit }: 
   );
 }
 
-/** One key, drawn either at rest or lit. It fills its parent. */
-export function KeyFace(props: KeyFaceProps): ReactElement {
-  const { keyGeometry, appearance, isLit } = props;
-  const { shape, height } = keyGeometry;
+/** One key, drawn either at rest or lit. It fills its parent, and does not render again when that moves. */
+export const KeyFace = memo(function KeyFace(props: KeyFaceProps): ReactElement {
+  const { shape, height, appearance, isLit } = props;
   const color = isLit ? appearance.pitchColor : KIND_COLORS[appearance.kind];
   if (shape === 'hexagon') {
     return (
@@ -119,7 +113,7 @@ export function KeyFace(props: KeyFaceProps): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   face: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },

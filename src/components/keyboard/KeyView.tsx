@@ -25,14 +25,16 @@ interface KeyViewProps {
 
 /** The lit face is always mounted, so lighting a key changes one opacity on the UI thread. */
 export function KeyView({
+  keyGeometry: { x, y, width, height, shape },
   step,
   litSteps,
   isSelected,
   onActivate,
   testID,
-  ...faceProps
+  appearance,
+  rotationRadians,
 }: KeyViewProps): ReactElement {
-  const { x, y, width, height } = faceProps.keyGeometry;
+  const faceProps = { width, height, shape, appearance, rotationRadians };
   const lightStyle = useAnimatedStyle(() => ({
     opacity: (isSelected ?? isStepLit(litSteps.get(), step)) ? 1 : 0,
   }));
@@ -40,7 +42,7 @@ export function KeyView({
     <View
       accessible
       role={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-label={faceProps.appearance.spokenName}
+      aria-label={appearance.spokenName}
       aria-checked={isSelected}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={onActivate}

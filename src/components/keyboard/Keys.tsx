@@ -7,7 +7,7 @@ import type { KeyboardScale } from '@/domain/keyboard/keyboardScale';
 import type { LabeledScale } from '@/domain/tuning/labels';
 
 import { createKeyboardGesture } from './createKeyboardGesture';
-import { computeKeyAppearance } from './keyAppearance';
+import { createAppearanceLookup } from './keyAppearance';
 import { KeyView } from './KeyView';
 import { useLitSteps } from './useLitSteps';
 import { useTouchContext } from './useTouchContext';
@@ -33,6 +33,10 @@ export function Keys({ tuning, scale, geometry, firstStep, selection, testID }: 
   const context = useTouchContext(geometry, tuning, firstStep);
   const { touches, playKey } = useTouches(context);
   const litSteps = useLitSteps(tuning, touches);
+  const getAppearance = useMemo(
+    () => createAppearanceLookup(tuning, scale, firstStep),
+    [tuning, scale, firstStep],
+  );
   const onTapStep = selection?.onTapStep;
   const gesture = useMemo(
     () => createKeyboardGesture({ context, touches, onTapStep, testID: `${testID}-gesture` }),
@@ -55,7 +59,7 @@ export function Keys({ tuning, scale, geometry, firstStep, selection, testID }: 
                 key={key.step}
                 keyGeometry={key}
                 step={step}
-                appearance={computeKeyAppearance(tuning, scale, firstStep, key.step)}
+                appearance={getAppearance(key.step)}
                 rotationRadians={geometry.hexagonRotationRadians}
                 litSteps={litSteps}
                 isSelected={selection?.steps.includes(step)}

@@ -25,8 +25,7 @@ function formatSpokenName(name: string): string {
   return name.replace(/−?\d+$/, ' $&').replace(/[♯♭↑↓·]/g, (sign) => SPOKEN_SIGNS[sign]);
 }
 
-/** `keyStep` is relative to `firstStep`. */
-export function computeKeyAppearance(
+function computeKeyAppearance(
   tuning: LabeledScale,
   scale: KeyboardScale,
   firstStep: number,
@@ -42,4 +41,14 @@ export function computeKeyAppearance(
     isRoot,
     spokenName: formatSpokenName(name),
   };
+}
+
+/** The lookup returns the same object for the same `keyStep`, which is relative to `firstStep`. */
+export function createAppearanceLookup(
+  tuning: LabeledScale,
+  scale: KeyboardScale,
+  firstStep: number,
+): (keyStep: number) => KeyAppearance {
+  const appearances: KeyAppearance[] = [];
+  return (keyStep) => (appearances[keyStep] ??= computeKeyAppearance(tuning, scale, firstStep, keyStep));
 }

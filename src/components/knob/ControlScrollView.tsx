@@ -2,8 +2,6 @@ import { createContext, use, type ReactElement, type RefObject } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { Gesture, ScrollView, type PanGesture } from 'react-native-gesture-handler';
 
-import { MultitouchContext } from '../common/Touchable';
-
 /** Below the distance at which either platform starts to scroll, and above a resting finger's jitter. */
 const DRAG_ACTIVATION_DISTANCE = 5;
 
@@ -15,9 +13,7 @@ const ScrollViewContext = createContext<ScrollViewRef | null>(null);
 export function ControlScrollView({ ref, ...props }: ScrollViewProps & { ref: ScrollViewRef }): ReactElement {
   return (
     <ScrollViewContext value={ref}>
-      <MultitouchContext value>
-        <ScrollView ref={ref} {...props} />
-      </MultitouchContext>
+      <ScrollView ref={ref} {...props} />
     </ScrollViewContext>
   );
 }

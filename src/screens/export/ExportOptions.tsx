@@ -1,10 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { Icon } from '@/components/common/Icon';
 import { MenuSheet } from '@/components/common/MenuSheet';
+import { useOpenSheet } from '@/components/common/Overlay';
 import { SettingRow } from '@/components/common/SettingRow';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
@@ -24,7 +25,7 @@ const QUALITY_DESCRIPTIONS: Record<QualityMode, string> = {
 
 export function ExportOptions({ form }: { form: ExportForm }): ReactElement {
   const { lengthSeconds, tailSeconds, quality } = form;
-  const [isChoosingQuality, setIsChoosingQuality] = useState(false);
+  const openSheet = useOpenSheet();
   const qualityItems = QUALITY_MODES.map((mode) => ({
     id: mode,
     label: QUALITY_LABELS[mode],
@@ -32,6 +33,8 @@ export function ExportOptions({ form }: { form: ExportForm }): ReactElement {
     isSelected: mode === quality,
     onPress: () => form.setQuality(mode),
   }));
+  const openQualityMenu = (): void =>
+    openSheet((close) => <MenuSheet title="Quality of this export" items={qualityItems} onClose={close} />);
 
   return (
     <View style={styles.options}>
@@ -57,7 +60,7 @@ export function ExportOptions({ form }: { form: ExportForm }): ReactElement {
             label={`Quality, ${QUALITY_LABELS[quality]}`}
             testID="export-quality"
             style={styles.picker}
-            onPress={() => setIsChoosingQuality(true)}
+            onPress={openQualityMenu}
           >
             <Text variant="button">{QUALITY_LABELS[quality]}</Text>
             <Icon glyph={ChevronDown} size={16} color="textSecondary" />
@@ -67,13 +70,6 @@ export function ExportOptions({ form }: { form: ExportForm }): ReactElement {
       <Text variant="secondary" color="textSecondary" testID="export-format">
         WAV · 48 kHz · 24-bit · stereo
       </Text>
-      {isChoosingQuality && (
-        <MenuSheet
-          title="Quality of this export"
-          items={qualityItems}
-          onClose={() => setIsChoosingQuality(false)}
-        />
-      )}
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { useLayoutClass } from '@/components/common/LayoutRoot';
 import { PageTitle } from '@/components/common/PageTitle';
-import { Segmented } from '@/components/common/Segmented';
+import { Segmented, type SegmentedOption } from '@/components/common/Segmented';
 import { RecordButton } from '@/components/RecordButton';
 import { spacing } from '@/components/theme';
 import { computeWavByteCount, formatMegabytes } from '@/domain/take/exportFormat';
@@ -21,13 +21,9 @@ import { TakeList } from './TakeList';
 import { useExportForm } from './useExportForm';
 import type { RootParams } from '../navigation';
 
-const SOURCE_OPTIONS = [
-  { value: 'take', label: 'Recorded take' },
-  { value: 'notes', label: 'Held notes' },
-] as const;
 const SIDE_COLUMN_WIDTH = 320;
 
-type Source = (typeof SOURCE_OPTIONS)[number]['value'];
+type Source = 'take' | 'notes';
 
 function NoTakes(): ReactElement {
   const navigation = useNavigation<NavigationProp<RootParams>>();
@@ -57,7 +53,7 @@ function NoTakes(): ReactElement {
 export function ExportScreen(): ReactElement {
   const navigation = useNavigation<NavigationProp<RootParams, 'Export'>>();
   const { params } = useRoute<RouteProp<RootParams, 'Export'>>();
-  const { isWide } = useLayoutClass();
+  const { width, height, isWide } = useLayoutClass();
   const { exporter } = useTakeControllers();
   const isRecording = useRecorderState((state) => state.isRecording);
   const takes = useTakes();
@@ -72,10 +68,15 @@ export function ExportScreen(): ReactElement {
   // Leaving the screen acknowledges a result. A render continues.
   useEffect(() => exporter.dismissResult, [exporter]);
 
+  const sourceOptions: SegmentedOption<Source>[] = [
+    // The count tells of the takes that are listed below the visible area.
+    { value: 'take', label: takes.length > 1 ? `${takes.length} recorded takes` : 'Recorded take' },
+    { value: 'notes', label: 'Held notes' },
+  ];
   const sourcePicker = (
     <Segmented
       label="What to export"
-      options={SOURCE_OPTIONS}
+      options={sourceOptions}
       value={source}
       testID="export-source"
       style={isWide ? styles.sideColumn : styles.narrowPicker}
@@ -93,7 +94,7 @@ export function ExportScreen(): ReactElement {
     />
   );
   const status = <ExportStatus startButton={isEmpty ? null : startButton} />;
-  const hasSideColumn = isWide && !isEmpty;
+  const hasSideColumn = isWide && width > height && !isEmpty;
 
   return (
     <View testID="export-screen" style={styles.fill}>

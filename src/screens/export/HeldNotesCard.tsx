@@ -15,7 +15,7 @@ import { selectPatch } from '@/session/sessionState';
 import { useSession } from '@/session/useSession';
 
 const NO_CHORD: ChordDescription = { title: 'Choose notes', detail: 'Tap one key or several' };
-const KEYBOARD_HEIGHTS = { short: 170, phone: 190, tablet: 380 };
+const KEYBOARD_HEIGHTS = { short: 186, phone: 230, tablet: 460 };
 
 interface HeldNotesCardProps {
   steps: readonly number[];

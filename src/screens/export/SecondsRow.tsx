@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useOpenSheet } from '@/components/common/Overlay';
 import { PromptSheet } from '@/components/common/PromptSheet';

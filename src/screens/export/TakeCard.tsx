@@ -15,11 +15,11 @@ import { TakeTimeline } from './TakeTimeline';
 import { useTakePlayback } from './useTakePlayback';
 
 const PHONE_TIMELINE_HEIGHT = 88;
-const TABLET_TIMELINE_HEIGHT = 200;
+const TABLET_TIMELINE_HEIGHT = 260;
 
 /** The selected take. */
 export function TakeCard({ take, lengthSeconds }: { take: Take; lengthSeconds: number }): ReactElement {
-  const { isTablet, isWide } = useLayoutClass();
+  const { isTablet } = useLayoutClass();
   const { isPlaying, togglePlayback } = useTakePlayback(take.id);
   const { soundName, tuningName } = take.summary;
   return (
@@ -39,7 +39,7 @@ export function TakeCard({ take, lengthSeconds }: { take: Take; lengthSeconds: n
             {take.name}
           </Text>
           <Text variant="secondary" color="textSecondary" numberOfLines={2} testID="take-details">
-            {`${describeTake(take)}${isWide ? ' · ' : '\n'}${soundName} · ${tuningName}`}
+            {`${describeTake(take)}${isTablet ? ' · ' : '\n'}${soundName} · ${tuningName}`}
           </Text>
         </View>
         {/* The key closes an open sheet, which would otherwise act on a take that has just been stored. */}

@@ -54,14 +54,13 @@ export function TakeList({
   return (
     <LegendList
       ref={listRef}
-      testID="take-list"
       data={hasRows ? takes : []}
       extraData={selectedTake.id}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <TakeRow take={item} isSelected={item.id === selectedTake.id} onPress={() => selectTake(item.id)} />
       )}
-      estimatedItemSize={TAKE_ROW_HEIGHT}
+      getFixedItemSize={() => TAKE_ROW_HEIGHT}
       recycleItems
       ListHeaderComponent={
         <View style={styles.header}>

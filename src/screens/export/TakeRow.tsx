@@ -48,7 +48,7 @@ export function TakeRow({ take, isSelected, onPress }: TakeRowProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TAKE_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { height: TAKE_ROW_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   thumbnail: { padding: spacing.sm, borderRadius: radius.button, backgroundColor: colors.card },
   text: { flex: 1 },
 });

@@ -10,7 +10,7 @@ import type { PresetFilter } from '@/domain/presets/preset';
 import { selectSound } from '@/session/sessionState';
 import { useSession } from '@/session/useSession';
 
-import { useSaveSound } from './SaveSoundHost';
+import { useSaveSound } from './useSaveSound';
 
 function NoUserSounds(): ReactElement {
   const name = useSession((state) => selectSound(state).name);

@@ -56,7 +56,7 @@ export function LibraryScreen(): ReactElement {
         <EmptyLibrary filter={filter} query={query} onClearQuery={() => setQuery('')} />
       ) : (
         <PresetList
-          key={`${filter}-${columnCount}`}
+          key={`${filter}-${columnCount}-${isShort}`}
           ids={ids}
           columnCount={columnCount}
           header={status === 'ready' ? null : <LibraryNotice />}

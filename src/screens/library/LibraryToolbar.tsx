@@ -1,10 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { useLayoutClass } from '@/components/common/LayoutRoot';
 import { MenuSheet } from '@/components/common/MenuSheet';
+import { useOpenSheet } from '@/components/common/Overlay';
 import { SearchField } from '@/components/common/SearchField';
 import { Segmented } from '@/components/common/Segmented';
 import { spacing } from '@/components/theme';
@@ -29,7 +30,7 @@ interface FilterProps {
 
 /** For a view that has no room for the four filters in either direction. */
 function FilterMenu({ filter, onChangeFilter }: FilterProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  const openSheet = useOpenSheet();
   const items = FILTER_OPTIONS.map(({ value, label }) => ({
     id: `filter-${value}`,
     label,
@@ -37,16 +38,13 @@ function FilterMenu({ filter, onChangeFilter }: FilterProps): ReactElement {
     onPress: () => onChangeFilter(value),
   }));
   return (
-    <>
-      <Button
-        label={FILTER_LABELS[filter]}
-        icon={ChevronDown}
-        testID="filter-menu"
-        style={styles.menuButton}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <MenuSheet title="Show" items={items} onClose={() => setIsOpen(false)} />}
-    </>
+    <Button
+      label={FILTER_LABELS[filter]}
+      icon={ChevronDown}
+      testID="filter-menu"
+      style={styles.menuButton}
+      onPress={() => openSheet((close) => <MenuSheet title="Show" items={items} onClose={close} />)}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayoutClass } from '@/components/common/LayoutRoot';
@@ -12,7 +12,7 @@ import { getPresetRowHeight, PresetRow, type PresetRowHandlers } from './PresetR
 
 interface PresetListProps extends PresetRowHandlers {
   ids: string[];
-  /** Fixed for the life of the list. */
+  /** Fixed for the life of the list, as is the height of its rows. */
   columnCount: number;
   header: ReactElement | null;
   footer: ReactElement | null;
@@ -35,13 +35,12 @@ export function PresetList({
     <View style={styles.frame} onLayout={onFrameLayout}>
       <LegendList
         {...listProps}
-        testID="preset-list"
         data={ids}
         extraData={rowHandlers.onLoad}
         keyExtractor={String}
         renderItem={({ item }) => <PresetRow id={item} {...rowHandlers} />}
         numColumns={columnCount}
-        estimatedItemSize={getPresetRowHeight(isShort)}
+        getFixedItemSize={() => getPresetRowHeight(isShort)}
         recycleItems
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

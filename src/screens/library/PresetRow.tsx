@@ -42,7 +42,7 @@ export function PresetRow({
   return (
     <View
       testID="preset-row"
-      style={[styles.row, { minHeight: getPresetRowHeight(isShort) }, isCurrent && styles.currentRow]}
+      style={[styles.row, { height: getPresetRowHeight(isShort) }, isCurrent && styles.currentRow]}
     >
       <Touchable
         label={[name, keywords, isCurrent && 'loaded'].filter(Boolean).join(', ')}

@@ -7,6 +7,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
+import { useLayoutClass } from '@/components/common/LayoutRoot';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 import { PromptSheet } from '@/components/common/PromptSheet';
 import { normalizeName } from '@/domain/name';
@@ -69,6 +70,7 @@ export function PresetSheets(props: PresetSheetsProps): ReactElement {
   const { kind, preset } = props.sheet;
   const library = useLibrary();
   const { renamePreset } = useSessionActions();
+  const { isShort } = useLayoutClass();
   const menuItems = useMenuItems(props);
   const close = (): void => props.onChange(null);
 
@@ -90,7 +92,7 @@ export function PresetSheets(props: PresetSheetsProps): ReactElement {
 
   switch (kind) {
     case 'menu':
-      return <MenuSheet title={preset.name} items={menuItems} onClose={close} />;
+      return <MenuSheet hasTwoColumns={isShort} title={preset.name} items={menuItems} onClose={close} />;
     case 'rename':
       return (
         <PromptSheet
@@ -107,7 +109,8 @@ export function PresetSheets(props: PresetSheetsProps): ReactElement {
         <PromptSheet
           title="Edit tags"
           label="Tags"
-          hint="Put commas between them, such as: Pad, warm, slow"
+          hint="With commas between them: Pad, warm, slow"
+          selectTextOnFocus={false}
           autoCapitalize="none"
           initialValue={preset.tags.join(', ')}
           confirmLabel="Save"

@@ -1,6 +1,5 @@
-import { useState, type ReactElement } from 'react';
-
 import { Notice } from '@/components/common/Notice';
+import { useOpenSheet } from '@/components/common/Overlay';
 import { Sheet } from '@/components/common/Sheet';
 import { useToast } from '@/components/common/Toast';
 import { createFileName } from '@/domain/fileName';
@@ -22,8 +21,6 @@ interface LibraryTransfer {
   shareBackup: () => Promise<void>;
   /** Imports all of `files` or none. Resolves to whether it did. */
   importFiles: (files: readonly PickedFile[]) => Promise<boolean>;
-  /** Render this. */
-  failureSheet: ReactElement | null;
 }
 
 interface Failure {
@@ -66,7 +63,15 @@ function describeImport(counts: readonly ImportCounts[]): string {
 export function useLibraryTransfer(): LibraryTransfer {
   const { library, services } = useInstrument();
   const showToast = useToast();
-  const [failure, setFailure] = useState<Failure | null>(null);
+  const openSheet = useOpenSheet();
+
+  function showFailure({ fileName, message }: Failure): void {
+    openSheet((close) => (
+      <Sheet title="Nothing was imported" testID="preset-import-failure" onClose={close}>
+        <Notice tone="error" title={fileName} message={message} />
+      </Sheet>
+    ));
+  }
 
   async function shareContent(title: string, content: PresetFileContent): Promise<void> {
     try {
@@ -96,7 +101,7 @@ export function useLibraryTransfer(): LibraryTransfer {
     for (const file of files) {
       const result = await readPresetFile(file);
       if ('message' in result) {
-        setFailure(result);
+        showFailure(result);
         return false;
       }
       contents.push(result);
@@ -109,11 +114,6 @@ export function useLibraryTransfer(): LibraryTransfer {
     return isImported;
   }
 
-  const failureSheet = failure && (
-    <Sheet title="Nothing was imported" testID="preset-import-failure" onClose={() => setFailure(null)}>
-      <Notice tone="error" title={failure.fileName} message={failure.message} />
-    </Sheet>
-  );
   return {
     sharePreset: (preset) =>
       shareContent(preset.name, {
@@ -123,6 +123,5 @@ export function useLibraryTransfer(): LibraryTransfer {
       }),
     shareBackup,
     importFiles,
-    failureSheet,
   };
 }

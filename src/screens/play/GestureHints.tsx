@@ -3,10 +3,13 @@ import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import MoveVertical from 'lucide-react-native/icons/move-vertical';
 import Pointer from 'lucide-react-native/icons/pointer';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
+import { IconButton } from '@/components/common/IconButton';
+import { useLayoutClass } from '@/components/common/LayoutRoot';
 import { Text } from '@/components/common/Text';
 import { colors, radius, spacing } from '@/components/theme';
 import { useSession, useSessionActions } from '@/session/useSession';
@@ -43,9 +46,10 @@ export function GestureList(): ReactElement {
   );
 }
 
-/** Shows one hint after another at the top of its parent on first launch. Touches pass through it. */
-export function GestureHints(): ReactElement | null {
+/** Covers its parent with one hint after another on first launch. `isCompact` omits the heading. */
+export function GestureHints({ isCompact = false }: { isCompact?: boolean }): ReactElement | null {
   const hasSeenHints = useSession((state) => state.keyboard.hasSeenGestureHints);
+  const { isTablet } = useLayoutClass();
   const { updateKeyboard } = useSessionActions();
   const [hintIndex, setHintIndex] = useState(0);
   const isShown = useIsVisible() && !hasSeenHints;
@@ -61,13 +65,27 @@ export function GestureHints(): ReactElement | null {
 
   if (!isShown) return null;
   return (
-    <View style={styles.overlay}>
-      <View testID="gesture-hints" aria-live="polite" style={styles.card}>
-        <Hint {...HINTS[hintIndex]} />
-        <Text variant="caption" color="textTertiary" isNumeric>
-          {hintIndex + 1}/{HINTS.length}
-        </Text>
+    <View testID="gesture-hints" style={[styles.overlay, isCompact && styles.compactOverlay]}>
+      <View aria-live="polite" style={styles.content}>
+        {isCompact ? (
+          <Hint {...HINTS[hintIndex]} />
+        ) : (
+          <>
+            <Text
+              variant={isTablet ? 'button' : 'caption'}
+              color="accent"
+              isNumeric
+            >{`Tip ${hintIndex + 1} of ${HINTS.length}`}</Text>
+            <Text variant={isTablet ? 'title' : 'secondary'}>{HINTS[hintIndex].text}</Text>
+          </>
+        )}
       </View>
+      <IconButton
+        label="Skip the tips"
+        icon={X}
+        testID="skip-hints"
+        onPress={() => updateKeyboard({ hasSeenGestureHints: true })}
+      />
     </View>
   );
 }
@@ -79,20 +97,10 @@ const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
     inset: 0,
-    alignItems: 'center',
-    padding: spacing.sm,
-    pointerEvents: 'none',
-  },
-  card: {
-    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.line,
     backgroundColor: colors.card,
-    boxShadow: `0 6px 20px ${colors.scrim}`,
   },
+  compactOverlay: { paddingLeft: spacing.sm, borderRadius: radius.button },
+  content: { flex: 1, gap: 2 },
 });

@@ -12,6 +12,7 @@ import type { Tuning } from '@/domain/tuning/tuning';
 import { selectAudibleTuning } from '@/session/sessionState';
 import { useSession } from '@/session/useSession';
 
+import { GestureHints } from './GestureHints';
 import { Scope } from './Scope';
 
 const NO_CHORD: ChordDescription = { title: 'Play a chord', detail: 'See its ratio' };
@@ -66,6 +67,7 @@ export function MonitorCard({ height }: { height: number }): ReactElement {
           {chord.detail}
         </Text>
         <Scope />
+        <GestureHints />
       </View>
     </Card>
   );
@@ -101,10 +103,10 @@ export function MonitorStrip(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.sm, paddingLeft: spacing.sm },
-  detailedCard: { paddingRight: spacing.lg },
+  card: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.sm, paddingLeft: spacing.sm },
+  detailedCard: { gap: spacing.md, paddingRight: spacing.lg },
   cardContent: { flex: 1, paddingVertical: 2 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flex: 1 },
   strip: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

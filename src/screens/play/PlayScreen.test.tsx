@@ -39,6 +39,12 @@ test('the gesture hints appear one at a time, and are then remembered as seen', 
   expect(store.getState().keyboard.hasSeenGestureHints).toBe(true);
 });
 
+test('skipping the gesture hints remembers them as seen', async () => {
+  const { store } = await renderPlay();
+  fireEvent.press(screen.getByTestId('skip-hints'));
+  expect(store.getState().keyboard.hasSeenGestureHints).toBe(true);
+});
+
 test('octave shift stops three octaves below C3', async () => {
   await renderPlay();
   for (let tapCount = 0; tapCount < 5; tapCount++) fireEvent.press(screen.getByTestId('octave-decrease'));

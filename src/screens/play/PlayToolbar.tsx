@@ -1,17 +1,27 @@
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { useLayoutClass } from '@/components/common/LayoutRoot';
+import { useOpenSheet } from '@/components/common/Overlay';
 import { OctaveStepper } from '@/components/keyboard/OctaveStepper';
 import { RecordButton } from '@/components/RecordButton';
 import { spacing } from '@/components/theme';
 import { useServices } from '@/session/instrument';
 import { useParameter, useSession, useSessionActions } from '@/session/useSession';
 
+import { GestureHints } from './GestureHints';
 import { KeyboardOptionsSheet } from './KeyboardOptionsSheet';
+
+const MAX_DENSE_WIDTH = 960;
+
+/** True where the toolbar also holds the macros or the chord, and has little width for them. */
+function useIsDense(): boolean {
+  const { isShort, width } = useLayoutClass();
+  return isShort && width <= MAX_DENSE_WIDTH;
+}
 
 interface SwitchButtonProps {
   label: string;
@@ -22,7 +32,7 @@ interface SwitchButtonProps {
 
 function SwitchButton({ isOn, onChange, ...props }: SwitchButtonProps): ReactElement {
   const { haptics } = useServices();
-  const { isShort } = useLayoutClass();
+  const isDense = useIsDense();
   const handlePress = (): void => {
     haptics.playDetent();
     onChange(!isOn);
@@ -32,7 +42,7 @@ function SwitchButton({ isOn, onChange, ...props }: SwitchButtonProps): ReactEle
       role="switch"
       aria-checked={isOn}
       variant={isOn ? 'primary' : 'secondary'}
-      style={[styles.switch, isShort && styles.narrowSwitch]}
+      style={[styles.switch, isDense && styles.narrowSwitch]}
       onPress={handlePress}
       {...props}
     />
@@ -43,13 +53,14 @@ function SwitchButton({ isOn, onChange, ...props }: SwitchButtonProps): ReactEle
 export function PlayToolbar({ children }: { children?: ReactNode }): ReactElement {
   const { standalone } = useServices();
   const { isShort } = useLayoutClass();
+  const isDense = useIsDense();
   const isHoldEnabled = useSession((state) => state.isHoldEnabled);
   const isArpEnabled = useParameter('arpEnabled') === 1;
   const { setHold, setParameter } = useSessionActions();
-  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  const openSheet = useOpenSheet();
 
   return (
-    <View style={[styles.toolbar, isShort && styles.denseToolbar]}>
+    <View style={[styles.toolbar, isDense && styles.denseToolbar]}>
       <SwitchButton label="Hold" isOn={isHoldEnabled} testID="hold" onChange={setHold} />
       <SwitchButton
         label="Arp"
@@ -58,16 +69,18 @@ export function PlayToolbar({ children }: { children?: ReactNode }): ReactElemen
         onChange={(isOn) => setParameter('arpEnabled', Number(isOn))}
       />
       {standalone && <RecordButton testID="record" />}
-      <View style={styles.middle}>{children}</View>
+      <View style={styles.middle}>
+        {children}
+        {isShort && <GestureHints isCompact />}
+      </View>
       <OctaveStepper testID="octave" />
       <IconButton
         label="Keyboard options"
         icon={KeyboardIcon}
         hasBackground
         testID="keyboard-options"
-        onPress={() => setAreOptionsOpen(true)}
+        onPress={() => openSheet((close) => <KeyboardOptionsSheet onClose={close} />)}
       />
-      {areOptionsOpen && <KeyboardOptionsSheet onClose={() => setAreOptionsOpen(false)} />}
     </View>
   );
 }
@@ -77,5 +90,5 @@ const styles = StyleSheet.create({
   denseToolbar: { gap: 3 },
   switch: { flexBasis: 58, flexShrink: 1, paddingHorizontal: 0 },
   narrowSwitch: { flexBasis: 'auto', flexShrink: 0, paddingHorizontal: spacing.xs },
-  middle: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  middle: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

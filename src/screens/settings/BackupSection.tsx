@@ -9,7 +9,7 @@ import { SettingsSection } from './SettingsSection';
 import { useLibraryTransfer } from '../library/useLibraryTransfer';
 
 export function BackupSection(): ReactElement {
-  const { shareBackup, importFiles, failureSheet } = useLibraryTransfer();
+  const { shareBackup, importFiles } = useLibraryTransfer();
   const { openPicker, isReading } = useFilePicker(importFiles);
   return (
     <SettingsSection title="Library">
@@ -28,7 +28,6 @@ export function BackupSection(): ReactElement {
         isDisabled={isReading}
         onPress={openPicker}
       />
-      {failureSheet}
     </SettingsSection>
   );
 }

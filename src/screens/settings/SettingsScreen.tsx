@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useLayoutClass } from '@/components/common/LayoutRoot';
 import { MenuRow } from '@/components/common/MenuSheet';
+import { useOpenSheet } from '@/components/common/Overlay';
 import { PageTitle } from '@/components/common/PageTitle';
 import { spacing } from '@/components/theme';
 
@@ -15,16 +16,15 @@ import { MidiInputsSection } from './MidiInputsSection';
 import { SettingsSection } from './SettingsSection';
 
 function AboutSection(): ReactElement {
-  const [areLicensesOpen, setAreLicensesOpen] = useState(false);
+  const openSheet = useOpenSheet();
   return (
     <SettingsSection title="About">
       <MenuRow
         id="licenses"
         label="Open-source licenses"
         icon={ScrollText}
-        onPress={() => setAreLicensesOpen(true)}
+        onPress={() => openSheet((close) => <LicensesSheet onClose={close} />)}
       />
-      {areLicensesOpen && <LicensesSheet onClose={() => setAreLicensesOpen(false)} />}
     </SettingsSection>
   );
 }

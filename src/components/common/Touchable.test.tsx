@@ -1,24 +1,28 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { fireGesture } from '@dev/testing/gestures';
 
-import { MultitouchPressable } from './MultitouchPressable';
+import { Touchable } from './Touchable';
 
 afterEach(() => jest.restoreAllMocks());
 
 function renderOnAndroid() {
   jest.replaceProperty(Platform, 'OS', 'android');
   const onPress = jest.fn();
-  render(<MultitouchPressable testID="button" onPress={onPress} />);
+  render(
+    <Touchable label="Load" testID="button" onPress={onPress}>
+      {null}
+    </Touchable>,
+  );
   return onPress;
 }
 
 /** The first finger reaches both the responder system and the gesture. */
 function tapWithFirstFinger() {
-  fireEvent(screen.getByTestId('button'), 'pressIn');
+  fireEvent(screen.getByTestId('button'), 'touchStart');
   fireEvent.press(screen.getByTestId('button'));
   fireGesture('button-tap');
 }
@@ -45,8 +49,17 @@ test('a second finger presses the button after a first finger has', () => {
   expect(onPress).toHaveBeenCalledTimes(2);
 });
 
+test('a first finger whose press a scroll view has taken does not press the button', () => {
+  const onPress = renderOnAndroid();
+  fireEvent(screen.getByTestId('button'), 'touchStart');
+  fireGesture('button-tap');
+  expect(onPress).not.toHaveBeenCalled();
+});
+
 test('a failed tap does not press the button', () => {
   const onPress = renderOnAndroid();
-  fireGestureHandler(getByGestureTestId('button-tap'), [{ state: State.BEGAN }, { state: State.FAILED }]);
+  act(() =>
+    fireGestureHandler(getByGestureTestId('button-tap'), [{ state: State.BEGAN }, { state: State.FAILED }]),
+  );
   expect(onPress).not.toHaveBeenCalled();
 });
