@@ -15,6 +15,8 @@ const ES_MODULE_PACKAGES = [
 ];
 
 const commonOptions = {
+  // The sandbox makes each look-up of a global slow, and the audio and spectrum loops call Math for every sample.
+  sandboxInjectedGlobals: ['Math'],
   modulePathIgnorePatterns: ['<rootDir>/build', '<rootDir>/dev/dist', '<rootDir>/e2e/device'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' },
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`],

@@ -18,9 +18,6 @@ const BOHLEN_PIERCE_TRIAD_RATIOS = [1, 5 / 3, 7 / 3];
 
 const WINDOW_LENGTH = 4096;
 
-// Jest's sandbox makes each look-up of a global slow, so the per-sample loops avoid `Math`.
-const { abs, max, sqrt } = Math;
-
 export function getPresetTuning({ tuning }: Preset): Tuning {
   return (tuning && findBuiltInTuning(tuning.id)) ?? DEFAULT_TUNING;
 }
@@ -39,7 +36,8 @@ export function renderPresetChord(
 
 export function measurePeakDb({ left, right }: StereoAudio): number {
   let peak = 0;
-  for (let index = 0; index < left.length; index++) peak = max(peak, abs(left[index]), abs(right[index]));
+  for (let index = 0; index < left.length; index++)
+    peak = Math.max(peak, Math.abs(left[index]), Math.abs(right[index]));
   return 20 * Math.log10(peak);
 }
 
@@ -55,13 +53,13 @@ export function computeSpectrogram({ left, right }: StereoAudio): Float64Array {
     for (let index = 0; index < windowCount; index++) {
       const powers = analyze(samples.subarray(index * WINDOW_LENGTH));
       for (let bin = 0; bin < binCount; bin++) {
-        const magnitude = sqrt(powers[bin]);
-        values[offset++] = sqrt(magnitude);
+        const magnitude = Math.sqrt(powers[bin]);
+        values[offset++] = Math.sqrt(magnitude);
         sumOfSquares += magnitude;
       }
     }
   }
-  const norm = sqrt(sumOfSquares);
+  const norm = Math.sqrt(sumOfSquares);
   return values.map((value) => value / norm);
 }
 
@@ -72,5 +70,5 @@ export function computeSpectralDistance(first: Float64Array, second: Float64Arra
     const difference = first[index] - second[index];
     sumOfSquares += difference * difference;
   }
-  return sqrt(sumOfSquares);
+  return Math.sqrt(sumOfSquares);
 }
