@@ -2,9 +2,12 @@
 import type { Claim, ComparisonKind, PropertyKind, Variant } from '@/domain/anatomy/card';
 import { describeSound, type AnatomyInput } from '@/domain/anatomy/describeSound';
 import { computeHoldSeconds, encodeVariant } from '@/domain/anatomy/phrase';
+import { createRange } from '@/domain/arrays';
 import { measureMaxMomentaryLufs, SILENCE_LUFS } from '@/domain/audio/loudness';
+import { createSpectrumAnalyzer } from '@/domain/audio/spectrum';
 import { Limit } from '@/domain/engine/protocol';
 import { createChordEvents } from '@/domain/engine/script';
+import { computeDelaySeconds } from '@/domain/graphs/effects';
 import type { StereoAudio } from '@/services/synthEngine';
 
 import { renderPatch } from './renderPatch';
@@ -17,12 +20,13 @@ export interface ClaimResult {
   isTrue: boolean;
 }
 
-type Measure = (audio: StereoAudio) => number;
+type Measure = (audio: StereoAudio, tailSeconds: number) => number;
 
 const SAMPLE_RATE_HZ = Limit.exportSampleRateHz;
-const TAIL_SECONDS = 2;
+const MIN_TAIL_SECONDS = 2;
 const SHORT_TAIL_SECONDS = 0.3;
 const MAX_RESIDUAL_ENERGY_RATIO = 1e-3;
+const WINDOW_LENGTH = 8192;
 const DECAY_DB = 60;
 const HOP_FRAME_COUNT = 240;
 const FINAL_HOP_COUNT = 40;
@@ -71,17 +75,17 @@ function measureCenterSeconds({ left, right }: StereoAudio): number {
 }
 
 /** The time from the release until the level is DECAY_DB below its peak. It is extrapolated past the render. */
-function measureTailSeconds(audio: StereoAudio): number {
+function measureTailSeconds(audio: StereoAudio, tailSeconds: number): number {
   const energies = Array.from({ length: Math.floor(audio.left.length / HOP_FRAME_COUNT) }, (_, index) =>
     measureEnergy(audio, index * HOP_FRAME_COUNT, (index + 1) * HOP_FRAME_COUNT),
   );
   const peak = Math.max(...energies);
   const hopSeconds = HOP_FRAME_COUNT / SAMPLE_RATE_HZ;
   const dropsDb = energies
-    .slice(-Math.round(TAIL_SECONDS / hopSeconds))
+    .slice(-Math.round(tailSeconds / hopSeconds))
     .map((energy) => 10 * Math.log10(peak / energy));
   const finalDropDb = Math.min(...dropsDb.slice(-FINAL_HOP_COUNT));
-  if (finalDropDb < DECAY_DB) return (TAIL_SECONDS * DECAY_DB) / finalDropDb;
+  if (finalDropDb < DECAY_DB) return (tailSeconds * DECAY_DB) / finalDropDb;
   return hopSeconds * (1 + dropsDb.findLastIndex((dropDb) => dropDb < DECAY_DB));
 }
 
@@ -104,21 +108,44 @@ const PROPERTIES: Record<PropertyKind, { measure: Measure; min?: number; max?: n
   wide: { measure: measureWidth, min: 0.01 },
 };
 
-function renderNote(
-  wasm: WasmModule,
-  input: AnatomyInput,
-  variant: Variant,
-  kind: Claim['kind'],
-): StereoAudio {
-  const tailSeconds = kind === 'longer' ? TAIL_SECONDS : kind === 'noEffect' ? SHORT_TAIL_SECONDS : 0;
-  const lengthSeconds = computeHoldSeconds(input.patch) - (kind === 'longer' ? EARLY_RELEASE_SECONDS : 0);
+/** A claim about length needs the first echo, and the start of a long release. */
+function getTailSeconds(input: AnatomyInput, claim: Claim): number {
+  if (claim.kind === 'noEffect') return SHORT_TAIL_SECONDS;
+  if (claim.kind !== 'longer') return 0;
+  const { params } = input.patch;
+  const { delayEnabled, env1ReleaseSeconds = 0 } = claim.subject.params ?? {};
+  return MIN_TAIL_SECONDS + (delayEnabled ? computeDelaySeconds(params) : env1ReleaseSeconds / 3);
+}
+
+function renderNote(wasm: WasmModule, input: AnatomyInput, variant: Variant, claim: Claim): StereoAudio {
+  const lengthSeconds =
+    computeHoldSeconds(input.patch) - (claim.kind === 'longer' ? EARLY_RELEASE_SECONDS : 0);
   return renderPatch(wasm, input.patch, {
     tuning: input.tuning,
     steps: [],
     events: [{ timeSeconds: 0, message: encodeVariant(variant) }, ...createChordEvents([0], lengthSeconds)],
     lengthSeconds,
-    tailSeconds,
+    tailSeconds: getTailSeconds(input, claim),
   });
+}
+
+function computeMagnitudes(samples: Float32Array): number[] {
+  const analyzeSpectrum = createSpectrumAnalyzer(WINDOW_LENGTH);
+  return createRange(Math.floor(samples.length / WINDOW_LENGTH)).flatMap((index) =>
+    Array.from(analyzeSpectrum(samples.subarray(index * WINDOW_LENGTH)), Math.sqrt),
+  );
+}
+
+function computeResidualRatio(first: ArrayLike<number>, second: ArrayLike<number>): number {
+  const residual = sumSquares(first.length, (index) => first[index] - second[index]);
+  return residual === 0 ? 0 : residual / sumSquares(first.length, (index) => first[index]);
+}
+
+/** Ignores phase: a setting can select another path through the engine, whose DC filter shifts it. */
+function measureResidualRatio(first: Float32Array, second: Float32Array): number {
+  return computeResidualRatio(first, second) === 0
+    ? 0
+    : computeResidualRatio(computeMagnitudes(first), computeMagnitudes(second));
 }
 
 export function checkClaim(
@@ -126,22 +153,24 @@ export function checkClaim(
   input: AnatomyInput,
   claim: Claim,
 ): { measured: number; isTrue: boolean } {
+  const tailSeconds = getTailSeconds(input, claim);
   if (!('baseline' in claim)) {
     const { measure, min = -Infinity, max = Infinity } = PROPERTIES[claim.kind];
-    const measured = measure(renderNote(wasm, input, {}, claim.kind));
+    const measured = measure(renderNote(wasm, input, {}, claim), tailSeconds);
     return { measured, isTrue: measured >= min && measured <= max };
   }
   const [subject, baseline] = [claim.subject, claim.baseline].map((variant) =>
-    renderNote(wasm, input, variant, claim.kind),
+    renderNote(wasm, input, variant, claim),
   );
   if (claim.kind === 'noEffect') {
-    const residual = sumSquares(subject.left.length, (index) => subject.left[index] - baseline.left[index]);
-    const measured = residual === 0 ? 0 : residual / measureEnergy(subject);
-    // A setting can select another path through the engine, whose output differs by a fraction of a sample.
+    const measured = Math.max(
+      measureResidualRatio(subject.left, baseline.left),
+      measureResidualRatio(subject.right, baseline.right),
+    );
     return { measured, isTrue: measured < MAX_RESIDUAL_ENERGY_RATIO };
   }
   const { measure, minRatio } = COMPARISONS[claim.kind];
-  const measured = measure(subject) / measure(baseline);
+  const measured = measure(subject, tailSeconds) / measure(baseline, tailSeconds);
   return { measured, isTrue: measured >= minRatio };
 }
 
@@ -167,5 +196,5 @@ export function checkClaims(wasm: WasmModule, input: AnatomyInput): ClaimResult[
 }
 
 export function measureNoteLufs(wasm: WasmModule, input: AnatomyInput): number {
-  return measureMaxMomentaryLufs(renderNote(wasm, input, {}, 'quiet'));
+  return measureMaxMomentaryLufs(renderNote(wasm, input, {}, { kind: 'quiet' }));
 }

@@ -163,6 +163,24 @@ describe('diagnoses', () => {
     ).toMatchObject([{ title: 'LFO 1 → Delay mix does nothing', target: { parameterId: 'delayEnabled' } }]);
   });
 
+  test.each([
+    [{ params: { arpEnabled: 1 } }],
+    [{ params: { delayEnabled: 1, delayDivision: '1/4' } }],
+    [
+      {
+        params: { lfo2Division: '1/4' },
+        modSlots: [{ source: 'lfo2', destination: 'osc1Pan', amount: 0.5 }],
+      },
+    ],
+  ])('the tempo is not idle in %j', ({ params, modSlots }) => {
+    expect(getDiagnoses({ params: { ...params, tempoBpm: 90 }, modSlots })).toEqual([]);
+  });
+
+  test('the tempo of a host is not an idle setting', () => {
+    const input = { ...createAnatomyInput({ params: { tempoBpm: 90 } }), isTempoFromHost: true };
+    expect(describeSound(input).diagnoses).toEqual([]);
+  });
+
   test('a setting that a macro can bring in is not idle', () => {
     const macros = [{ name: 'Layer', targets: [{ paramId: 'osc2Level', min: 0, max: 1 }] }];
     expect(getDiagnoses({ params: { osc2Octave: 1 }, macros })).toEqual([]);

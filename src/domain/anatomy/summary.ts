@@ -133,13 +133,21 @@ function findVerbs(model: SoundModel): OptionalText[] {
   return [params.arpEnabled ? 'runs through your chord' : 'lasts as long as you hold it'];
 }
 
+/** The estimate omits an arpeggio's higher octaves, and the burst that each jump of an FM modulator causes. */
+function isBrightnessUnderestimated({ typicalParams: params }: SoundModel): boolean {
+  const modulatorId = WAVEFORM_OPTIONS[params.osc2Waveform].id;
+  const hasModulatorJumps = params.syncEnabled === 1 || modulatorId === 'sawtooth' || modulatorId === 'pulse';
+  const hasHigherOctaves = params.arpEnabled === 1 && params.arpOctaveCount > 1;
+  return hasHigherOctaves || (hasModulatorJumps && params.fmAmount >= NOTABLE_AMOUNT);
+}
+
 /** Returns no word where drive or a sharp resonance makes the estimate unreliable. */
 function describeBrightness(model: SoundModel): { word?: string; claims: Claim[] } {
   const isDriven = model.params.driveEnabled === 1 && getRange(model, 'driveMix').max > 0;
   if (isDriven || isBrightnessUncertain(model)) return { claims: [] };
   const brightnessHz = estimateBrightnessHz(model);
   if (brightnessHz >= BRIGHT_HZ) return { word: 'bright', claims: [{ kind: 'bright' }] };
-  if (brightnessHz >= MELLOW_HZ) return { claims: [] };
+  if (brightnessHz >= MELLOW_HZ || isBrightnessUnderestimated(model)) return { claims: [] };
   return { word: brightnessHz < DARK_HZ ? 'dark' : 'mellow', claims: [{ kind: 'dark' }] };
 }
 

@@ -1,4 +1,4 @@
-import { measureMaxMomentaryLufs, SILENCE_LUFS } from './loudness';
+import { computeKWeightingPowerGain, measureMaxMomentaryLufs, SILENCE_LUFS } from './loudness';
 
 function createSine(frequencyHz: number, seconds: number) {
   return Float32Array.from({ length: seconds * 48000 }, (_, index) =>
@@ -19,6 +19,13 @@ test('the high shelf adds 4 dB at 10 kHz', () => {
 test('a 100 ms burst measures 6 dB below the sustained tone', () => {
   const samples = createSine(997, 0.1);
   expect(measureMaxMomentaryLufs({ left: samples, right: samples })).toBeCloseTo(-6.02, 1);
+});
+
+test.each([
+  [997, 0.691],
+  [10000, 4.04],
+])('the K-weighting at %d Hz is %d dB', (frequencyHz, gainDb) => {
+  expect(10 * Math.log10(computeKWeightingPowerGain(frequencyHz))).toBeCloseTo(gainDb, 1);
 });
 
 test('silence measures SILENCE_LUFS', () => {

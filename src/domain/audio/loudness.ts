@@ -2,6 +2,7 @@
 
 export const SILENCE_LUFS = -120;
 
+const SAMPLE_RATE_HZ = 48000;
 const HOP_FRAME_COUNT = 4800;
 const HOPS_PER_WINDOW = 4;
 const CALIBRATION_DB = -0.691;
@@ -41,6 +42,21 @@ function computeHopEnergies(samples: ArrayLike<number>): number[] {
     energies.push(energy);
   }
   return energies;
+}
+
+function computeBiquadPowerGain(numerator: number[], denominator: number[], radians: number): number {
+  const computePower = ([first, second, third]: number[]): number =>
+    (second + (first + third) * Math.cos(radians)) ** 2 + ((first - third) * Math.sin(radians)) ** 2;
+  return computePower(numerator) / computePower(denominator);
+}
+
+/** The factor by which the K-weighting scales the power of a sine at `frequencyHz`. */
+export function computeKWeightingPowerGain(frequencyHz: number): number {
+  const radians = (2 * Math.PI * frequencyHz) / SAMPLE_RATE_HZ;
+  return (
+    computeBiquadPowerGain([SHELF.b0, SHELF.b1, SHELF.b2], [1, SHELF.a1, SHELF.a2], radians) *
+    computeBiquadPowerGain([1, -2, 1], [1, HIGH_PASS.a1, HIGH_PASS.a2], radians)
+  );
 }
 
 /** `power` is the K-weighted mean square, summed over the channels. */

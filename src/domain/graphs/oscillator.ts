@@ -51,7 +51,12 @@ function createWavetableWaveform(family: WavetableFamily, position: number): Wav
   );
   fft.completeSpectrum(transform);
   // The imaginary part of a real sequence's transform is the negated sum of its sines.
-  return (phase) => -transform[2 * computeFlooredModulo(Math.round(phase * TABLE_LENGTH), TABLE_LENGTH) + 1];
+  const getSample = (index: number): number => -transform[2 * computeFlooredModulo(index, TABLE_LENGTH) + 1];
+  return (phase) => {
+    const index = Math.floor(phase * TABLE_LENGTH);
+    const fraction = phase * TABLE_LENGTH - index;
+    return (1 - fraction) * getSample(index) + fraction * getSample(index + 1);
+  };
 }
 
 /** `waveform` is the value of a waveform parameter. */

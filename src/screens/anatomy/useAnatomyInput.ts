@@ -45,6 +45,7 @@ export function useAnatomyInput(): AnatomyInput {
       tuning,
       referencePitchHz,
       maxVoices,
+      isTempoFromHost: hostTempoBpm > 0,
     }),
     [patch, hostTempoBpm, tuning, referencePitchHz, maxVoices],
   );

@@ -18,6 +18,8 @@ export interface Obstacle {
 
 type MixedEffect = 'drive' | 'phaser' | 'chorus' | 'delay' | 'reverb';
 
+const TEMPO_SYNC_IDS = ['lfo1Division', 'lfo2Division', 'delayDivision'] as const;
+
 function isAlwaysZero(model: SoundModel, id: ParameterId): boolean {
   const { min, max } = getReach(model, id);
   return min === 0 && max === 0;
@@ -135,6 +137,15 @@ function findFilterObstacle(model: SoundModel, id: ParameterId): Obstacle | null
     : null;
 }
 
+function findTempoObstacle(model: SoundModel): Obstacle | null {
+  const isFollowed = TEMPO_SYNC_IDS.some((id) => model.params[id] > 0 && !findParameterObstacle(model, id));
+  if (isFollowed || model.params.arpEnabled || model.isTempoFromHost) return null;
+  return {
+    reason: 'the arpeggiator is off, and no LFO or delay that you hear has Tempo sync',
+    remedyId: 'tempoBpm',
+  };
+}
+
 /** Returns null if the control can be heard, or might be. */
 export function findParameterObstacle(model: SoundModel, id: ParameterId): Obstacle | null {
   const { section } = PARAMETER_BY_ID[id];
@@ -170,7 +181,7 @@ export function findParameterObstacle(model: SoundModel, id: ParameterId): Obsta
     case 'macros':
       return findMacroObstacle(model, id);
     default:
-      return null;
+      return id === 'tempoBpm' ? findTempoObstacle(model) : null;
   }
 }
 

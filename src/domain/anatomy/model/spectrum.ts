@@ -1,11 +1,13 @@
-// An estimate of the spectrum that enters the filter. It is exact for plain oscillators, and approximate
-// for FM, ring modulation and sync.
+// An estimate of the spectrum that enters the filter: the transform of about 50 ms of both oscillators, without
+// unison. Oscillator 2 is retuned to a whole number of cycles, so that the transform needs no window.
+import FFT from 'fft.js';
+
+import { createRange } from '../../arrays';
+import { Limit } from '../../engine/protocol';
 import { computeFilterGain, type FilterValues } from '../../graphs/filter';
-import { findWavetableFamily } from '../../graphs/oscillator';
-import { WAVEFORM_OPTIONS } from '../../patch/parameterOptions';
+import { createSourceMix } from '../../graphs/oscillator';
 import type { ParameterValues } from '../../patch/patch';
-import { computeWavetableHarmonics, WAVETABLE_HARMONIC_COUNT } from '../../patch/wavetables';
-import { convertCentsToRatio, OCTAVE_CENTS, SEMITONE_CENTS } from '../../tuning/cents';
+import { convertCentsToRatio, convertRatioToCents, OCTAVE_CENTS, SEMITONE_CENTS } from '../../tuning/cents';
 import type { OscillatorId } from '../card';
 
 export interface Band {
@@ -18,12 +20,13 @@ const MIN_AUDIBLE_HZ = 20;
 const MAX_AUDIBLE_HZ = 20000;
 const BANDS_PER_OCTAVE = 4;
 const BAND_COUNT = 40;
-const MAX_FM_INDEX = 8;
-/** Quantiles of a sine's value: where a frequency-modulated partial spends its time. */
-const FM_DEVIATION_FRACTIONS = [-0.95, -0.6, 0, 0.6, 0.95];
+const SAMPLE_COUNT = 2048;
+const BIN_SPACING_HZ = 20;
+/** A slower oscillator 1 counts as this fast, since its one cycle would lower the sample rate too far. */
+const MIN_SAMPLED_HZ = 10;
 const NOISE_POWER_PER_HZ = 1 / 3 / 24000;
-/** The share of a synced oscillator's power that its resets spread like a sawtooth. */
-const SYNC_RESET_POWER_FRACTION = 0.15;
+/** The filter's drive leaves this amplitude unchanged. */
+const DRIVE_UNITY_AMPLITUDE = 0.6;
 
 export function getTranspositionCents(params: ParameterValues, oscillator: OscillatorId): number {
   return (
@@ -31,19 +34,6 @@ export function getTranspositionCents(params: ParameterValues, oscillator: Oscil
     params[`${oscillator}Semitones`] * SEMITONE_CENTS +
     params[`${oscillator}FineCents`]
   );
-}
-
-function computeAnalogAmplitude(waveformId: string, position: number, harmonic: number): number {
-  switch (waveformId) {
-    case 'sine':
-      return harmonic === 1 ? 1 : 0;
-    case 'triangle':
-      return ((harmonic % 2) * 8) / (Math.PI * harmonic) ** 2;
-    case 'pulse':
-      return (4 * Math.sin(Math.PI * harmonic * (0.5 - 0.45 * position))) / (Math.PI * harmonic);
-    default:
-      return 2 / (Math.PI * harmonic);
-  }
 }
 
 /** Sums the audible `partials` in quarter-octave bands, each at its mean frequency. */
@@ -61,40 +51,11 @@ function mergeIntoBands(partials: readonly Band[]): Band[] {
   );
 }
 
-function computeWaveformBands(waveform: number, position: number, frequencyHz: number): Band[] {
-  const family = findWavetableFamily(waveform);
-  const amplitudes = family
-    ? computeWavetableHarmonics(family, position)
-    : Array.from({ length: WAVETABLE_HARMONIC_COUNT }, (_, index) =>
-        computeAnalogAmplitude(WAVEFORM_OPTIONS[waveform].id, position, index + 1),
-      );
-  return mergeIntoBands(
-    amplitudes.map((amplitude, index) => ({
-      frequencyHz: (index + 1) * frequencyHz,
-      power: amplitude ** 2 / 2,
-    })),
-  );
-}
-
-function scalePower(bands: readonly Band[], factor: number): Band[] {
-  return bands.map(({ frequencyHz, power }) => ({ frequencyHz, power: power * factor }));
-}
-
 export function sumPower(bands: readonly Band[]): number {
   return bands.reduce((sum, { power }) => sum + power, 0);
 }
 
-/** Splits each band evenly among the offsets that `getOffsetsHz` returns for it. */
-function spreadBands(bands: readonly Band[], getOffsetsHz: (frequencyHz: number) => number[]): Band[] {
-  return bands.flatMap(({ frequencyHz, power }) =>
-    getOffsetsHz(frequencyHz).map((offsetHz, _, offsets) => ({
-      frequencyHz: Math.abs(frequencyHz + offsetHz),
-      power: power / offsets.length,
-    })),
-  );
-}
-
-function createNoiseBands(level: number): Band[] {
+export function createNoiseBands(level: number): Band[] {
   const bandRatio = 2 ** (1 / BANDS_PER_OCTAVE);
   return Array.from({ length: BAND_COUNT }, (_, index) => {
     const lowHz = MIN_AUDIBLE_HZ * bandRatio ** index;
@@ -103,46 +64,73 @@ function createNoiseBands(level: number): Band[] {
   });
 }
 
+/** Samples `cycleCount` cycles of oscillator 1 through the filter's drive. */
+function sampleOscillators(params: ParameterValues, cycleCount: number): number[] {
+  const getLevel = createSourceMix({ ...params, noiseLevel: 0 });
+  const strength = params.filterDrive * (2 + 10 * params.filterDrive);
+  const gain = Math.hypot(1, DRIVE_UNITY_AMPLITUDE * strength);
+  return createRange(SAMPLE_COUNT).map((index) => {
+    const level = getLevel((index * cycleCount) / SAMPLE_COUNT);
+    return (gain * level) / Math.sqrt(1 + (strength * level) ** 2);
+  });
+}
+
+function computeSinc(radians: number): number {
+  return Math.sin(radians) / radians;
+}
+
+function computePartials(samples: number[], binSpacingHz: number): Band[] {
+  const transform = new Float64Array(2 * SAMPLE_COUNT);
+  new FFT(SAMPLE_COUNT).realTransform(transform, samples);
+  const partials: Band[] = [];
+  for (let bin = 1; bin < SAMPLE_COUNT / 2; bin++) {
+    const power = (2 * (transform[2 * bin] ** 2 + transform[2 * bin + 1] ** 2)) / SAMPLE_COUNT ** 2;
+    // Takes out the power that aliasing adds to a waveform with jumps.
+    const correction = computeSinc((Math.PI * bin) / SAMPLE_COUNT) ** 2;
+    partials.push({ frequencyHz: bin * binSpacingHz, power: power * correction });
+  }
+  return partials;
+}
+
+function countCycles(frequencyHz: number, binSpacingHz: number): number {
+  return Math.max(1, Math.round(frequencyHz / binSpacingHz));
+}
+
 /** Returns the spectrum of both oscillators and the noise for a note at `noteHz`. */
 export function estimateSourceSpectrum(params: ParameterValues, noteHz: number): Band[] {
-  const { osc1Level, osc2Level, fmAmount, ringAmount } = params;
-  const firstHz = noteHz * convertCentsToRatio(getTranspositionCents(params, 'osc1'));
-  const secondHz = noteHz * convertCentsToRatio(getTranspositionCents(params, 'osc2'));
-  let first = computeWaveformBands(params.osc1Waveform, params.osc1Position, firstHz);
-  let second = osc2Level > 0 ? computeWaveformBands(params.osc2Waveform, params.osc2Position, secondHz) : [];
-  if (params.syncEnabled && osc2Level > 0) {
-    const sawtooth = WAVEFORM_OPTIONS.findIndex(({ id }) => id === 'sawtooth');
-    second = [
-      ...second,
-      ...scalePower(computeWaveformBands(sawtooth, 0, firstHz), SYNC_RESET_POWER_FRACTION),
-    ];
-  }
-  if (fmAmount > 0) {
-    first = spreadBands(first, (frequencyHz) => {
-      const index = (MAX_FM_INDEX * fmAmount * frequencyHz) / firstHz;
-      return FM_DEVIATION_FRACTIONS.map((fraction) => Math.round(fraction * index) * secondHz);
-    });
-  }
-  if (ringAmount > 0) {
-    const sidebands = spreadBands(first, () => [-secondHz, secondHz]);
-    first = [...scalePower(first, (1 - ringAmount) ** 2), ...scalePower(sidebands, ringAmount ** 2 / 2)];
-  }
-  return mergeIntoBands([
-    ...scalePower(first, osc1Level ** 2),
-    ...scalePower(second, osc2Level ** 2),
-    ...createNoiseBands(params.noiseLevel),
-  ]);
+  const computeHz = (oscillator: OscillatorId): number =>
+    noteHz * convertCentsToRatio(getTranspositionCents(params, oscillator));
+  const firstHz = Math.max(MIN_SAMPLED_HZ, computeHz('osc1'));
+  const secondHz = computeHz('osc2');
+  // With sync, the waveform repeats with each cycle of oscillator 1.
+  const cycleCount = params.syncEnabled ? 1 : countCycles(firstHz, BIN_SPACING_HZ);
+  const binSpacingHz = firstHz / cycleCount;
+  const frequencyRatio = params.syncEnabled
+    ? secondHz / firstHz
+    : countCycles(secondHz, binSpacingHz) / cycleCount;
+  const retuningCents = convertRatioToCents((frequencyRatio * computeHz('osc1')) / secondHz);
+  const samples = sampleOscillators(
+    { ...params, osc2FineCents: params.osc2FineCents + retuningCents },
+    cycleCount,
+  );
+  return mergeIntoBands([...computePartials(samples, binSpacingHz), ...createNoiseBands(params.noiseLevel)]);
+}
+
+export function applyPowerGain(
+  bands: readonly Band[],
+  getPowerGain: (frequencyHz: number) => number,
+): Band[] {
+  return bands.map(({ frequencyHz, power }) => ({ frequencyHz, power: power * getPowerGain(frequencyHz) }));
 }
 
 export function applyFilter(bands: readonly Band[], filter: FilterValues): Band[] {
-  return bands.map(({ frequencyHz, power }) => ({
-    frequencyHz,
-    power: power * computeFilterGain(filter, frequencyHz) ** 2,
-  }));
+  return applyPowerGain(bands, (frequencyHz) => computeFilterGain(filter, frequencyHz) ** 2);
 }
 
-/** The root of the power-weighted mean squared frequency; 0 for silence. */
+/** The RMS frequency, as the energy of the first difference of the samples gives it; 0 for silence. */
 export function computeBrightnessHz(bands: readonly Band[]): number {
-  const moment = bands.reduce((sum, { frequencyHz, power }) => sum + power * frequencyHz ** 2, 0);
+  const getWeight = (frequencyHz: number): number =>
+    (frequencyHz * computeSinc((Math.PI * frequencyHz) / Limit.exportSampleRateHz)) ** 2;
+  const moment = sumPower(applyPowerGain(bands, getWeight));
   return moment === 0 ? 0 : Math.sqrt(moment / sumPower(bands));
 }

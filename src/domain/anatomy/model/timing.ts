@@ -1,4 +1,4 @@
-import { ARP_DIVISION_OPTIONS, LFO_DIVISION_OPTIONS } from '../../patch/parameterOptions';
+import { ARP_DIVISION_OPTIONS, LFO_DIVISION_OPTIONS, VOICE_MODE_OPTIONS } from '../../patch/parameterOptions';
 import type { ParameterValues } from '../../patch/patch';
 import type { LfoId } from '../card';
 
@@ -11,7 +11,8 @@ export function computeArpStepSeconds({ arpDivision, tempoBpm }: ParameterValues
   return (ARP_DIVISION_OPTIONS[arpDivision].beatCount * 60) / tempoBpm;
 }
 
-/** How long a held key holds one note: without the arpeggiator, forever. */
+/** How long a held key holds one note: forever without the arpeggiator, or if its notes are tied in legato. */
 export function computeGateSeconds(params: ParameterValues): number {
-  return params.arpEnabled ? computeArpStepSeconds(params) * params.arpGate : Infinity;
+  const isTied = params.arpGate === 1 && VOICE_MODE_OPTIONS[params.voiceMode].id === 'legato';
+  return params.arpEnabled && !isTied ? computeArpStepSeconds(params) * params.arpGate : Infinity;
 }

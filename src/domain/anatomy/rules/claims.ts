@@ -8,7 +8,8 @@ const NO_TAILS: Values = { delayEnabled: 0, reverbEnabled: 0, arpEnabled: 0 };
 
 /** Settings under which no other part has the same kind of effect, and so none can mask it. */
 const NEUTRAL_VALUES: Partial<Record<ComparisonKind, Values>> = {
-  longer: { ...NO_TAILS, env1ReleaseSeconds: 0.05 },
+  longer: { ...NO_TAILS, driveEnabled: 0, phaserEnabled: 0, chorusEnabled: 0, env1ReleaseSeconds: 0.05 },
+  slower: NO_TAILS,
   shorter: { ...NO_TAILS, driveEnabled: 0, compressorEnabled: 0 },
   wider: { ...NO_TAILS, chorusEnabled: 0, phaserEnabled: 0, osc1Pan: 0, osc2Pan: 0, unisonSpread: 0 },
 };

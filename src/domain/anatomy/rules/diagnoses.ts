@@ -6,9 +6,10 @@ import { compareWith, type AnatomyCard, type Variant } from '../card';
 import { findParameterObstacle, findRouteObstacle, type Obstacle } from '../model/inactivity';
 import {
   computeAttackPeakLevel,
+  estimateGatePowerGain,
   estimateLevel,
+  estimateShapePowerGain,
   getHeldCutoffRangeHz,
-  SOURCE_LEVEL_IDS,
   type StageGains,
 } from '../model/level';
 import {
@@ -17,8 +18,11 @@ import {
   getFilterShape,
   getRange,
   isFilterOscillating,
+  SOURCE_LEVEL_IDS,
   type SoundModel,
 } from '../model/soundModel';
+import { computeGateSeconds } from '../model/timing';
+import { computeToneHz } from '../model/tone';
 import {
   capitalize,
   formatParameter,
@@ -29,8 +33,8 @@ import {
 } from '../wording';
 import { nameSource } from './destinations';
 
-/** About 24 dB below a note of the init patch. */
-const QUIET_LEVEL_DB = -50;
+/** About 22 LU below a note of the init patch. */
+const QUIET_LUFS = -47;
 /** A stage that loses less than this is not worth a card of its own. */
 const MIN_BLAMED_LOSS_DB = 12;
 const MIN_AUDIBLE_SOURCE_LEVEL = 0.1;
@@ -92,11 +96,28 @@ function explainQuietEnvelope(model: SoundModel): Explanation {
       target: { parameterId: 'env1AttackSeconds' },
     };
   }
+  if (estimateGatePowerGain(model) < estimateShapePowerGain(model)) {
+    return {
+      partName: 'Arpeggiator',
+      title: 'The arpeggio’s notes are very short',
+      body: `Each note is held for only ${formatRoughDuration(computeGateSeconds(params))}, with silence until the next. Raise the Gate.`,
+      target: { parameterId: 'arpGate' },
+    };
+  }
   return {
     partName: 'Amp envelope',
     title: 'Notes end almost at once',
     body: `Each note falls to ${formatParameter('env1SustainLevel', params.env1SustainLevel)} within ${formatRoughDuration(params.env1AttackSeconds + params.env1DecaySeconds)}, which leaves little more than a click. Raise Decay or Sustain.`,
     target: { parameterId: 'env1DecaySeconds' },
+  };
+}
+
+function explainQuietDrive({ typicalParams }: SoundModel): Explanation {
+  return {
+    partName: 'Drive',
+    title: 'The drive muffles the sound',
+    body: `Its Tone fades out what is above ${formatRoughFrequency(computeToneHz(typicalParams.driveTone))}, and most of this sound is higher. Raise the Tone.`,
+    target: { parameterId: 'driveTone' },
   };
 }
 
@@ -122,6 +143,7 @@ const QUIET_EXPLANATIONS: Record<keyof StageGains, (model: SoundModel) => Explan
   sources: explainQuietSources,
   filter: explainQuietFilter,
   envelope: explainQuietEnvelope,
+  drive: explainQuietDrive,
   compressor: explainQuietCompressor,
   volume: explainQuietVolume,
 };
@@ -148,8 +170,8 @@ export function diagnoseLevel(model: SoundModel): AnatomyCard[] {
   const isOscillating = isFilterOscillating(model);
   if (!isOscillating && SOURCE_LEVEL_IDS.every((id) => getRange(model, id).max === 0))
     return [describeSilence(model)];
-  const { gainsDb, levelDb } = estimateLevel(model);
-  if (levelDb > QUIET_LEVEL_DB) return [];
+  const { gainsDb, loudnessLufs } = estimateLevel(model);
+  if (loudnessLufs > QUIET_LUFS) return [];
   return (Object.keys(gainsDb) as (keyof StageGains)[])
     .sort((first, second) => gainsDb[first] - gainsDb[second])
     .filter((stage, index) => index === 0 || gainsDb[stage] <= -MIN_BLAMED_LOSS_DB)

@@ -7,6 +7,7 @@ import type { ParameterValues } from '../../patch/patch';
 import type { AnatomyCard, ComparisonKind } from '../card';
 import { estimateLevel } from '../model/level';
 import { getRange, isPolyphonic, type SoundModel } from '../model/soundModel';
+import { computeToneHz } from '../model/tone';
 import {
   describeRate,
   formatParameter,
@@ -37,11 +38,12 @@ const MIN_ECHO_GAIN = 0.03;
 const SLAPBACK_SECONDS = 0.14;
 const ROOM_DECAY_SECONDS = 1.5;
 const HALL_DECAY_SECONDS = 4.5;
-/** The peaks of a note lie about this far above its RMS level. */
+/** The peaks of one voice lie about this far above its RMS level. */
 const CREST_FACTOR_DB = 5;
 
-function computeToneHz(tone: number): number {
-  return 500 * 40 ** tone;
+/** Unison copies keep the RMS level, and their peaks sometimes coincide. */
+function estimateCrestFactorDb({ unisonVoiceCount }: ParameterValues): number {
+  return CREST_FACTOR_DB + 5 * Math.log10(unisonVoiceCount);
 }
 
 export function computeChorusDetuneCents({ chorusDepth, chorusRateHz }: ParameterValues): number {
@@ -172,7 +174,8 @@ function describeReverb(model: SoundModel): EffectText {
 function describeCompressor(model: SoundModel): EffectText {
   const params = model.typicalParams;
   const { levelDb, gainsDb } = estimateLevel(model);
-  const peakDb = levelDb - gainsDb.volume - gainsDb.compressor - gainsDb.envelope + CREST_FACTOR_DB;
+  const peakDb =
+    levelDb - gainsDb.volume - gainsDb.compressor - gainsDb.envelope + estimateCrestFactorDb(params);
   const isReached = peakDb > params.compressorThresholdDb;
   return {
     title: isReached ? 'The compressor evens the level' : 'The compressor waits for loud chords',
@@ -227,7 +230,7 @@ export function describeEffects(model: SoundModel): AnatomyCard[] {
 /** The limiter is always on, so it has a card only if a single note comes near it. */
 export function describeLimiter(model: SoundModel): AnatomyCard[] {
   const { limiterCeilingDb, masterGainDb } = model.params;
-  if (estimateLevel(model).levelDb + CREST_FACTOR_DB < limiterCeilingDb) return [];
+  if (estimateLevel(model).levelDb + estimateCrestFactorDb(model.params) < limiterCeilingDb) return [];
   return [
     {
       ruleId: 'limiter',

@@ -12,7 +12,6 @@ import {
   isFilterOscillating,
   type SoundModel,
 } from '../model/soundModel';
-import { computeBrightnessHz } from '../model/spectrum';
 import {
   formatParameter,
   joinList,
@@ -97,7 +96,7 @@ export function describeFilter(model: SoundModel): AnatomyCard[] {
   const { minHz, maxHz } = getCutoffRangeHz(model);
   const cutoff = formatRoughFrequency(params.filterCutoffHz);
   const atRest = maxHz > minHz * MIN_BRIGHTNESS_RATIO ? 'At rest, it' : 'It';
-  const [filteredHz, unfilteredHz] = [estimateBrightnessHz(model), computeBrightnessHz(model.sourceSpectrum)];
+  const [filteredHz, unfilteredHz] = [estimateBrightnessHz(model), estimateBrightnessHz(model, OPEN_FILTER)];
   const change = isBrightnessUncertain(model) ? null : compareBrightness(filteredHz, unfilteredHz);
   const slope = FILTER_TYPE_OPTIONS[params.filterType].id === 'lowpass12' ? 'gently fades' : 'cuts';
   const shape = getFilterShape(params);

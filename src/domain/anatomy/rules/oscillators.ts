@@ -5,8 +5,7 @@ import { getOptionValue } from '../../patch/parameterValue';
 import type { ParameterValues } from '../../patch/patch';
 import { convertCentsToRatio, OCTAVE_CENTS } from '../../tuning/cents';
 import type { AnatomyCard, OscillatorId } from '../card';
-import { SOURCE_LEVEL_IDS } from '../model/level';
-import { fixParameters, getRange, type SoundModel } from '../model/soundModel';
+import { fixParameters, getRange, SOURCE_LEVEL_IDS, type SoundModel } from '../model/soundModel';
 import { getTranspositionCents } from '../model/spectrum';
 import {
   capitalize,

@@ -4,7 +4,7 @@ import { convertCentsToRatio } from '../../tuning/cents';
 import type { AnatomyCard } from '../card';
 import { getHeldCutoffRangeHz } from '../model/level';
 import {
-  getFilterShape,
+  estimateNoiseFraction,
   getRange,
   isFilterOscillating,
   isPolyphonic,
@@ -16,23 +16,19 @@ import { compareValues } from './claims';
 
 /** The pan of the outer copies times their weight, from which a listener hears width. */
 const MIN_WIDE_SPREAD = 0.25;
-const MAX_FAINT_NOISE_LEVEL = 0.05;
+const MAX_NOISE_FRACTION = 0.5;
 const MIN_BEATING_CENTS = 1;
 /** With room for this many notes, the limit seldom matters. */
 const AMPLE_NOTE_COUNT = 6;
 
 export function isUnisonWide(model: SoundModel): boolean {
-  const { unisonVoiceCount, unisonSpread, unisonBlend, osc1Level, osc2Level, noiseLevel } =
-    model.typicalParams;
-  // The noise and the filter's own tone are mono. Only a low-pass filter is sure to favor the oscillators.
-  const maxNoiseLevel =
-    getFilterShape(model.params) === 'lowpass' ? Math.max(osc1Level, osc2Level) : MAX_FAINT_NOISE_LEVEL;
-  const isToneDominant = noiseLevel < maxNoiseLevel && !isFilterOscillating(model);
+  const { unisonVoiceCount, unisonSpread, unisonBlend } = model.typicalParams;
+  if (unisonVoiceCount === 1 || unisonSpread * unisonBlend < MIN_WIDE_SPREAD) return false;
+  // The noise and the filter's own tone are mono.
+  const isToneDominant = estimateNoiseFraction(model) < MAX_NOISE_FRACTION && !isFilterOscillating(model);
   // Far below the note, the filter passes only a rumble that all copies share.
   const isNotePassed = getHeldCutoffRangeHz(model).maxHz >= model.rootHz / 2;
-  return (
-    unisonVoiceCount > 1 && unisonSpread * unisonBlend >= MIN_WIDE_SPREAD && isToneDominant && isNotePassed
-  );
+  return isToneDominant && isNotePassed;
 }
 
 /** With an even count above two, the inner pair sounds at any blend. */
