@@ -1,3 +1,5 @@
+import { Buffer } from 'buffer';
+
 import { drizzle } from 'drizzle-orm/sql-js';
 import initSqlJs from 'sql.js';
 
@@ -7,6 +9,8 @@ import { DATABASE_FILE_NAME } from './databaseFileName';
 
 /** sql.js, saved to the origin private file system after each write. */
 export async function createBrowserDatabase(): Promise<DatabaseAccess> {
+  // Without a global Buffer, Drizzle's sql.js driver decodes every blob as text.
+  globalThis.Buffer ??= Buffer;
   const { Database } = await initSqlJs({ locateFile: () => '/generated/sql-wasm.wasm' });
   const directory = await navigator.storage.getDirectory();
   const fileHandle = await directory.getFileHandle(DATABASE_FILE_NAME, { create: true });
