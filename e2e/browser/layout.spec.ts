@@ -26,6 +26,12 @@ test('the keyboard does not overflow the plug-in view', async ({ page }) => {
   expect(await page.getByTestId('layout-root').evaluate((root) => root.scrollWidth)).toBe(1024);
 });
 
+test('the keys have about half the height of a wide, low plug-in view', async ({ page }) => {
+  await page.setViewportSize({ width: 760, height: 520 });
+  await openApp(page, { path: '/?plugin' });
+  expect((await page.getByTestId('keyboard').boundingBox()).height).toBeGreaterThanOrEqual(250);
+});
+
 test('the smallest plug-in view shows the last knob of a card without scrolling', async ({ page }) => {
   await openAtSize(page, 'plugin-small', { path: '/?plugin' });
   await tap(page, 'tab-edit');

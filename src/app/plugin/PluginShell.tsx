@@ -19,7 +19,7 @@ import { SoundNameButton } from '../header/SoundNameButton';
 import { TuningButton } from '../header/TuningButton';
 import { TAB_NAMES } from '../tabs';
 
-const MIN_WIDTH_FOR_UNDO_AND_SAVE = 1000;
+const MIN_WIDTH_FOR_UNDO_AND_SAVE = { header: 1000, rail: 700, secondRow: 700 };
 const MIN_WIDTH_FOR_TAB_NAMES = 900;
 const MIN_WIDTH_FOR_RAIL = 480;
 const TAB_OPTIONS = TAB_NAMES.map((name) => ({ value: name.toLowerCase(), label: name }));
@@ -39,7 +39,7 @@ interface PluginShellProps {
 export function PluginShell({ activeTab, onNavigate, children }: PluginShellProps): ReactElement {
   const layoutClass = useLayoutClass();
   const tabPosition = getTabPosition(layoutClass);
-  const hasUndoAndSave = layoutClass.width >= MIN_WIDTH_FOR_UNDO_AND_SAVE;
+  const hasUndoAndSave = layoutClass.width >= MIN_WIDTH_FOR_UNDO_AND_SAVE[tabPosition];
   const slotToggle = <SlotToggle isSlim={tabPosition !== 'header'} />;
   const voiceBadge = layoutClass.isShort && <VoiceBadge isWarningOnly isCompact />;
   const iconTabs = <IconTabs activeTab={activeTab} isRail={tabPosition === 'rail'} onSelect={onNavigate} />;

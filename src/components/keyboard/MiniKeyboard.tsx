@@ -13,12 +13,14 @@ import { Keyboard } from './Keyboard';
 
 const PHONE_HEIGHT = 74;
 const TABLET_HEIGHT = 180;
+const MIN_VIEW_HEIGHT_FOR_TABLET_KEYS = 700;
 const HANDLE_HEIGHT = 14;
 const COLLAPSED_HANDLE_HEIGHT = 28;
 
 /** The collapsible keyboard below the other tabs. */
 export function MiniKeyboard(): ReactElement {
-  const { isTablet } = useLayoutClass();
+  const { isTablet, height } = useLayoutClass();
+  const hasTabletKeys = isTablet && height >= MIN_VIEW_HEIGHT_FOR_TABLET_KEYS;
   const isCollapsed = useSession((state) => state.keyboard.isMiniKeyboardCollapsed);
   const { updateKeyboard } = useSessionActions();
   const handleHeight = isCollapsed ? COLLAPSED_HANDLE_HEIGHT : HANDLE_HEIGHT;
@@ -50,7 +52,7 @@ export function MiniKeyboard(): ReactElement {
         <Keyboard
           isMini
           testID="mini-keyboard"
-          style={[styles.keyboard, { height: isTablet ? TABLET_HEIGHT : PHONE_HEIGHT }]}
+          style={[styles.keyboard, { height: hasTabletKeys ? TABLET_HEIGHT : PHONE_HEIGHT }]}
         />
       )}
     </View>

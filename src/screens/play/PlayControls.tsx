@@ -22,6 +22,8 @@ const FULL_TOOLBAR_WIDTH = 940;
 const MACRO_ROW_HEIGHT = 280;
 const TALL_PHONE_HEIGHT = 560;
 const SIDE_BY_SIDE_WIDTH = 960;
+/** Below this screen height, stacked cards would leave the keys too little of it. */
+const STACKED_CARDS_HEIGHT = 760;
 
 function PhoneControls({ height }: Size): ReactElement {
   const isTall = height >= TALL_PHONE_HEIGHT;
@@ -35,15 +37,16 @@ function PhoneControls({ height }: Size): ReactElement {
 }
 
 function TabletControls({ width, height }: Size): ReactElement {
-  const isSideBySide = width >= SIDE_BY_SIDE_WIDTH;
+  const isSpacious = width >= SIDE_BY_SIDE_WIDTH;
+  const isSideBySide = isSpacious || height < STACKED_CARDS_HEIGHT;
   return (
     <>
       <View style={[styles.cards, isSideBySide && styles.sideBySide]}>
         <View style={isSideBySide && styles.monitor}>
-          <MonitorCard height={clamp(Math.round(height * 0.28), 108, 260)} />
+          <MonitorCard height={clamp(Math.round(height * 0.28), 128, 260)} />
         </View>
         <Card style={[styles.macroCard, isSideBySide && styles.sideMacroCard]}>
-          <MacroKnobs size={88} />
+          <MacroKnobs size={isSideBySide && !isSpacious ? 62 : 88} />
         </Card>
       </View>
       <PlayToolbar />
