@@ -8,7 +8,6 @@ export function listDivisors(value: number): number[] {
 
 /** The first of the candidates with the highest score. `candidates` must not be empty. */
 export function findBest<T>(candidates: readonly T[], computeScore: (candidate: T) => number): T {
-  return candidates.reduce((best, candidate) =>
-    computeScore(candidate) > computeScore(best) ? candidate : best,
-  );
+  const scores = candidates.map((candidate) => computeScore(candidate));
+  return candidates[scores.reduce((best, score, index) => (score > scores[best] ? index : best), 0)];
 }

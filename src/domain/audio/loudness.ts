@@ -44,18 +44,18 @@ function computeHopEnergies(samples: ArrayLike<number>): number[] {
   return energies;
 }
 
-function computeBiquadPowerGain(numerator: number[], denominator: number[], radians: number): number {
-  const computePower = ([first, second, third]: number[]): number =>
-    (second + (first + third) * Math.cos(radians)) ** 2 + ((first - third) * Math.sin(radians)) ** 2;
-  return computePower(numerator) / computePower(denominator);
+/** |first + second × z + third × z²|² for a z on the unit circle whose real part is `cosine`. */
+function computeQuadraticPower(first: number, second: number, third: number, cosine: number): number {
+  return (second + (first + third) * cosine) ** 2 + (first - third) ** 2 * (1 - cosine * cosine);
 }
 
 /** The factor by which the K-weighting scales the power of a sine at `frequencyHz`. */
 export function computeKWeightingPowerGain(frequencyHz: number): number {
-  const radians = (2 * Math.PI * frequencyHz) / SAMPLE_RATE_HZ;
+  const cosine = Math.cos((2 * Math.PI * frequencyHz) / SAMPLE_RATE_HZ);
   return (
-    computeBiquadPowerGain([SHELF.b0, SHELF.b1, SHELF.b2], [1, SHELF.a1, SHELF.a2], radians) *
-    computeBiquadPowerGain([1, -2, 1], [1, HIGH_PASS.a1, HIGH_PASS.a2], radians)
+    (computeQuadraticPower(SHELF.b0, SHELF.b1, SHELF.b2, cosine) * computeQuadraticPower(1, -2, 1, cosine)) /
+    computeQuadraticPower(1, SHELF.a1, SHELF.a2, cosine) /
+    computeQuadraticPower(1, HIGH_PASS.a1, HIGH_PASS.a2, cosine)
   );
 }
 

@@ -9,7 +9,7 @@ import {
   computePhaserGain,
 } from './effects';
 import { computeEnvelopeLayout, createEnvelopePath, getEnvelopeValues } from './envelope';
-import { computeFilterGain, getFilterValues } from './filter';
+import { createFilterResponse, getFilterValues } from './filter';
 import { computeLfoLevel } from './lfo';
 import { createSourceMix } from './oscillator';
 import { FILTER_TYPE_OPTIONS, WAVEFORM_OPTIONS } from '../patch/parameterOptions';
@@ -82,9 +82,7 @@ describe.each([0, 0.7])('at resonance %d', (filterResonance) => {
     (filterType) => {
       const params = { filterType, filterCutoffHz: 1000, filterResonance };
       const values = getFilterValues(createPatch({ params }).params);
-      expect(
-        measureResponseErrorDb(params, (frequencyHz) => computeFilterGain(values, frequencyHz)),
-      ).toBeLessThan(0.5);
+      expect(measureResponseErrorDb(params, createFilterResponse(values))).toBeLessThan(0.5);
     },
   );
 });

@@ -34,30 +34,46 @@ function computeLadderGain(ratio: number, resonance: number): number {
   return (1 + feedback / 2) / Math.hypot(real, 4 * ratio * (1 - squaredRatio));
 }
 
-/** Returns the linear gain at `frequencyHz`. */
-export function computeFilterGain({ type, cutoffHz, resonance }: FilterValues, frequencyHz: number): number {
-  const ratio =
-    Math.tan((Math.PI * frequencyHz) / SAMPLE_RATE_HZ) / Math.tan((Math.PI * cutoffHz) / SAMPLE_RATE_HZ);
+/** Returns the linear gain as a function of the prewarped ratio of a frequency to the cutoff. */
+function createPrototypeResponse(type: number, resonance: number): (ratio: number) => number {
   const q = Math.SQRT1_2 * 2 ** (4.8 * resonance);
   switch (FILTER_TYPE_OPTIONS[type].id) {
     case 'lowpass12':
-      return 1 / computePolePairMagnitude(ratio, q) / (1 + resonance);
-    case 'lowpass24':
-      return (
+      return (ratio) => 1 / computePolePairMagnitude(ratio, q) / (1 + resonance);
+    case 'lowpass24': {
+      const secondQ = 1.3066 * 2 ** (4 * resonance);
+      return (ratio) =>
         1 /
         computePolePairMagnitude(ratio, 0.5412) /
-        computePolePairMagnitude(ratio, 1.3066 * 2 ** (4 * resonance)) /
-        (1 + resonance)
-      );
+        computePolePairMagnitude(ratio, secondQ) /
+        (1 + resonance);
+    }
     case 'ladder':
-      return computeLadderGain(ratio, resonance);
+      return (ratio) => computeLadderGain(ratio, resonance);
     case 'highpass':
-      return (ratio * ratio) / computePolePairMagnitude(ratio, q) / (1 + resonance);
+      return (ratio) => (ratio * ratio) / computePolePairMagnitude(ratio, q) / (1 + resonance);
     case 'bandpass':
-      return (Math.sqrt(Math.SQRT2 / q) * ratio) / computePolePairMagnitude(ratio, q);
-    case 'notch':
-      return Math.abs(1 - ratio * ratio) / computePolePairMagnitude(ratio, 0.5 * 2 ** (3 * resonance));
+      return (ratio) => (Math.sqrt(Math.SQRT2 / q) * ratio) / computePolePairMagnitude(ratio, q);
+    case 'notch': {
+      const notchQ = 0.5 * 2 ** (3 * resonance);
+      return (ratio) => Math.abs(1 - ratio * ratio) / computePolePairMagnitude(ratio, notchQ);
+    }
   }
+}
+
+function prewarpFrequency(frequencyHz: number): number {
+  return Math.tan((Math.PI * frequencyHz) / SAMPLE_RATE_HZ);
+}
+
+/** Returns the linear gain as a function of frequency. */
+export function createFilterResponse({
+  type,
+  cutoffHz,
+  resonance,
+}: FilterValues): (frequencyHz: number) => number {
+  const getGain = createPrototypeResponse(type, resonance);
+  const warpedCutoff = prewarpFrequency(cutoffHz);
+  return (frequencyHz) => getGain(prewarpFrequency(frequencyHz) / warpedCutoff);
 }
 
 /** Returns the cutoff at the peak of the filter envelope. */
@@ -92,13 +108,13 @@ export function createResponsePath(
 }
 
 export function createFilterPath(values: FilterValues, size: Size): string {
-  return createResponsePath((frequencyHz) => computeFilterGain(values, frequencyHz), size, values.cutoffHz);
+  return createResponsePath(createFilterResponse(values), size, values.cutoffHz);
 }
 
 /** The handle lies on the curve at the cutoff. In a notch, which has no gain there, it rises with the resonance. */
 export function getFilterHandlePoint(values: FilterValues, size: Size): Point {
   const isNotch = FILTER_TYPE_OPTIONS[values.type].id === 'notch';
-  const gain = isNotch ? 16 ** (values.resonance - 1) : computeFilterGain(values, values.cutoffHz);
+  const gain = isNotch ? 16 ** (values.resonance - 1) : createFilterResponse(values)(values.cutoffHz);
   return { x: getFrequencyX(values.cutoffHz, size), y: getGainY(gain, size) };
 }
 

@@ -17,6 +17,7 @@ import {
 export type Waveform = (phase: number) => number;
 
 const TABLE_LENGTH = 512;
+const TABLE_FFT = new FFT(TABLE_LENGTH);
 const MAX_FM_INDEX = 8;
 const DISPLAYED_CYCLE_COUNT = 2;
 /** Fractions of the graph by which the last frame of a wavetable stack is offset from the first. */
@@ -42,20 +43,20 @@ export function findWavetableFamily(waveform: number): WavetableFamily | undefin
 }
 
 function createWavetableWaveform(family: WavetableFamily, position: number): Waveform {
-  const fft = new FFT(TABLE_LENGTH);
   const amplitudes = [0, ...computeWavetableHarmonics(family, position)];
-  const transform: number[] = fft.createComplexArray();
-  fft.realTransform(
+  const transform: number[] = TABLE_FFT.createComplexArray();
+  TABLE_FFT.realTransform(
     transform,
     Array.from({ length: TABLE_LENGTH }, (_, index) => amplitudes[index] ?? 0),
   );
-  fft.completeSpectrum(transform);
+  TABLE_FFT.completeSpectrum(transform);
   // The imaginary part of a real sequence's transform is the negated sum of its sines.
-  const getSample = (index: number): number => -transform[2 * computeFlooredModulo(index, TABLE_LENGTH) + 1];
   return (phase) => {
-    const index = Math.floor(phase * TABLE_LENGTH);
-    const fraction = phase * TABLE_LENGTH - index;
-    return (1 - fraction) * getSample(index) + fraction * getSample(index + 1);
+    const position = (phase - Math.floor(phase)) * TABLE_LENGTH;
+    const index = Math.floor(position);
+    const current = transform[2 * (index % TABLE_LENGTH) + 1];
+    const next = transform[2 * ((index + 1) % TABLE_LENGTH) + 1];
+    return -current - (position - index) * (next - current);
   };
 }
 
@@ -139,11 +140,13 @@ export function createSourceMix(values: SourceMixValues): Waveform {
   const firstWaveform = createWaveform(values.osc1Waveform, values.osc1Position);
   const secondWaveform = createWaveform(values.osc2Waveform, values.osc2Position);
   const frequencyRatio = 2 ** (getOctaveOffset(values, 'osc2') - getOctaveOffset(values, 'osc1'));
+  const { osc1Level, osc2Level, noiseLevel, ringAmount, syncEnabled } = values;
+  const fmCycles = (MAX_FM_INDEX * values.fmAmount) / (2 * Math.PI);
   return (phase) => {
-    const second = secondWaveform(frequencyRatio * (values.syncEnabled ? phase % 1 : phase));
-    const first = firstWaveform(phase + (MAX_FM_INDEX * values.fmAmount * second) / (2 * Math.PI));
-    const ringGain = 1 - values.ringAmount + values.ringAmount * second;
-    const noise = getRandomLevel(Math.round(phase * TABLE_LENGTH));
-    return values.osc1Level * first * ringGain + values.osc2Level * second + values.noiseLevel * noise;
+    const second = secondWaveform(frequencyRatio * (syncEnabled ? phase % 1 : phase));
+    const first = firstWaveform(phase + fmCycles * second);
+    const ringGain = 1 - ringAmount + ringAmount * second;
+    const noise = noiseLevel === 0 ? 0 : noiseLevel * getRandomLevel(Math.round(phase * TABLE_LENGTH));
+    return osc1Level * first * ringGain + osc2Level * second + noise;
   };
 }

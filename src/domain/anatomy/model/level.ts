@@ -84,11 +84,15 @@ function filterAtLoudestCutoff(model: SoundModel, spectrum: readonly Band[]): Ba
   const { filterType: type, filterResonance: resonance } = model.typicalParams;
   const { minHz, maxHz } = getHeldCutoffRangeHz(model);
   if (isFilterOscillating(model)) return [{ frequencyHz: maxHz, power: SAWTOOTH_POWER }];
-  const candidates = Array.from({ length: CUTOFF_INTERVAL_COUNT + 1 }, (_, index) => {
+  const filters = Array.from({ length: CUTOFF_INTERVAL_COUNT + 1 }, (_, index) => {
     const cutoffHz = minHz * (maxHz / minHz) ** (index / CUTOFF_INTERVAL_COUNT);
-    return applyFilter(spectrum, { type, cutoffHz, resonance });
+    return { type, cutoffHz, resonance };
   });
-  return findBest(candidates, sumWeightedPower);
+  const weightedSpectrum = applyPowerGain(spectrum, computeKWeightingPowerGain);
+  return applyFilter(
+    spectrum,
+    findBest(filters, (filter) => sumPower(applyFilter(weightedSpectrum, filter))),
+  );
 }
 
 /** The level that the amp envelope reaches: below 1 if the arpeggiator ends each note during its attack. */

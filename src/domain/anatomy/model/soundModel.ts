@@ -1,7 +1,7 @@
 // What the rules know about a patch: its values after modulation, for a note on step 0 at medium velocity.
 import { DEFAULT_VELOCITY } from '../../engine/script';
 import { computeRemainingLevel, type EnvelopeId } from '../../graphs/envelope';
-import { computeEnvelopePeakHz } from '../../graphs/filter';
+import { computeEnvelopePeakHz, createFilterResponse } from '../../graphs/filter';
 import { SOURCE_DESCRIPTIONS } from '../../patch/labels';
 import { FILTER_TYPE_OPTIONS, VOICE_MODE_OPTIONS } from '../../patch/parameterOptions';
 import type { ParameterId } from '../../patch/parameters';
@@ -21,7 +21,6 @@ import {
   type RoutedPatch,
 } from './modulation';
 import {
-  applyFilter,
   applyPowerGain,
   computeBrightnessHz,
   createNoiseBands,
@@ -220,12 +219,15 @@ function filterHeldNote(
   bands: readonly Band[],
   changes: Partial<ParameterValues> = {},
 ): Band[] {
-  return [model.onset, ...model.moments].flatMap((moment) => {
+  const responses = [model.onset, ...model.moments].map((moment) => {
     const params = { ...moment.params, ...changes };
     const cutoffHz = computeCutoffHz(params, moment.filterEnvelopeLevel);
     const filter = { type: params.filterType, cutoffHz, resonance: params.filterResonance };
-    return applyPowerGain(applyFilter(bands, filter), () => moment.weight);
+    return { getGain: createFilterResponse(filter), weight: moment.weight };
   });
+  return applyPowerGain(bands, (frequencyHz) =>
+    responses.reduce((sum, { getGain, weight }) => sum + weight * getGain(frequencyHz) ** 2, 0),
+  );
 }
 
 /** Estimates the brightness of a held note at the output, with the filter parameters in `changes` fixed. */

@@ -2,9 +2,8 @@
 // unison. Oscillator 2 is retuned to a whole number of cycles, so that the transform needs no window.
 import FFT from 'fft.js';
 
-import { createRange } from '../../arrays';
 import { Limit } from '../../engine/protocol';
-import { computeFilterGain, type FilterValues } from '../../graphs/filter';
+import { createFilterResponse, type FilterValues } from '../../graphs/filter';
 import { createSourceMix } from '../../graphs/oscillator';
 import type { ParameterValues } from '../../patch/patch';
 import { convertCentsToRatio, convertRatioToCents, OCTAVE_CENTS, SEMITONE_CENTS } from '../../tuning/cents';
@@ -27,27 +26,14 @@ const MIN_SAMPLED_HZ = 10;
 const NOISE_POWER_PER_HZ = 1 / 3 / 24000;
 /** The filter's drive leaves this amplitude unchanged. */
 const DRIVE_UNITY_AMPLITUDE = 0.6;
+/** Computing its twiddle factors takes as long as a transform. */
+const SPECTRUM_FFT = new FFT(SAMPLE_COUNT);
 
 export function getTranspositionCents(params: ParameterValues, oscillator: OscillatorId): number {
   return (
     params[`${oscillator}Octave`] * OCTAVE_CENTS +
     params[`${oscillator}Semitones`] * SEMITONE_CENTS +
     params[`${oscillator}FineCents`]
-  );
-}
-
-/** Sums the audible `partials` in quarter-octave bands, each at its mean frequency. */
-function mergeIntoBands(partials: readonly Band[]): Band[] {
-  const powers = new Float64Array(BAND_COUNT);
-  const moments = new Float64Array(BAND_COUNT);
-  for (const { frequencyHz, power } of partials) {
-    if (frequencyHz < MIN_AUDIBLE_HZ || frequencyHz >= MAX_AUDIBLE_HZ) continue;
-    const index = Math.floor(BANDS_PER_OCTAVE * Math.log2(frequencyHz / MIN_AUDIBLE_HZ));
-    powers[index] += power;
-    moments[index] += power * frequencyHz;
-  }
-  return Array.from(powers, (power, index) => ({ frequencyHz: moments[index] / power, power })).filter(
-    ({ power }) => power > 0,
   );
 }
 
@@ -65,31 +51,50 @@ export function createNoiseBands(level: number): Band[] {
 }
 
 /** Samples `cycleCount` cycles of oscillator 1 through the filter's drive. */
-function sampleOscillators(params: ParameterValues, cycleCount: number): number[] {
+function sampleOscillators(params: ParameterValues, cycleCount: number): Float64Array {
   const getLevel = createSourceMix({ ...params, noiseLevel: 0 });
   const strength = params.filterDrive * (2 + 10 * params.filterDrive);
   const gain = Math.hypot(1, DRIVE_UNITY_AMPLITUDE * strength);
-  return createRange(SAMPLE_COUNT).map((index) => {
+  const samples = new Float64Array(SAMPLE_COUNT);
+  for (let index = 0; index < SAMPLE_COUNT; index++) {
     const level = getLevel((index * cycleCount) / SAMPLE_COUNT);
-    return (gain * level) / Math.sqrt(1 + (strength * level) ** 2);
-  });
+    const scaledLevel = strength * level;
+    samples[index] = (gain * level) / Math.sqrt(1 + scaledLevel * scaledLevel);
+  }
+  return samples;
 }
 
 function computeSinc(radians: number): number {
   return Math.sin(radians) / radians;
 }
 
-function computePartials(samples: number[], binSpacingHz: number): Band[] {
+/** Adds the spectrum of `samples` to `noiseBands`. Each band moves to the mean frequency of its power. */
+function addSampledSpectrum(
+  noiseBands: readonly Band[],
+  samples: Float64Array,
+  binSpacingHz: number,
+): Band[] {
   const transform = new Float64Array(2 * SAMPLE_COUNT);
-  new FFT(SAMPLE_COUNT).realTransform(transform, samples);
-  const partials: Band[] = [];
-  for (let bin = 1; bin < SAMPLE_COUNT / 2; bin++) {
-    const power = (2 * (transform[2 * bin] ** 2 + transform[2 * bin + 1] ** 2)) / SAMPLE_COUNT ** 2;
-    // Takes out the power that aliasing adds to a waveform with jumps.
-    const correction = computeSinc((Math.PI * bin) / SAMPLE_COUNT) ** 2;
-    partials.push({ frequencyHz: bin * binSpacingHz, power: power * correction });
-  }
-  return partials;
+  SPECTRUM_FFT.realTransform(transform, samples);
+  const findFirstBin = (bandIndex: number): number => {
+    const lowHz = Math.min(MIN_AUDIBLE_HZ * 2 ** (bandIndex / BANDS_PER_OCTAVE), MAX_AUDIBLE_HZ);
+    return Math.min(Math.ceil(lowHz / binSpacingHz), SAMPLE_COUNT / 2);
+  };
+  return noiseBands.map((noise, bandIndex) => {
+    let power = noise.power;
+    let moment = noise.power * noise.frequencyHz;
+    const endBin = findFirstBin(bandIndex + 1);
+    for (let bin = findFirstBin(bandIndex); bin < endBin; bin++) {
+      // The sinc takes out the power that aliasing adds to a waveform with jumps.
+      const scale = computeSinc((Math.PI * bin) / SAMPLE_COUNT) / SAMPLE_COUNT;
+      const real = scale * transform[2 * bin];
+      const imaginary = scale * transform[2 * bin + 1];
+      const binPower = 2 * (real * real + imaginary * imaginary);
+      power += binPower;
+      moment += binPower * bin * binSpacingHz;
+    }
+    return { frequencyHz: moment / power, power };
+  });
 }
 
 function countCycles(frequencyHz: number, binSpacingHz: number): number {
@@ -113,7 +118,8 @@ export function estimateSourceSpectrum(params: ParameterValues, noteHz: number):
     { ...params, osc2FineCents: params.osc2FineCents + retuningCents },
     cycleCount,
   );
-  return mergeIntoBands([...computePartials(samples, binSpacingHz), ...createNoiseBands(params.noiseLevel)]);
+  const bands = addSampledSpectrum(createNoiseBands(params.noiseLevel), samples, binSpacingHz);
+  return bands.filter(({ power }) => power > 0);
 }
 
 export function applyPowerGain(
@@ -124,7 +130,8 @@ export function applyPowerGain(
 }
 
 export function applyFilter(bands: readonly Band[], filter: FilterValues): Band[] {
-  return applyPowerGain(bands, (frequencyHz) => computeFilterGain(filter, frequencyHz) ** 2);
+  const getGain = createFilterResponse(filter);
+  return applyPowerGain(bands, (frequencyHz) => getGain(frequencyHz) ** 2);
 }
 
 /** The RMS frequency, as the energy of the first difference of the samples gives it; 0 for silence. */
