@@ -8,14 +8,7 @@ import type { SessionActions } from '@/session/sessionStore';
 import { renameTake, saveTake } from '@/storage/takes';
 
 import type { ScreenState } from './screenState';
-import {
-  limitStorage,
-  openExport,
-  recordNote,
-  recordTake,
-  refuseTakeWrites,
-  typeSeconds,
-} from '../testing/exportDriver';
+import { limitStorage, openExport, recordNote, recordTake, refuseTakeWrites } from '../testing/exportDriver';
 import { createFingers } from '../testing/keyboardDriver';
 import { tap } from '../testing/previewDriver';
 import { createTestRecording, type TestNote } from '../testing/testTakes';
@@ -117,7 +110,9 @@ export const EXPORT_STATES: ScreenState[] = [
   }),
   createExportState('quality', (page) => tap(page, 'export-quality')),
   createExportState('invalid-length', async (page) => {
-    await typeSeconds(page, 'length', '601');
+    await tap(page, 'export-length-value');
+    await page.getByTestId('prompt-input').fill('601');
+    await tap(page, 'sheet-confirm');
     await page.getByTestId('prompt-input').focus();
   }),
   createExportState('rename', (page) => tap(page, 'take-menu', 'menu-rename')),

@@ -8,6 +8,7 @@ const FIXED_TEXT_SELECTOR = [
   '[data-testid="sound-name"]',
   '[data-testid="tuning-button"] *',
   '[data-testid="voice-badge"] *',
+  '[data-testid="toolbar-content"] *',
   '[aria-label="Keyboard"][role="group"] *',
 ].join();
 const SCALED_TEXT_SELECTOR = `:is([dir="auto"], input, textarea):not(${FIXED_TEXT_SELECTOR})`;
@@ -46,7 +47,10 @@ export async function showSoftwareKeyboard(page: Page, height: number): Promise<
         font: 13px/${height}px sans-serif; text-align: center; color: #aaa; background: #333;
       }
       :has(> * > [role='dialog']) { padding-bottom: ${height}px !important; }
-      [role='dialog'] { padding-bottom: ${spacing.sm}px !important; }`,
+      [role='dialog'] { padding-bottom: ${spacing.lg}px !important; }
+      @media (max-height: 499px) {
+        [role='dialog'] { padding-bottom: ${spacing.sm}px !important; }
+      }`,
   });
   await styleTag.evaluate((style, keyboardHeight) => {
     const field = document.activeElement!;

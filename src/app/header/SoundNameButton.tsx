@@ -22,21 +22,22 @@ export function SoundNameButton({ variant, onPress }: SoundNameButtonProps): Rea
   const label = `${name}${isMissing ? ' (missing)' : ''}${isModified ? ', modified' : ''}. Choose a sound`;
   return (
     <Touchable label={label} testID="sound-name-button" style={styles.button} onPress={onPress}>
-      <Text
-        variant={variant}
-        // It is already larger than enlarged body text, and scaling would only truncate it.
-        allowFontScaling={false}
-        numberOfLines={1}
-        testID="sound-name"
-        style={styles.name}
-      >
-        {name}
-      </Text>
-      {isMissing && (
-        <Text variant="secondary" color="textSecondary" testID="sound-missing">
-          (missing)
+      <View style={styles.name}>
+        <Text
+          variant={variant}
+          // It is already larger than enlarged body text, and scaling would only truncate it.
+          allowFontScaling={false}
+          numberOfLines={1}
+          testID="sound-name"
+        >
+          {name}
         </Text>
-      )}
+        {isMissing && (
+          <Text variant="caption" color="textSecondary" testID="sound-missing" style={styles.missing}>
+            (missing)
+          </Text>
+        )}
+      </View>
       {isModified && <View testID="modified-dot" style={styles.dot} />}
       <Icon glyph={ChevronDown} size={18} color="textSecondary" />
     </Touchable>
@@ -51,5 +52,6 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   name: { flexShrink: 1 },
+  missing: { marginTop: -4 },
   dot: { width: 8, height: 8, borderRadius: radius.pill, backgroundColor: colors.accent },
 });

@@ -22,13 +22,22 @@ interface EmptyStateProps {
   icon: IconGlyph;
   title: string;
   message: string;
+  /** For a search, whose software keyboard would cover centered content. */
+  isTopAligned?: boolean;
   testID?: string;
   /** The next step, usually a Button. */
   children?: ReactNode;
 }
 
 /** Fills the space of a list that has no rows. */
-export function EmptyState({ icon, title, message, testID, children }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  icon,
+  title,
+  message,
+  isTopAligned,
+  testID,
+  children,
+}: EmptyStateProps): ReactElement {
   const [{ width, height }, handleLayout] = useSize();
   const isRow = height - TEXT_HEIGHT < MIN_PICTURE_SIZE && width >= MIN_ROW_WIDTH;
   const pictureSize = Math.min(height - (isRow ? 2 * spacing.lg : TEXT_HEIGHT), MAX_PICTURE_SIZE);
@@ -37,7 +46,7 @@ export function EmptyState({ icon, title, message, testID, children }: EmptyStat
       testID={testID}
       keyboardShouldPersistTaps="handled"
       style={styles.fill}
-      contentContainerStyle={[styles.content, isRow && styles.row]}
+      contentContainerStyle={[styles.content, isTopAligned && styles.topAligned, isRow && styles.row]}
       onLayout={handleLayout}
     >
       {pictureSize >= MIN_PICTURE_SIZE && (
@@ -71,7 +80,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.sm,
   },
-  row: { flexDirection: 'row', gap: spacing.xl },
+  topAligned: { justifyContent: 'flex-start' },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xl },
   icon: { alignItems: 'center', justifyContent: 'center' },
   texts: { maxWidth: 340, alignItems: 'center', gap: spacing.sm },
   rowTexts: { flexShrink: 1, alignItems: 'flex-start' },

@@ -16,7 +16,7 @@ export interface LayoutClass {
   /** The app's tabs are in a rail beside the screen, and its header has one row. */
   hasRail: boolean;
   isTablet: boolean;
-  /** False in an app extension, where the system reports a font scale of 0. */
+  /** False in an app extension, where the system reports a font scale of 0, and in FixedFontScale. */
   allowsFontScaling: boolean;
 }
 
@@ -26,6 +26,13 @@ export function useLayoutClass(): LayoutClass {
   const layoutClass = use(LayoutContext);
   if (layoutClass === null) throw new Error('useLayoutClass requires a LayoutRoot ancestor');
   return layoutClass;
+}
+
+/** Keeps the text in `children` at its normal size, for a row that has no room for more. */
+export function FixedFontScale({ children }: { children: ReactNode }): ReactElement {
+  const layoutClass = useLayoutClass();
+  const fixedLayoutClass = useMemo(() => ({ ...layoutClass, allowsFontScaling: false }), [layoutClass]);
+  return <LayoutContext value={fixedLayoutClass}>{children}</LayoutContext>;
 }
 
 interface LayoutRootProps {

@@ -16,7 +16,7 @@ const HEXAGON_CORNER_RADIUS = 3;
 const HEXAGON_OVERHANG = 0.08;
 /** From this height, a key has its label at the bottom, and from the next, a long key has a pitch mark. */
 const BOTTOM_LABEL_HEIGHT = 56;
-const PITCH_MARK_HEIGHT = 96;
+const PITCH_MARK_HEIGHT = 84;
 /** Average advance of a label's characters, as a fraction of the font size. */
 const CHARACTER_WIDTH = 0.72;
 /** Limit of the font size, as a fraction of the key's height. */

@@ -37,6 +37,7 @@ export function EmptyLibrary({ filter, query, onClearQuery }: EmptyLibraryProps)
     return (
       <EmptyState
         icon={SearchX}
+        isTopAligned
         title="No sounds found"
         message={`No name or tag in this list matches “${query.trim()}”.`}
       >

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
-import { useLayoutClass } from '@/components/common/LayoutRoot';
+import { FixedFontScale, useLayoutClass } from '@/components/common/LayoutRoot';
 import { useOpenSheet } from '@/components/common/Overlay';
 import { OctaveStepper } from '@/components/keyboard/OctaveStepper';
 import { RecordButton } from '@/components/RecordButton';
@@ -69,9 +69,11 @@ export function PlayToolbar({ children }: { children?: ReactNode }): ReactElemen
         onChange={(isOn) => setParameter('arpEnabled', Number(isOn))}
       />
       {standalone && <RecordButton testID="record" />}
-      <View style={styles.middle}>
-        {children}
-        {isShort && <GestureHints isCompact />}
+      <View testID="toolbar-content" style={styles.middle}>
+        <FixedFontScale>
+          {children}
+          {isShort && <GestureHints isCompact />}
+        </FixedFontScale>
       </View>
       <OctaveStepper testID="octave" />
       <IconButton
