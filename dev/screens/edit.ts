@@ -55,7 +55,7 @@ const BUSY_PATCH = createPatch({
     },
     { name: 'Motion', targets: [] },
     { name: 'Space', targets: [] },
-    { name: 'Grit', targets: [] },
+    { name: 'Wow & warble', targets: [] },
   ],
 });
 
@@ -74,8 +74,9 @@ function defineState(name: string, testIds: string[], finish?: (page: Page) => P
   };
 }
 
-function scrollToCard(page: Page, cardId: string): Promise<void> {
-  return page.getByTestId(`card-${cardId}`).evaluate((card) => card.scrollIntoView());
+async function scrollToCard(page: Page, cardId: CardId): Promise<void> {
+  await page.getByTestId('card-output').waitFor(); // The cards mount row by row.
+  await page.getByTestId(`card-${cardId}`).evaluate((card) => card.scrollIntoView());
 }
 
 /** A wide size shows a row of cards at once, so it is captured for the first card of each row only. */
@@ -102,6 +103,7 @@ const SHEET_STATES: ScreenState[] = [
   defineState('sheet-value-error', ['knob-filterCutoffHz-value'], async (page) => {
     await page.getByTestId('value-input').fill('30k');
     await page.getByTestId('value-input').press('Enter');
+    await page.getByTestId('value-input').focus();
   }),
   defineState('sheet-macro', ['knob-filterCutoffHz-value', 'assign-macro']),
   defineState('sheet-macro-name', ['macro-rename']),
@@ -117,8 +119,20 @@ const GO_TO_CONTROL_STATE: ScreenState = {
 
 export const EDIT_STATES: ScreenState[] = [
   { name: 'edit-new-sound', prepare: (page) => tap(page, 'tab-edit') },
-  { name: 'edit-unconnected', prepare: (page) => tap(page, 'tab-edit', 'envelope-tab-env2', 'chip-env') },
-  { name: 'edit-no-macro-targets', prepare: (page) => tap(page, 'tab-edit', 'chip-macros') },
+  {
+    name: 'edit-unconnected',
+    prepare: async (page) => {
+      await tap(page, 'tab-edit', 'envelope-tab-env2');
+      await scrollToCard(page, 'envelope');
+    },
+  },
+  {
+    name: 'edit-no-macro-targets',
+    prepare: async (page) => {
+      await tap(page, 'tab-edit');
+      await scrollToCard(page, 'macros');
+    },
+  },
   ...CARD_IDS.map((cardId) => defineCardState(cardId, APP_SIZES)),
   ...SHEET_STATES,
   GO_TO_CONTROL_STATE,

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { ParameterValues } from '@/domain/patch/patch';
-import { SCREEN_SIZES, type SizeName } from '@dev/screens/screenState';
+import { setScreenSize, type SizeName } from '@dev/screens/screenState';
 import { measurePitchHz } from '@dev/testing/audioAnalysis';
 import { createFingers } from '@dev/testing/keyboardDriver';
 import { captureAudio, openApp, tap } from '@dev/testing/previewDriver';
@@ -82,12 +82,19 @@ test('the filter curve stays above its labels', async ({ page }) => {
   expect(curve.bottom).toBeLessThanOrEqual((await getEdges(graph.getByText('1 kHz'))).top);
 });
 
+for (const sizeName of ['small', 'landscape'] as const) {
+  test(`at size ${sizeName}, a card's last knob is in view without scrolling`, async ({ page }) => {
+    await setScreenSize(page, sizeName);
+    await openEdit(page);
+    await expect(page.getByTestId('knob-osc1FineCents-value')).toBeInViewport({ ratio: 0.9 });
+  });
+}
+
 test.describe('after a resize', () => {
   async function resizeView(page: Page, sizeName: SizeName): Promise<void> {
-    const { width, height } = SCREEN_SIZES[sizeName];
     const getCardWidth = () => page.getByTestId('card-osc1').evaluate((card) => card.clientWidth);
     const previousCardWidth = await getCardWidth();
-    await page.setViewportSize({ width, height });
+    await setScreenSize(page, sizeName);
     await expect.poll(getCardWidth).not.toBe(previousCardWidth);
   }
 

@@ -9,7 +9,7 @@ import type { ParameterValues } from '../patch/patch';
 const PLAYED_ORDER = [1, 0, 2];
 /** Full swing delays every second step by this fraction of a step. */
 const MAX_SWING_FRACTION = 0.5;
-const MIN_STEP_WIDTH = 9;
+const MIN_STEP_WIDTH = 5;
 const MAX_STEP_COUNT = 16;
 
 export const ARPEGGIO_IDS = ['arpMode', 'arpOctaveCount', 'arpGate', 'arpSwing'] as const;

@@ -84,7 +84,8 @@ function createChorusPicture({ chorusRateHz, chorusDepth }: Values<'chorus'>, si
   const detuneRatio =
     chorusDepth *
     Math.min(CHORUS_MAX_EXCURSION_SECONDS * 2 * Math.PI * chorusRateHz, CHORUS_MAX_DETUNE_RATIO);
-  const amplitude = detuneRatio / CHORUS_MAX_DETUNE_RATIO;
+  // The square root keeps a detune of a few cents visible.
+  const amplitude = Math.sqrt(detuneRatio / CHORUS_MAX_DETUNE_RATIO);
   const createPath = (tapPhases: number[]): string =>
     tapPhases
       .map((tapPhase) =>

@@ -22,7 +22,7 @@ interface CardPageProps {
 }
 
 function CardPage({ layout, target, onBack }: CardPageProps): ReactElement {
-  const { rows, cardWidth, minGraphHeight, maxGraphHeight, isCompact, pageMargin, hasChipColumn } = layout;
+  const { rows, cardSize, pageMargin, hasChipColumn } = layout;
   const {
     topCardId,
     scrollToCard,
@@ -34,10 +34,6 @@ function CardPage({ layout, target, onBack }: CardPageProps): ReactElement {
     scrollViewProps,
   } = useCardScrolling(layout, target);
   const cardIds = useMountedCards(rows, topCardId);
-  const cardSize = useMemo(
-    () => ({ cardWidth, minGraphHeight, maxGraphHeight, isCompact }),
-    [cardWidth, minGraphHeight, maxGraphHeight, isCompact],
-  );
   const highlight = useMemo(() => (target ? { target, outlineRef } : null), [target, outlineRef]);
   return (
     <View style={[styles.fill, hasChipColumn && styles.sideBySide]}>
@@ -75,6 +71,7 @@ export function EditScreen(): ReactElement {
   const target = useRoute<RouteProp<TabParams, 'Edit'>>().params?.target;
   const { isShort } = useLayoutClass();
   const [size, handleLayout] = useSize();
+  const layout = useMemo(() => computeCardLayout(size, isShort), [size, isShort]);
 
   // The outline and the way back last until the user leaves the screen.
   useEffect(() => {
@@ -84,11 +81,7 @@ export function EditScreen(): ReactElement {
   return (
     <View testID="edit-screen" style={styles.fill} onLayout={handleLayout}>
       {size.width > 0 && (
-        <CardPage
-          layout={computeCardLayout(size, isShort)}
-          target={target}
-          onBack={() => navigation.navigate('Anatomy')}
-        />
+        <CardPage layout={layout} target={target} onBack={() => navigation.navigate('Anatomy')} />
       )}
     </View>
   );

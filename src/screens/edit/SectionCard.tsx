@@ -1,4 +1,4 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
@@ -7,17 +7,19 @@ import { useSize } from '@/components/common/useSize';
 import { colors, radius, spacing, TOUCH_TARGET_SIZE, type ColorName } from '@/components/theme';
 import type { Size } from '@/domain/geometry';
 
-import type { CardLayout } from './cardLayout';
+import type { CardSize } from './cardLayout';
 
 export const CARD_PADDING = spacing.md;
 
-export const CardSizeContext = createContext<
-  Pick<CardLayout, 'cardWidth' | 'minGraphHeight' | 'maxGraphHeight' | 'isCompact'>
->({
+/** Fits two columns of compact knobs at the largest text size. */
+const SIDE_CONTROLS_WIDTH = 280;
+
+export const CardSizeContext = createContext<CardSize>({
   cardWidth: 0,
   minGraphHeight: 0,
   maxGraphHeight: 0,
   isCompact: false,
+  hasSideGraph: false,
 });
 
 export function ColorDot({ color }: { color: ColorName }): ReactElement {
@@ -50,6 +52,33 @@ export function SectionCard({
       </View>
       {children}
     </Card>
+  );
+}
+
+/** Puts `graph` above `children`, or beside two compact columns of them. */
+export function GraphWithControls({
+  graph,
+  children,
+}: {
+  graph: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  const cardSize = use(CardSizeContext);
+  const { hasSideGraph, isCompact } = cardSize;
+  const controlsSize = useMemo(
+    () =>
+      hasSideGraph
+        ? { ...cardSize, cardWidth: SIDE_CONTROLS_WIDTH + 2 * CARD_PADDING, isCompact: true }
+        : cardSize,
+    [cardSize, hasSideGraph],
+  );
+  return (
+    <View style={hasSideGraph ? styles.sideBySide : [styles.stacked, isCompact && styles.compactStacked]}>
+      {graph}
+      <View style={hasSideGraph && styles.sideControls}>
+        <CardSizeContext value={controlsSize}>{children}</CardSizeContext>
+      </View>
+    </View>
   );
 }
 
@@ -99,6 +128,10 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   headerControls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stacked: { flexGrow: 1, gap: spacing.sm },
+  compactStacked: { gap: spacing.xs },
+  sideBySide: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  sideControls: { width: SIDE_CONTROLS_WIDTH },
   title: { flexGrow: 1 },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
   graph: { flexGrow: 1, borderRadius: radius.button, backgroundColor: colors.background },

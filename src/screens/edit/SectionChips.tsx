@@ -6,7 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
 import { useSize } from '@/components/common/useSize';
-import { spacing } from '@/components/theme';
+import { colors, spacing } from '@/components/theme';
 
 import { CHIP_COLUMN_WIDTH, PAGE_MARGIN, type ChipLabel } from './cardLayout';
 
@@ -84,12 +84,19 @@ export function SectionChips({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingBottom: spacing.xs },
   rowContent: { gap: spacing.sm, paddingHorizontal: PAGE_MARGIN },
-  rowBack: { gap: 0, marginLeft: spacing.sm, paddingRight: spacing.sm },
+  rowBack: {
+    gap: 0,
+    marginLeft: spacing.sm,
+    paddingRight: spacing.md,
+    borderRadius: 0,
+    borderRightWidth: 1,
+    borderColor: colors.line,
+  },
   column: {
     width: CHIP_COLUMN_WIDTH + PAGE_MARGIN,
     paddingLeft: PAGE_MARGIN - spacing.xs,
     paddingRight: spacing.sm,
   },
   columnContent: { paddingBottom: spacing.sm },
-  columnBack: { gap: 0, marginLeft: -spacing.sm, paddingHorizontal: 0 },
+  columnBack: { gap: 0, marginHorizontal: -spacing.sm, paddingHorizontal: 0 },
 });

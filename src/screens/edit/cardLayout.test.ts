@@ -26,3 +26,10 @@ test.each([
 ])('y=%d is in row %d', (y, expectedRowIndex) => {
   expect(findRowIndex([100, 200, 100], y)).toBe(expectedRowIndex);
 });
+
+test.each([
+  ['a phone in landscape', { width: 700, height: 228 }, true],
+  ['a plug-in strip', { width: 1024, height: 283 }, false],
+])('on %s, a card of view size %j has hasSideGraph=%s', (_, size, expectedValue) => {
+  expect(computeCardLayout(size, true).cardSize.hasSideGraph).toBe(expectedValue);
+});

@@ -83,17 +83,29 @@ const COMPACT_PAGE_MARGIN = 8;
 /** A lower view cannot show a regular card with all of its knobs. */
 const MIN_REGULAR_VIEWPORT_HEIGHT = 220;
 const MIN_GRAPH_HEIGHT = 44;
-const PREFERRED_GRAPH_HEIGHT = 104;
+/** A graph shrinks toward this height so that a card with two rows of knobs fits the view. */
+const MIN_REGULAR_GRAPH_HEIGHT = 72;
+const PREFERRED_GRAPH_HEIGHT = 112;
+const KNOB_ROW_HEIGHT = 90;
+const MIN_CARD_WIDTH_FOR_SIDE_GRAPH = 520;
+/** Height of a card without the graph that has its knobs beside it. */
+const CARD_HEIGHT_WITHOUT_SIDE_GRAPH = 78;
 
-export interface CardLayout {
-  rows: CardId[][];
-  gridWidth: number;
+export interface CardSize {
   cardWidth: number;
   minGraphHeight: number;
   /** A graph grows with its row, but not so far that its knobs leave the view. */
   maxGraphHeight: number;
   /** Cards have narrow margins, and small knobs with their text beside them. */
   isCompact: boolean;
+  /** The graph is beside the knobs, since above them it would be wide and flat. */
+  hasSideGraph: boolean;
+}
+
+export interface CardLayout {
+  rows: CardId[][];
+  gridWidth: number;
+  cardSize: CardSize;
   pageMargin: number;
   viewportHeight: number;
   /** The chips are in a column beside the cards, where a row would cost too much height. */
@@ -107,6 +119,22 @@ export function createRows(columnCount: number): CardId[][] {
   );
 }
 
+function computeCardSize(cardWidth: number, viewportHeight: number, isCompact: boolean): CardSize {
+  const stackedHeight =
+    viewportHeight - (isCompact ? COMPACT_CARD_HEIGHT_WITHOUT_GRAPH : CARD_HEIGHT_WITHOUT_GRAPH);
+  const hasSideGraph = cardWidth >= MIN_CARD_WIDTH_FOR_SIDE_GRAPH && stackedHeight < PREFERRED_GRAPH_HEIGHT;
+  const maxGraphHeight = Math.max(
+    MIN_GRAPH_HEIGHT,
+    hasSideGraph ? viewportHeight - CARD_HEIGHT_WITHOUT_SIDE_GRAPH : stackedHeight,
+  );
+  const hasOneKnobRow = cardWidth >= MIN_SHORT_CARD_WIDTH;
+  const preferredHeight = hasOneKnobRow
+    ? PREFERRED_GRAPH_HEIGHT
+    : clamp(stackedHeight - KNOB_ROW_HEIGHT, MIN_REGULAR_GRAPH_HEIGHT, PREFERRED_GRAPH_HEIGHT);
+  const minGraphHeight = hasSideGraph ? maxGraphHeight : Math.min(maxGraphHeight, preferredHeight);
+  return { cardWidth, minGraphHeight, maxGraphHeight, isCompact, hasSideGraph };
+}
+
 export function computeCardLayout({ width, height }: Size, isShort: boolean): CardLayout {
   const hasChipColumn = isShort && width >= MIN_WIDTH_FOR_CHIP_COLUMN;
   const viewportHeight = height - (hasChipColumn ? 0 : CHIP_ROW_HEIGHT);
@@ -115,16 +143,12 @@ export function computeCardLayout({ width, height }: Size, isShort: boolean): Ca
   const gridWidth = width - pageMargin - (hasChipColumn ? CHIP_COLUMN_WIDTH + PAGE_MARGIN : pageMargin);
   const minCardWidth = isShort ? MIN_SHORT_CARD_WIDTH : MIN_CARD_WIDTH;
   const columnCount = clamp(Math.floor((gridWidth + CARD_GAP) / (minCardWidth + CARD_GAP)), 1, 3);
-  const heightWithoutGraph = isCompact ? COMPACT_CARD_HEIGHT_WITHOUT_GRAPH : CARD_HEIGHT_WITHOUT_GRAPH;
-  const maxGraphHeight = Math.max(MIN_GRAPH_HEIGHT, viewportHeight - heightWithoutGraph);
+  // Rounding down keeps the last card of a row from wrapping.
+  const cardWidth = Math.floor((gridWidth + CARD_GAP) / columnCount) - CARD_GAP;
   return {
     rows: createRows(columnCount),
     gridWidth,
-    // Rounding down keeps the last card of a row from wrapping.
-    cardWidth: Math.floor((gridWidth + CARD_GAP) / columnCount) - CARD_GAP,
-    minGraphHeight: Math.min(maxGraphHeight, PREFERRED_GRAPH_HEIGHT),
-    maxGraphHeight,
-    isCompact,
+    cardSize: computeCardSize(cardWidth, viewportHeight, isCompact),
     pageMargin,
     viewportHeight,
     hasChipColumn,

@@ -41,18 +41,17 @@ function isSameOffset(firstY: number, secondY: number): boolean {
   return Math.abs(firstY - secondY) < 1;
 }
 
-/** A resize also changes the offset, and the platform reports that as a scroll event. */
-function isUserScroll(previous: ScrollMetrics, current: ScrollMetrics): boolean {
-  return (
-    current.offsetY !== previous.offsetY &&
-    current.viewportHeight === previous.viewportHeight &&
-    current.contentHeight === previous.contentHeight
-  );
+/** A rotation resizes the viewport, pins a card and then resizes the content. Each resize can emit a scroll event. */
+function isUserScroll(previous: ScrollMetrics, current: ScrollMetrics, isPinned: boolean): boolean {
+  const isResized =
+    current.viewportHeight !== previous.viewportHeight ||
+    (isPinned && current.contentHeight !== previous.contentHeight);
+  return !isResized && current.offsetY !== previous.offsetY;
 }
 
 /** Tracks the card at the top of the view, keeps it there when `layout` changes, and scrolls to `target`. */
 export function useCardScrolling(layout: CardLayout, target: EditTarget | undefined): CardScrolling {
-  const { rows, viewportHeight } = layout;
+  const { rows, cardSize, viewportHeight } = layout;
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const outlineRef = useRef<View>(null);
@@ -63,7 +62,8 @@ export function useCardScrolling(layout: CardLayout, target: EditTarget | undefi
   const [cardHeights, setCardHeights] = useState<Partial<Record<CardId, number>>>({});
   const [anchor, setAnchor] = useState<Anchor>({ cardId: rows[0][0], isPinned: false });
 
-  const layoutKey = `${layout.cardWidth} ${layout.minGraphHeight} ${layout.isCompact}`;
+  // These values determine the height of the cards.
+  const layoutKey = `${cardSize.cardWidth} ${cardSize.minGraphHeight} ${cardSize.isCompact}`;
   const [appliedLayoutKey, setAppliedLayoutKey] = useState(layoutKey);
   if (layoutKey !== appliedLayoutKey) {
     setAppliedLayoutKey(layoutKey);
@@ -119,7 +119,7 @@ export function useCardScrolling(layout: CardLayout, target: EditTarget | undefi
     const previousMetrics = latestMetrics.current;
     latestMetrics.current = metrics;
     if (destinationY.current === null) {
-      if (previousMetrics === null || isUserScroll(previousMetrics, metrics)) followOffset();
+      if (previousMetrics === null || isUserScroll(previousMetrics, metrics, anchor.isPinned)) followOffset();
     } else if (isSameOffset(metrics.offsetY, destinationY.current)) clearDestination();
   };
 

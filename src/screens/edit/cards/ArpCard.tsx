@@ -9,10 +9,10 @@ import { ControlGrid, KnobCell } from '../controls/ControlGrid';
 import { ParameterPicker } from '../controls/ParameterPicker';
 import { ParameterToggle } from '../controls/ParameterToggle';
 import { TempoRow } from '../controls/TempoRow';
-import { GraphFrame, SectionCard } from '../SectionCard';
+import { GraphFrame, GraphWithControls, SectionCard } from '../SectionCard';
 import { useParameters } from '../usePatchValues';
 
-const PREVIEW_VALUES = { arpOctaveCount: 1, arpGate: 0.4, arpSwing: 0 };
+const PREVIEW_VALUES = { arpOctaveCount: 2, arpGate: 0.5, arpSwing: 0 };
 
 function LiveArpeggioGraph({ isEnabled }: { isEnabled: boolean }): ReactElement {
   const values = useParameters(ARPEGGIO_IDS);
@@ -43,13 +43,14 @@ export function ArpCard(): ReactElement {
   );
   return (
     <SectionCard title={SECTION_LABELS.arp} headerControls={headerControls}>
-      <LiveArpeggioGraph isEnabled={isEnabled} />
-      <ControlGrid>
-        <KnobCell id="arpDivision" color={color} />
-        <KnobCell id="arpOctaveCount" color={color} />
-        <KnobCell id="arpGate" color={color} />
-        <KnobCell id="arpSwing" color={color} />
-      </ControlGrid>
+      <GraphWithControls graph={<LiveArpeggioGraph isEnabled={isEnabled} />}>
+        <ControlGrid>
+          <KnobCell id="arpDivision" color={color} />
+          <KnobCell id="arpOctaveCount" color={color} />
+          <KnobCell id="arpGate" color={color} />
+          <KnobCell id="arpSwing" color={color} />
+        </ControlGrid>
+      </GraphWithControls>
       <TempoRow />
     </SectionCard>
   );

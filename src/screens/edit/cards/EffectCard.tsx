@@ -9,7 +9,7 @@ import { useParameter } from '@/session/useSession';
 
 import { ControlGrid, FreeTimeCell, KnobCell, ToggleCell } from '../controls/ControlGrid';
 import { ParameterToggle } from '../controls/ParameterToggle';
-import { GraphFrame, SectionCard } from '../SectionCard';
+import { GraphFrame, GraphWithControls, SectionCard } from '../SectionCard';
 import { useParameters, useTempoBpm } from '../usePatchValues';
 
 const GRAPH_LABELS: Record<EffectId, string> = {
@@ -74,10 +74,11 @@ export function EffectCard({ effect }: { effect: Exclude<EffectId, 'limiter'> })
       title={SECTION_LABELS[effect]}
       headerControls={<ParameterToggle id={enabledId} label={SECTION_LABELS[effect]} />}
     >
-      <LiveEffectGraph effect={effect} isEnabled={isEnabled} />
-      <ControlGrid>
-        {parameters.map((parameter) => renderCell(parameter, isEnabled ? 'accent' : 'textTertiary'))}
-      </ControlGrid>
+      <GraphWithControls graph={<LiveEffectGraph effect={effect} isEnabled={isEnabled} />}>
+        <ControlGrid>
+          {parameters.map((parameter) => renderCell(parameter, isEnabled ? 'accent' : 'textTertiary'))}
+        </ControlGrid>
+      </GraphWithControls>
     </SectionCard>
   );
 }

@@ -15,7 +15,7 @@ import { ConnectRow } from '../controls/ConnectRow';
 import { ControlGrid, KnobCell } from '../controls/ControlGrid';
 import { GraphHandle } from '../controls/GraphHandle';
 import { useSectionTab } from '../Highlight';
-import { GraphFrame, SectionCard } from '../SectionCard';
+import { GraphFrame, GraphWithControls, SectionCard } from '../SectionCard';
 import { usePatchValues } from '../usePatchValues';
 
 const TABS = [
@@ -105,13 +105,14 @@ export function EnvelopeCard(): ReactElement {
         />
       }
     >
-      <EnvelopeEditor envelope={envelope} />
-      <ControlGrid key={envelope}>
-        <KnobCell id={`${envelope}AttackSeconds`} color="envelope" />
-        <KnobCell id={`${envelope}DecaySeconds`} color="envelope" />
-        <KnobCell id={`${envelope}SustainLevel`} color="envelope" />
-        <KnobCell id={`${envelope}ReleaseSeconds`} color="envelope" />
-      </ControlGrid>
+      <GraphWithControls graph={<EnvelopeEditor envelope={envelope} />}>
+        <ControlGrid key={envelope}>
+          <KnobCell id={`${envelope}AttackSeconds`} color="envelope" />
+          <KnobCell id={`${envelope}DecaySeconds`} color="envelope" />
+          <KnobCell id={`${envelope}SustainLevel`} color="envelope" />
+          <KnobCell id={`${envelope}ReleaseSeconds`} color="envelope" />
+        </ControlGrid>
+      </GraphWithControls>
       <ConnectRow source={envelope} />
     </SectionCard>
   );

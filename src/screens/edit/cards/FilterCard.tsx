@@ -10,7 +10,7 @@ import { useParameter } from '@/session/useSession';
 import { ControlGrid, KnobCell } from '../controls/ControlGrid';
 import { GraphHandle } from '../controls/GraphHandle';
 import { ParameterPicker } from '../controls/ParameterPicker';
-import { GraphFrame, SectionCard } from '../SectionCard';
+import { GraphFrame, GraphWithControls, SectionCard } from '../SectionCard';
 import { usePatchValues } from '../usePatchValues';
 
 const PREVIEW_VALUES = { cutoffHz: 630, resonance: 0.3 };
@@ -55,15 +55,16 @@ export function FilterCard(): ReactElement {
   );
   return (
     <SectionCard title={SECTION_LABELS.filter} headerControls={picker}>
-      <FilterEditor />
-      <ControlGrid>
-        <KnobCell id="filterCutoffHz" />
-        <KnobCell id="filterResonance" />
-        <KnobCell id="filterDrive" />
-        <KnobCell id="filterEnvOctaves" />
-        <KnobCell id="filterKeyTracking" />
-        <KnobCell id="filterVelocityAmount" />
-      </ControlGrid>
+      <GraphWithControls graph={<FilterEditor />}>
+        <ControlGrid>
+          <KnobCell id="filterCutoffHz" />
+          <KnobCell id="filterResonance" />
+          <KnobCell id="filterDrive" />
+          <KnobCell id="filterEnvOctaves" />
+          <KnobCell id="filterKeyTracking" />
+          <KnobCell id="filterVelocityAmount" />
+        </ControlGrid>
+      </GraphWithControls>
     </SectionCard>
   );
 }

@@ -4,7 +4,7 @@ import { SourceMixGraph } from '@/components/graphs/SourceMixGraph';
 import { SOURCE_MIX_IDS } from '@/domain/graphs/oscillator';
 
 import { ControlGrid, KnobCell, ToggleCell } from '../controls/ControlGrid';
-import { GraphFrame, SectionCard } from '../SectionCard';
+import { GraphFrame, GraphWithControls, SectionCard } from '../SectionCard';
 import { useParameters } from '../usePatchValues';
 
 const MemoizedSourceMixGraph = memo(SourceMixGraph);
@@ -22,13 +22,14 @@ function LiveSourceMixGraph(): ReactElement {
 export function FmCard(): ReactElement {
   return (
     <SectionCard title="FM, ring, sync and noise">
-      <LiveSourceMixGraph />
-      <ControlGrid>
-        <KnobCell id="fmAmount" label="FM" />
-        <KnobCell id="ringAmount" label="Ring" />
-        <ToggleCell id="syncEnabled" />
-        <KnobCell id="noiseLevel" label="Noise" />
-      </ControlGrid>
+      <GraphWithControls graph={<LiveSourceMixGraph />}>
+        <ControlGrid>
+          <KnobCell id="fmAmount" label="FM" />
+          <KnobCell id="ringAmount" label="Ring" />
+          <ToggleCell id="syncEnabled" />
+          <KnobCell id="noiseLevel" label="Noise" />
+        </ControlGrid>
+      </GraphWithControls>
     </SectionCard>
   );
 }

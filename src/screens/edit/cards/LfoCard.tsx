@@ -18,7 +18,7 @@ import { ConnectRow } from '../controls/ConnectRow';
 import { ControlGrid, FreeTimeCell, KnobCell, ToggleCell } from '../controls/ControlGrid';
 import { ParameterPicker } from '../controls/ParameterPicker';
 import { useSectionTab } from '../Highlight';
-import { GraphFrame, SectionCard } from '../SectionCard';
+import { GraphFrame, GraphWithControls, SectionCard } from '../SectionCard';
 
 const TABS = [
   { value: 'lfo1', label: '1' },
@@ -73,14 +73,15 @@ export function LfoCard(): ReactElement {
   );
   return (
     <SectionCard title="LFO" sourceColor="lfo" headerControls={headerControls}>
-      <LiveLfoGraph lfo={lfo} />
-      <ControlGrid key={lfo}>
-        <FreeTimeCell id={`${lfo}RateHz`} divisionId={`${lfo}Division`} color="lfo" />
-        <KnobCell id={`${lfo}Division`} label="Sync" color="lfo" />
-        <KnobCell id={`${lfo}Depth`} color="lfo" />
-        <KnobCell id={`${lfo}FadeInSeconds`} color="lfo" />
-        <ToggleCell id={`${lfo}Retrigger`} />
-      </ControlGrid>
+      <GraphWithControls graph={<LiveLfoGraph lfo={lfo} />}>
+        <ControlGrid key={lfo}>
+          <FreeTimeCell id={`${lfo}RateHz`} divisionId={`${lfo}Division`} color="lfo" />
+          <KnobCell id={`${lfo}Division`} label="Sync" color="lfo" />
+          <KnobCell id={`${lfo}Depth`} color="lfo" />
+          <KnobCell id={`${lfo}FadeInSeconds`} color="lfo" />
+          <ToggleCell id={`${lfo}Retrigger`} />
+        </ControlGrid>
+      </GraphWithControls>
       <ConnectRow source={lfo} />
     </SectionCard>
   );

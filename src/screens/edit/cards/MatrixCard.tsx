@@ -231,7 +231,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   source: { width: '27%', flexDirection: 'row', alignItems: 'center', gap: 6 },
-  destination: { width: '38%', flexDirection: 'row', alignItems: 'center', gap: 3 },
+  destination: { width: '38%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   name: { flex: 1, minWidth: 0, fontSize: 13, lineHeight: 16 },
   amount: { minWidth: 48, alignItems: 'flex-end' },
   remove: { flex: 1 },

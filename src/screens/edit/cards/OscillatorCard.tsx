@@ -10,7 +10,7 @@ import { useParameter } from '@/session/useSession';
 
 import { ControlGrid, KnobCell } from '../controls/ControlGrid';
 import { ParameterPicker } from '../controls/ParameterPicker';
-import { GraphFrame, SectionCard } from '../SectionCard';
+import { GraphFrame, GraphWithControls, SectionCard } from '../SectionCard';
 import { usePatchValues } from '../usePatchValues';
 
 interface OscillatorProps {
@@ -61,19 +61,20 @@ export function OscillatorCard({ oscillator }: OscillatorProps): ReactElement {
   );
   return (
     <SectionCard title={SECTION_LABELS[oscillator]} headerControls={picker}>
-      <LiveOscillatorGraph oscillator={oscillator} />
-      <ControlGrid>
-        <KnobCell
-          id={`${oscillator}Position`}
-          label={isPulse ? 'Narrow' : 'Position'}
-          overrideText={isWavetable || isPulse ? undefined : 'Not used'}
-        />
-        <KnobCell id={`${oscillator}Level`} />
-        <KnobCell id={`${oscillator}Pan`} />
-        <KnobCell id={`${oscillator}Octave`} />
-        <KnobCell id={`${oscillator}Semitones`} />
-        <KnobCell id={`${oscillator}FineCents`} />
-      </ControlGrid>
+      <GraphWithControls graph={<LiveOscillatorGraph oscillator={oscillator} />}>
+        <ControlGrid>
+          <KnobCell
+            id={`${oscillator}Position`}
+            label={isPulse ? 'Narrow' : 'Position'}
+            overrideText={isWavetable || isPulse ? undefined : 'Not used'}
+          />
+          <KnobCell id={`${oscillator}Level`} />
+          <KnobCell id={`${oscillator}Pan`} />
+          <KnobCell id={`${oscillator}Octave`} />
+          <KnobCell id={`${oscillator}Semitones`} />
+          <KnobCell id={`${oscillator}FineCents`} />
+        </ControlGrid>
+      </GraphWithControls>
     </SectionCard>
   );
 }

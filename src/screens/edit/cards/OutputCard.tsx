@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 
 import { ControlGrid, KnobCell } from '../controls/ControlGrid';
-import { SectionCard } from '../SectionCard';
+import { GraphWithControls, SectionCard } from '../SectionCard';
 import { LiveEffectGraph } from './EffectCard';
 
 export function OutputCard(): ReactElement {
   return (
     <SectionCard title="Output and limiter">
-      <LiveEffectGraph effect="limiter" extraIds={['masterGainDb']} />
-      <ControlGrid>
-        <KnobCell id="masterGainDb" />
-        <KnobCell id="limiterCeilingDb" />
-      </ControlGrid>
+      <GraphWithControls graph={<LiveEffectGraph effect="limiter" extraIds={['masterGainDb']} />}>
+        <ControlGrid>
+          <KnobCell id="masterGainDb" />
+          <KnobCell id="limiterCeilingDb" />
+        </ControlGrid>
+      </GraphWithControls>
     </SectionCard>
   );
 }

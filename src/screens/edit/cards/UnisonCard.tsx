@@ -9,7 +9,7 @@ import { useParameter, useSession } from '@/session/useSession';
 
 import { ControlGrid, KnobCell } from '../controls/ControlGrid';
 import { ParameterStepper } from '../controls/ParameterStepper';
-import { GraphFrame, SectionCard } from '../SectionCard';
+import { GraphFrame, GraphWithControls, SectionCard } from '../SectionCard';
 import { usePatchValues } from '../usePatchValues';
 
 function LiveUnisonGraph(): ReactElement {
@@ -37,12 +37,13 @@ export function UnisonCard(): ReactElement {
         <ParameterStepper id="unisonVoiceCount" formatText={(count) => formatCount(count, 'voice')} />
       }
     >
-      <LiveUnisonGraph />
-      <ControlGrid>
-        <KnobCell id="unisonDetuneCents" color={color} />
-        <KnobCell id="unisonSpread" color={color} />
-        <KnobCell id="unisonBlend" color={color} />
-      </ControlGrid>
+      <GraphWithControls graph={<LiveUnisonGraph />}>
+        <ControlGrid>
+          <KnobCell id="unisonDetuneCents" color={color} />
+          <KnobCell id="unisonSpread" color={color} />
+          <KnobCell id="unisonBlend" color={color} />
+        </ControlGrid>
+      </GraphWithControls>
     </SectionCard>
   );
 }

@@ -9,7 +9,7 @@ import { useParameter } from '@/session/useSession';
 
 import { ControlGrid, KnobCell } from '../controls/ControlGrid';
 import { Highlight } from '../Highlight';
-import { GraphFrame, SectionCard } from '../SectionCard';
+import { GraphFrame, GraphWithControls, SectionCard } from '../SectionCard';
 
 const MODE_OPTIONS = VOICE_MODE_OPTIONS.map(({ label }, value) => ({ label, value }));
 
@@ -41,11 +41,12 @@ function LiveGlideGraph(): ReactElement {
 export function VoiceCard(): ReactElement {
   return (
     <SectionCard title="Voice" headerControls={<VoiceModeControl />}>
-      <LiveGlideGraph />
-      <ControlGrid>
-        <KnobCell id="glideSeconds" />
-        <KnobCell id="ampVelocityAmount" />
-      </ControlGrid>
+      <GraphWithControls graph={<LiveGlideGraph />}>
+        <ControlGrid>
+          <KnobCell id="glideSeconds" />
+          <KnobCell id="ampVelocityAmount" />
+        </ControlGrid>
+      </GraphWithControls>
     </SectionCard>
   );
 }

@@ -17,6 +17,7 @@ import { ParameterToggle } from './ParameterToggle';
 
 const MIN_CELL_WIDTH = 66;
 const MIN_COMPACT_CELL_WIDTH = 112;
+const SIDE_DIAL_SIZE = 50;
 /** A compact grid extends into the card's padding, since a dial has its own blank margin. */
 const COMPACT_OVERHANG = 6;
 
@@ -41,11 +42,12 @@ export function ControlGrid({ children }: { children: ReactNode }): ReactElement
 }
 
 export function KnobCell(props: ParameterKnobProps): ReactElement {
-  const { isCompact } = use(CardSizeContext);
+  const { isCompact, hasSideGraph } = use(CardSizeContext);
+  const compactSize = hasSideGraph ? SIDE_DIAL_SIZE : TOUCH_TARGET_SIZE;
   return (
     <>
       <Highlight control={props.id} />
-      <ParameterKnob isHorizontal={isCompact} size={isCompact ? TOUCH_TARGET_SIZE : undefined} {...props} />
+      <ParameterKnob isHorizontal={isCompact} size={isCompact ? compactSize : undefined} {...props} />
     </>
   );
 }

@@ -3,7 +3,6 @@ import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
-import { useLayoutClass } from '@/components/common/LayoutRoot';
 import { Sheet } from '@/components/common/Sheet';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
@@ -15,8 +14,8 @@ import type { ParameterId } from '@/domain/patch/parameters';
 
 import { Highlight } from '../Highlight';
 
-const PREVIEW_SIZE = { width: 76, height: 44 };
-const MIN_WIDTH_FOR_FOUR_COLUMNS = 480;
+const PREVIEW_SIZE = { width: 64, height: 44 };
+const MAX_THREE_COLUMN_OPTION_COUNT = 6;
 
 interface ParameterPickerProps {
   id: ParameterId;
@@ -39,9 +38,7 @@ export function ParameterPicker({
 }: ParameterPickerProps): ReactElement {
   const { name, range, value, onChange } = useParameterControl(id);
   const [isOpen, setIsOpen] = useState(false);
-  const { width } = useLayoutClass();
-  // Four columns save a row only where there are more than six options.
-  const columnCount = width >= MIN_WIDTH_FOR_FOUR_COLUMNS && range.options.length > 6 ? 4 : 3;
+  const hasFourColumns = range.options.length > MAX_THREE_COLUMN_OPTION_COUNT;
   const valueText = valuePrefix + formatValue(range, value);
   const selectOption = (optionValue: number): void => {
     onChange(optionValue);
@@ -79,7 +76,7 @@ export function ParameterPicker({
                     label={option.label}
                     aria-checked={isSelected}
                     testID={`option-${option.id}`}
-                    style={[styles.option, columnCount === 4 && styles.narrowOption]}
+                    style={[styles.option, hasFourColumns && styles.narrowOption]}
                     onPress={() => selectOption(optionValue)}
                   >
                     <View style={[styles.tile, isSelected && { borderColor: colors[color] }]}>
@@ -87,7 +84,12 @@ export function ParameterPicker({
                         ...PREVIEW_SIZE,
                         color: isSelected ? color : 'textSecondary',
                       })}
-                      <Text variant="label" color={isSelected ? color : 'text'} numberOfLines={1}>
+                      <Text
+                        variant="label"
+                        color={isSelected ? color : 'text'}
+                        numberOfLines={2}
+                        style={styles.optionLabel}
+                      >
                         {option.label}
                       </Text>
                     </View>
@@ -117,7 +119,9 @@ const styles = StyleSheet.create({
   heading: { width: '100%', padding: spacing.xs, paddingTop: spacing.sm },
   option: { width: '33.3%', padding: spacing.xs },
   narrowOption: { width: '25%' },
+  optionLabel: { textAlign: 'center' },
   tile: {
+    flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,

@@ -11,14 +11,20 @@ import { useSession } from '@/session/useSession';
 
 import { ColorDot } from '../SectionCard';
 
-const SOURCE_HINTS: Partial<Record<ModulationSource, string>> = {
+const SOURCE_HINTS: Record<ModulationSource, string> = {
   env1: 'The amp envelope',
   env2: 'The filter envelope',
   env3: 'The mod envelope',
+  lfo1: 'A repeating wave',
+  lfo2: 'A second repeating wave',
   velocity: 'How hard a note is struck',
   modwheel: 'From a MIDI keyboard',
   pressure: 'Pressing a key, or moving down it',
   slide: 'Moving up a key',
+  macro1: 'The first macro knob',
+  macro2: 'The second macro knob',
+  macro3: 'The third macro knob',
+  macro4: 'The fourth macro knob',
 };
 
 interface SourceSheetProps {
