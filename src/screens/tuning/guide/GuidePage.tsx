@@ -106,7 +106,7 @@ export function GuidePage({ tuning, isEditable, onOpenGuide, onBack }: GuidePage
   );
 
   const renderStep = ({ item }: { item: StepFacts }): ReactElement => (
-    <View style={pageStyles.column}>
+    <View style={[pageStyles.column, styles.stepRow]}>
       <PlayableRow
         title={item.label}
         detail={item.ratio}
@@ -127,12 +127,11 @@ export function GuidePage({ tuning, isEditable, onOpenGuide, onBack }: GuidePage
       </PageTitle>
       {width > 0 && (
         <LegendList
-          testID="guide-list"
           data={steps}
           extraData={renderStep}
           keyExtractor={({ step }) => String(step)}
           renderItem={renderStep}
-          estimatedItemSize={TOUCH_TARGET_SIZE}
+          getFixedItemSize={() => TOUCH_TARGET_SIZE}
           recycleItems
           ListHeaderComponent={header}
           style={pageStyles.fill}
@@ -147,5 +146,6 @@ const styles = StyleSheet.create({
   header: { gap: spacing.md },
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
   sideOverview: { width: '52%' },
+  stepRow: { height: TOUCH_TARGET_SIZE, overflow: 'hidden' },
   content: { paddingBottom: spacing.sm },
 });

@@ -32,6 +32,10 @@ function getItemType(item: ListItem): string {
   return 'tunings' in item ? 'group' : 'tuning';
 }
 
+function getItemHeight(item: ListItem): number {
+  return 'tunings' in item ? TOUCH_TARGET_SIZE : TUNING_ROW_HEIGHT;
+}
+
 function getItemKey(item: ListItem): string {
   return `${getItemType(item)}:${item.id}`;
 }
@@ -89,12 +93,11 @@ export function TuningList({
         <View style={pageStyles.fill} onLayout={onFrameLayout}>
           <LegendList
             {...listProps}
-            testID="tuning-list"
             data={items}
             keyExtractor={getItemKey}
             getItemType={getItemType}
             renderItem={renderItem}
-            estimatedItemSize={TUNING_ROW_HEIGHT}
+            getFixedItemSize={getItemHeight}
             recycleItems
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
@@ -111,7 +114,7 @@ export function TuningList({
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.sm },
   groupTitle: {
-    minHeight: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.lg,

@@ -41,7 +41,7 @@ export function TuningRow({ tuning, onSelect, onOpenGuide }: TuningRowProps): Re
           <Text variant="heading" color={isInUse ? 'accent' : 'text'} numberOfLines={1}>
             {tuning.name}
           </Text>
-          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
             {summary}
           </Text>
         </View>
@@ -59,7 +59,7 @@ export function TuningRow({ tuning, onSelect, onOpenGuide }: TuningRowProps): Re
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: TUNING_ROW_HEIGHT,
+    height: TUNING_ROW_HEIGHT,
     flexDirection: 'row',
     marginHorizontal: spacing.sm,
     borderRadius: radius.card,
