@@ -38,6 +38,12 @@ test('the smallest plug-in view shows the last knob of a card without scrolling'
   await expect(page.getByTestId('knob-osc1FineCents-value')).toBeInViewport({ ratio: 0.9 });
 });
 
+test('a list in a hidden plug-in tab can still measure its rows', async ({ page }) => {
+  await openAtSize(page, 'plugin-strip', { path: '/?plugin' });
+  await tap(page, 'tab-tuning', 'tab-play');
+  expect((await page.getByTestId('tuning-row-31-edo').boundingBox()).height).toBeGreaterThan(0);
+});
+
 test('the smallest plug-in view filters the library from a menu', async ({ page }) => {
   await openAtSize(page, 'plugin-small', { path: '/?plugin' });
   await tap(page, 'tab-library', 'filter-menu', 'menu-filter-trash');

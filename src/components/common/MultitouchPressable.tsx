@@ -1,6 +1,13 @@
 // React Native's responder system follows one finger, so a Pressable misses a tap made while keys are held.
 import { useRef, useState, type ReactElement } from 'react';
-import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 const TAP_MAX_DISTANCE = 20;
@@ -22,9 +29,9 @@ export interface MultitouchPressableProps extends Omit<PressableProps, 'onPress'
 function AndroidPressable({ style, pressedStyle, ...props }: MultitouchPressableProps): ReactElement {
   const hasFirstFinger = useRef(false);
   const [isTapActive, setIsTapActive] = useState(false);
-  const handleTouchStart = (): void => {
-    // A disabled gesture is never finalized, so it would not reset the flag.
-    hasFirstFinger.current = !props.disabled;
+  const handleTouchStart = ({ nativeEvent }: GestureResponderEvent): void => {
+    // Only a finalized gesture resets the flag, and none begins if disabled or for a finger elsewhere.
+    if (!props.disabled && nativeEvent.touches.length === 1) hasFirstFinger.current = true;
   };
   const handleTapBegin = (): void => setIsTapActive(!hasFirstFinger.current);
   const handleTapFinalize = (_: unknown, isRecognized: boolean): void => {

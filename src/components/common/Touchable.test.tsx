@@ -20,9 +20,14 @@ function renderOnAndroid() {
   return onPress;
 }
 
+const fireTouchStart = (touchCount) =>
+  fireEvent(screen.getByTestId('button'), 'touchStart', {
+    nativeEvent: { touches: Array(touchCount).fill({}) },
+  });
+
 /** The first finger reaches both the responder system and the gesture. */
 function tapWithFirstFinger() {
-  fireEvent(screen.getByTestId('button'), 'touchStart');
+  fireTouchStart(1);
   fireEvent.press(screen.getByTestId('button'));
   fireGesture('button-tap');
 }
@@ -51,9 +56,16 @@ test('a second finger presses the button after a first finger has', () => {
 
 test('a first finger whose press a scroll view has taken does not press the button', () => {
   const onPress = renderOnAndroid();
-  fireEvent(screen.getByTestId('button'), 'touchStart');
+  fireTouchStart(1);
   fireGesture('button-tap');
   expect(onPress).not.toHaveBeenCalled();
+});
+
+test('a later finger that Android reports to the button but is elsewhere does not block the next tap', () => {
+  const onPress = renderOnAndroid();
+  fireTouchStart(2);
+  tapWithSecondFinger();
+  expect(onPress).toHaveBeenCalledTimes(1);
 });
 
 test('a failed tap does not press the button', () => {
