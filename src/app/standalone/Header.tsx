@@ -24,10 +24,9 @@ interface HeaderProps {
 }
 
 export function Header({ menuItems, onPressName, onPressTuning }: HeaderProps): ReactElement {
-  const { width, isShort, hasRail } = useLayoutClass();
-  const name = (
-    <SoundNameButton variant={width >= MIN_WIDTH_FOR_LARGEST_NAME ? 'name' : 'title'} onPress={onPressName} />
-  );
+  const { width, isShort, isWide, hasRail } = useLayoutClass();
+  const hasLargestName = hasRail ? isWide : width >= MIN_WIDTH_FOR_LARGEST_NAME;
+  const name = <SoundNameButton variant={hasLargestName ? 'name' : 'title'} onPress={onPressName} />;
   const tuning = <TuningButton onPress={onPressTuning} />;
   const spacer = <View style={styles.spacer} />;
   const menu = <HeaderMenu extraItems={menuItems} />;
