@@ -41,7 +41,7 @@ export function Header({ menuItems, onPressName, onPressTuning }: HeaderProps): 
         {spacer}
         {hasAllButtons && <AdjacentPresetButton offset={-1} />}
         {hasAllButtons && <AdjacentPresetButton offset={1} />}
-        <UndoButton />
+        {isWide && <UndoButton />}
         {hasAllButtons && <RedoButton />}
         <SlotToggle />
         <SaveButton />
