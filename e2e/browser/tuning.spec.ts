@@ -205,6 +205,13 @@ test.describe('New tuning', () => {
     await expect(findRow(page, '5-ED 3/1')).toBeChecked();
   });
 
+  test('the error of a name that is too long scrolls into view', async ({ page }) => {
+    await openTuning(page);
+    await tap(page, 'new-tuning');
+    await page.getByTestId('draft-name').fill('x'.repeat(100));
+    await expect(page.getByTestId('draft-name-note')).toBeInViewport({ ratio: 0.9 });
+  });
+
   test('leaving asks before it discards typed text', async ({ page }) => {
     await openTuning(page);
     await tap(page, 'new-tuning', 'draft-kind-typed');

@@ -19,7 +19,7 @@ interface TuningOverviewProps {
   activeSteps?: readonly number[];
 }
 
-const COMPACT_WHEEL_SIZE = 96;
+const COMPACT_WHEEL_SIZE = 84;
 const MIN_LABELED_WHEEL_SIZE = 168;
 const MAX_WHEEL_SIZE = 300;
 const MIN_HEIGHT_FOR_LARGE_FACTS = 270;

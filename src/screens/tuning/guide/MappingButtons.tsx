@@ -1,10 +1,10 @@
 import FileDown from 'lucide-react-native/icons/file-down';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
+import { useOpenSheet } from '@/components/common/Overlay';
 import { useToast } from '@/components/common/Toast';
 import { useFilePicker } from '@/components/common/useFilePicker';
-import type { ImportFailure } from '@/domain/tuning/importTunings';
 import { createValidTuning, type Tuning } from '@/domain/tuning/tuning';
 import { deriveTuningName } from '@/domain/tuning/tuningName';
 import type { PickedFile } from '@/services/services';
@@ -30,7 +30,7 @@ export function MappingButtons({ tuning, isEditable, onCopy }: MappingButtonsPro
   const library = useLibrary();
   const { setTuning } = useSessionActions();
   const showToast = useToast();
-  const [failure, setFailure] = useState<ImportFailure | null>(null);
+  const openSheet = useOpenSheet();
 
   const saveChange = (changedTuning: Tuning): boolean => {
     const isSaved = library.write((database) => updateTuning(database, changedTuning));
@@ -51,7 +51,7 @@ export function MappingButtons({ tuning, isEditable, onCopy }: MappingButtonsPro
       ? tuning
       : { ...tuning, id: createUuid(), name: deriveTuningName(`${tuning.name} + ${file.name}`) };
     const result = await readMapping(source, file);
-    if ('message' in result) setFailure(result);
+    if ('message' in result) openSheet((close) => <ImportFailureSheet failures={[result]} onClose={close} />);
     else if (!isEditable) saveCopy(result);
     else if (saveChange(result)) showToast({ message: `Mapped with “${file.name}”` });
   };
@@ -74,7 +74,6 @@ export function MappingButtons({ tuning, isEditable, onCopy }: MappingButtonsPro
       {tuning.mapping && isEditable && (
         <Button label="Remove mapping" testID="remove-mapping" onPress={removeMapping} />
       )}
-      {failure && <ImportFailureSheet failures={[failure]} onClose={() => setFailure(null)} />}
     </>
   );
 }

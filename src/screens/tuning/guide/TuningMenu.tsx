@@ -2,7 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { IconButton } from '@/components/common/IconButton';
@@ -31,8 +31,6 @@ export function TuningMenu({ tuning, onDeleted }: TuningMenuProps): ReactElement
   const { renameTuning } = useSessionActions();
   const showToast = useToast();
   const openSheet = useOpenSheet();
-  const [sheet, setSheet] = useState<'menu' | 'delete' | null>(null);
-  const closeSheet = (): void => setSheet(null);
 
   const submitName = (text: string): string | null => {
     const name = normalizeName(text);
@@ -70,6 +68,17 @@ export function TuningMenu({ tuning, onDeleted }: TuningMenuProps): ReactElement
     showToast({ message: `Deleted “${tuning.name}”`, icon: Trash });
   };
 
+  const openDeletionSheet = (): void =>
+    openSheet((close) => (
+      <ConfirmSheet
+        title={`Delete “${tuning.name}”?`}
+        message="It leaves your list. Sounds that were saved with it keep their tuning."
+        confirmLabel="Delete"
+        onConfirm={confirmDeletion}
+        onClose={close}
+      />
+    ));
+
   const mappingFile = exportMapping(tuning);
   const items: MenuItem[] = [
     { id: 'rename', label: 'Rename', icon: Pencil, onPress: openRenameSheet },
@@ -84,27 +93,15 @@ export function TuningMenu({ tuning, onDeleted }: TuningMenuProps): ReactElement
           },
         ]
       : []),
-    { id: 'delete', label: 'Delete', icon: Trash, isDestructive: true, onPress: () => setSheet('delete') },
+    { id: 'delete', label: 'Delete', icon: Trash, isDestructive: true, onPress: openDeletionSheet },
   ];
 
   return (
-    <>
-      <IconButton
-        label={`Actions for ${tuning.name}`}
-        icon={Ellipsis}
-        testID="tuning-menu"
-        onPress={() => setSheet('menu')}
-      />
-      {sheet === 'menu' && <MenuSheet title={tuning.name} items={items} onClose={closeSheet} />}
-      {sheet === 'delete' && (
-        <ConfirmSheet
-          title={`Delete “${tuning.name}”?`}
-          message="It leaves your list. Sounds that were saved with it keep their tuning."
-          confirmLabel="Delete"
-          onConfirm={confirmDeletion}
-          onClose={closeSheet}
-        />
-      )}
-    </>
+    <IconButton
+      label={`Actions for ${tuning.name}`}
+      icon={Ellipsis}
+      testID="tuning-menu"
+      onPress={() => openSheet((close) => <MenuSheet title={tuning.name} items={items} onClose={close} />)}
+    />
   );
 }

@@ -3,9 +3,16 @@ import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 
 import { pageStyles } from '../pageStyles';
 
+interface FormScrollViewProps {
+  /** Scrolls to the end when the content changes size, which reveals an error below the last field. */
+  isEndPinned: boolean;
+  children: ReactNode;
+}
+
 /** A scrolling column whose fields stay clear of the software keyboard. */
-export function FormScrollView({ children }: { children: ReactNode }): ReactElement {
+export function FormScrollView({ isEndPinned, children }: FormScrollViewProps): ReactElement {
   const frame = useRef<View>(null);
+  const scrollView = useRef<ScrollView>(null);
   const [pageY, setPageY] = useState(0);
   // KeyboardAvoidingView knows its position only within its parent.
   const measurePageY = (): void =>
@@ -21,6 +28,8 @@ export function FormScrollView({ children }: { children: ReactNode }): ReactElem
         style={pageStyles.fill}
       >
         <ScrollView
+          ref={scrollView}
+          onContentSizeChange={() => isEndPinned && scrollView.current?.scrollToEnd()}
           automaticallyAdjustKeyboardInsets
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[pageStyles.column, pageStyles.stack]}

@@ -89,7 +89,7 @@ export function NewTuningPage({ form, onChange, onClose }: NewTuningPageProps): 
           onPress={saveTuning}
         />
       </PageTitle>
-      <FormScrollView>
+      <FormScrollView isEndPinned={nameError !== null && error === null}>
         <Segmented
           label="Kind of tuning"
           options={KINDS}
