@@ -86,7 +86,7 @@ export function ToggleCell({ id }: { id: ParameterId }): ReactElement {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   regularGrid: { justifyContent: 'center', rowGap: spacing.sm, marginTop: -spacing.xs },
-  compactGrid: { marginHorizontal: -COMPACT_OVERHANG },
+  compactGrid: { alignItems: 'center', marginHorizontal: -COMPACT_OVERHANG },
   compactToggleCell: { flexDirection: 'row', gap: 6, paddingLeft: 2 },
   centered: { alignItems: 'center' },
   toggle: { height: DIAL_HEIGHT_IN_COLUMN, justifyContent: 'flex-end' },
