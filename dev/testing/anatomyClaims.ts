@@ -27,6 +27,7 @@ const MIN_TAIL_SECONDS = 2;
 const SHORT_TAIL_SECONDS = 0.3;
 const MAX_RESIDUAL_ENERGY_RATIO = 1e-3;
 const WINDOW_LENGTH = 8192;
+const WINDOW_HOP_LENGTH = WINDOW_LENGTH / 4;
 const DECAY_DB = 60;
 const HOP_FRAME_COUNT = 240;
 const FINAL_HOP_COUNT = 40;
@@ -129,10 +130,13 @@ function renderNote(wasm: WasmModule, input: AnatomyInput, variant: Variant, cla
   });
 }
 
+/** The windows overlap and extend past both ends, so that the onset and the tail weigh as much as the rest. */
 function computeMagnitudes(samples: Float32Array): number[] {
   const analyzeSpectrum = createSpectrumAnalyzer(WINDOW_LENGTH);
-  return createRange(Math.floor(samples.length / WINDOW_LENGTH)).flatMap((index) =>
-    Array.from(analyzeSpectrum(samples.subarray(index * WINDOW_LENGTH)), Math.sqrt),
+  const paddedSamples = new Float32Array(samples.length + 2 * WINDOW_LENGTH);
+  paddedSamples.set(samples, WINDOW_LENGTH);
+  return createRange(Math.floor((samples.length + WINDOW_LENGTH) / WINDOW_HOP_LENGTH)).flatMap((index) =>
+    Array.from(analyzeSpectrum(paddedSamples.subarray(index * WINDOW_HOP_LENGTH)), Math.sqrt),
   );
 }
 

@@ -48,6 +48,7 @@ test.each([
   { kind: 'dark' },
   { kind: 'wide' },
   { kind: 'noEffect', subject: {}, baseline: { params: { filterCutoffHz: 5000 } } },
+  { kind: 'noEffect', subject: {}, baseline: { params: { env1AttackSeconds: 0.03 } } },
 ])('the check rejects $kind for the init patch', (claim) => {
   expect(checkClaim(wasm, createAnatomyInput(), claim).isTrue).toBe(false);
 });
