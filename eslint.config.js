@@ -25,6 +25,20 @@ const EXTENSION_MESSAGE = 'It fails in an app extension, where the shared screen
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'navigator'];
 const NETWORK_MESSAGE = 'The app makes no network calls.';
 
+const RAW_TEXT_RESTRICTION = {
+  selector:
+    ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=/Literal$/])',
+  message: 'A phone renders a string only inside Text. The browser preview accepts it anywhere.',
+};
+const SCROLL_VIEW_RESTRICTIONS = [
+  'ImportDeclaration[source.value="react-native"] > ImportSpecifier[imported.name="ScrollView"]',
+  'JSXOpeningElement[name.name="LegendList"]:not(:has(JSXAttribute[name.name="renderScrollComponent"]))',
+].map((selector) => ({
+  selector,
+  message:
+    "Use Gesture Handler's ScrollView. On Android, React Native's ends the held notes when it scrolls.",
+}));
+
 module.exports = defineConfig([
   globalIgnores([
     '**/build',
@@ -84,6 +98,17 @@ module.exports = defineConfig([
         })),
       ],
     },
+  },
+  {
+    files: ['src/**'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-syntax': ['error', RAW_TEXT_RESTRICTION] },
+  },
+  {
+    // The screens that show keys.
+    files: ['src/screens/{play,edit,tuning,anatomy,library}/**'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-syntax': ['error', RAW_TEXT_RESTRICTION, ...SCROLL_VIEW_RESTRICTIONS] },
   },
   {
     files: ['src/**'],

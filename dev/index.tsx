@@ -11,7 +11,6 @@ import { fonts } from '@/components/theme';
 
 import { StandInHost } from './host/StandInHost';
 import { createTrackFactory } from './host/track';
-import { ignoreListPropWarnings } from './ignoreListPropWarnings';
 import { createPreviewServices } from './standIns/previewServices';
 
 function loadFonts(): Promise<void> {
@@ -35,5 +34,4 @@ async function startPreview(): Promise<void> {
   registerRootComponent(() => rootElement);
 }
 
-ignoreListPropWarnings();
 void startPreview();

@@ -22,7 +22,7 @@ export function useScrollToSelection(itemKeys: readonly string[], selectedKey: s
 
   const scrollToItem = useEffectEvent((key: string) => {
     const index = itemKeys.indexOf(key);
-    // A search field in the list's header must stay in view while it has the software keyboard.
+    // The software keyboard shortens the list during a search, whose first results must stay in view.
     if (index >= 0 && !Keyboard.isVisible())
       void listRef.current?.scrollIndexIntoView({ index, animated: false });
   });

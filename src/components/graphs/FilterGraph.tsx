@@ -18,7 +18,6 @@ export function FilterGraph({ values, envOctaves = 0, color, ...size }: FilterGr
   const plotSize = getFrequencyPlotSize(size);
   return (
     <>
-      {' '}
       <Plot {...plotSize} color={color} path={createFilterPath(values, plotSize)} isFilled>
         <FrequencyGrid {...plotSize} />
         {peakHz !== values.cutoffHz && (

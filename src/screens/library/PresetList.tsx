@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLayoutClass } from '@/components/common/LayoutRoot';
+import { renderScrollView } from '@/components/common/renderScrollView';
 import { useScrollToSelection } from '@/components/common/useScrollToSelection';
 import { spacing } from '@/components/theme';
 import { selectSound } from '@/session/sessionState';
@@ -42,6 +43,7 @@ export function PresetList({
         numColumns={columnCount}
         getFixedItemSize={() => getPresetRowHeight(isShort)}
         recycleItems
+        renderScrollComponent={renderScrollView}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         ListHeaderComponent={header && <View style={styles.listEnd}>{header}</View>}

@@ -1,6 +1,7 @@
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';

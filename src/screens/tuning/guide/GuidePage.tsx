@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { PageTitle } from '@/components/common/PageTitle';
+import { renderScrollView } from '@/components/common/renderScrollView';
 import { Text } from '@/components/common/Text';
 import { useSize } from '@/components/common/useSize';
 import { spacing, TOUCH_TARGET_SIZE } from '@/components/theme';
@@ -133,6 +134,7 @@ export function GuidePage({ tuning, isEditable, onOpenGuide, onBack }: GuidePage
           renderItem={renderStep}
           getFixedItemSize={() => TOUCH_TARGET_SIZE}
           recycleItems
+          renderScrollComponent={renderScrollView}
           ListHeaderComponent={header}
           style={pageStyles.fill}
           contentContainerStyle={styles.content}

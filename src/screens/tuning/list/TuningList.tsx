@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
+import { renderScrollView } from '@/components/common/renderScrollView';
 import { Text } from '@/components/common/Text';
 import { useScrollToSelection } from '@/components/common/useScrollToSelection';
 import { spacing, TOUCH_TARGET_SIZE } from '@/components/theme';
@@ -99,6 +100,7 @@ export function TuningList({
             renderItem={renderItem}
             getFixedItemSize={getItemHeight}
             recycleItems
+            renderScrollComponent={renderScrollView}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             ListHeaderComponent={isActiveTuningListed || query !== '' ? null : <UnlistedTuningCard />}
