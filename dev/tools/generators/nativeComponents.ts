@@ -53,6 +53,7 @@ export const NATIVE_COMPONENTS: Component[] = [
   { name: 'Kotlin', license: 'Apache-2.0', copyright: JETBRAINS },
   { name: 'kotlinx.coroutines', license: 'Apache-2.0', copyright: JETBRAINS },
   { name: 'Material Components for Android', license: 'Apache-2.0', copyright: ANDROID_PROJECT },
+  { name: 'Pika', license: 'MIT', copyright: 'Copyright Łukasz Kosmaty' },
   { name: 'Zstandard', license: 'BSD-3-Clause', copyright: META },
   { name: 'zstd-kmp', license: 'Apache-2.0', copyright: SQUARE },
 
