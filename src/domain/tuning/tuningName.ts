@@ -1,6 +1,6 @@
 import { findNameError, normalizeName } from '../name';
 
-export const MAX_TUNING_NAME_LENGTH = 60;
+const MAX_TUNING_NAME_LENGTH = 60;
 
 const UNTITLED_NAME = 'Untitled tuning';
 

@@ -43,7 +43,7 @@ export function compareBrightness(subjectHz: number, baselineHz: number): 'darke
   return baselineHz > subjectHz * MIN_BRIGHTNESS_RATIO ? 'darker' : null;
 }
 
-export function isFilterOpen(model: SoundModel): boolean {
+function isFilterOpen(model: SoundModel): boolean {
   return getFilterShape(model.params) === 'lowpass' && getCutoffRangeHz(model).minHz >= OPEN_CUTOFF_HZ;
 }
 

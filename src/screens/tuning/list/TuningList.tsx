@@ -45,6 +45,7 @@ function NoResults({ onClear }: { onClear: () => void }): ReactElement {
   return (
     <EmptyState
       icon={SearchX}
+      isTopAligned
       title="No tunings found"
       message="Try a name, a word from the description or a number of steps."
       testID="tuning-no-results"
