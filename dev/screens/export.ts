@@ -8,7 +8,14 @@ import type { SessionActions } from '@/session/sessionStore';
 import { renameTake, saveTake } from '@/storage/takes';
 
 import type { ScreenState } from './screenState';
-import { limitStorage, openExport, recordNote, recordTake, refuseTakeWrites } from '../testing/exportDriver';
+import {
+  breakTakeRows,
+  limitStorage,
+  openExport,
+  recordNote,
+  recordTake,
+  refuseTakeWrites,
+} from '../testing/exportDriver';
 import { createFingers } from '../testing/keyboardDriver';
 import { tap } from '../testing/previewDriver';
 import { createTestRecording, type TestNote } from '../testing/testTakes';
@@ -134,6 +141,15 @@ export const EXPORT_STATES: ScreenState[] = [
       await page.getByTestId('export-error').waitFor();
     }),
     beforeOpen: (page) => limitStorage(page, 1e12, 0),
+  },
+  {
+    name: 'screen-error',
+    isErrorExpected: true,
+    editLibrary: addTakes,
+    prepare: async (page) => {
+      await breakTakeRows(page);
+      await openExport(page);
+    },
   },
   {
     name: 'export-glide',

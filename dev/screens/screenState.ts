@@ -35,6 +35,8 @@ export interface ScreenState extends AppSetup {
   name: string;
   /** APP_SIZES by default. */
   sizes?: readonly SizeName[];
+  /** The state shows the error boundary, which otherwise fails the capture. */
+  isErrorExpected?: boolean;
   /** Runs before the page loads. */
   beforeOpen?: (page: Page) => Promise<void>;
   /** Takes the open app to this state. A field that it leaves focused is also captured with the keyboard. */

@@ -33,6 +33,16 @@ export function refuseTakeWrites(database: Database): void {
   database.run(sql`create trigger refuse_takes before insert on takes begin select raise(fail, 'full'); end`);
 }
 
+/** Makes a row of the take list throw when it renders. The list appears from two takes. */
+export function breakTakeRows(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    // eslint-disable-next-line no-extend-native -- The app has no hook that injects an error.
+    Date.prototype.toLocaleDateString = () => {
+      throw new Error('Simulated render error');
+    };
+  });
+}
+
 /** Starts recording on Play, plays step 0, and returns after at least 1 s with the recording still running. */
 export async function recordNote(page: Page): Promise<void> {
   await tap(page, 'record');

@@ -69,7 +69,8 @@ async function captureSize(page: Page, state: ScreenState, sizeName: SizeName): 
   } catch (error) {
     reportFailure(`${basePath}: ${error}`);
   }
-  if ((await page.getByTestId('screen-error').count()) > 0) reportFailure(`${basePath}: a screen threw`);
+  if (!state.isErrorExpected && (await page.getByTestId('screen-error').count()) > 0)
+    reportFailure(`${basePath}: a screen threw`);
   await writePictures(page, basePath, sizeName);
   if (options.audit)
     for (const violation of await auditAccessibility(page)) reportFailure(`${basePath}: ${violation}`);

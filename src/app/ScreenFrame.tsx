@@ -1,4 +1,4 @@
-import { DarkTheme, useIsFocused, type Theme } from '@react-navigation/native';
+import { DarkTheme, useIsFocused, useNavigation, type Theme } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { colors } from '@/components/theme';
@@ -17,11 +17,14 @@ export const NAVIGATION_THEME: Theme = {
 };
 
 function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isParentVisible = useIsVisible();
   return (
     <VisibilityContext value={isFocused && isParentVisible}>
-      <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+      <ScreenErrorBoundary onGoBack={navigation.canGoBack() ? () => navigation.goBack() : undefined}>
+        {children}
+      </ScreenErrorBoundary>
     </VisibilityContext>
   );
 }

@@ -7,6 +7,7 @@ import { findBuiltInTuning } from '@/domain/tuning/builtInTunings';
 import { PitchWheel } from '../pitch/PitchWheel';
 import { spacing } from '../theme';
 import { Icon, type IconGlyph } from './Icon';
+import { useLayoutClass } from './LayoutRoot';
 import { Text } from './Text';
 import { useSize } from './useSize';
 
@@ -39,8 +40,9 @@ export function EmptyState({
   testID,
   children,
 }: EmptyStateProps): ReactElement {
+  const { isShort } = useLayoutClass();
   const [{ width, height }, handleLayout] = useSize();
-  const isRow = height - TEXT_HEIGHT < MIN_PICTURE_SIZE && width >= MIN_ROW_WIDTH;
+  const isRow = (isShort || height - TEXT_HEIGHT < MIN_PICTURE_SIZE) && width >= MIN_ROW_WIDTH;
   const pictureSize = Math.min(height - (isRow ? 2 * spacing.lg : TEXT_HEIGHT), MAX_PICTURE_SIZE);
   return (
     <ScrollView
