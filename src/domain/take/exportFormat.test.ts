@@ -8,7 +8,7 @@ import {
 } from './exportFormat';
 
 test('42 s with a 3 s tail is 13.0 MB', () => {
-  expect(formatMegabytes(computeWavByteCount(42, 3))).toBe('13.0 MB');
+  expect(formatMegabytes(computeWavByteCount(42, 3))).toBe('13.0\u00a0MB');
 });
 
 test.each([

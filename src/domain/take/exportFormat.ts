@@ -24,7 +24,7 @@ export function computeWavByteCount(lengthSeconds: number, tailSeconds: number):
 
 /** Decimal megabytes, as both systems show file sizes. */
 export function formatMegabytes(byteCount: number): string {
-  return `${(byteCount / MEGABYTE_BYTE_COUNT).toFixed(1)} MB`;
+  return `${(byteCount / MEGABYTE_BYTE_COUNT).toFixed(1)}\u00a0MB`;
 }
 
 /** The shortest whole length that covers a take. */

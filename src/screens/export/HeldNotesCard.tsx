@@ -23,7 +23,7 @@ interface HeldNotesCardProps {
 }
 
 export function HeldNotesCard({ steps, onChange }: HeldNotesCardProps): ReactElement {
-  const { isShort, isTablet } = useLayoutClass();
+  const { isShort, isTablet, isWide } = useLayoutClass();
   const tuning = useSession((state) => state.tuning);
   const referencePitchHz = useSession((state) => state.referencePitchHz);
   const soundingCount = useSession((state) =>
@@ -36,6 +36,18 @@ export function HeldNotesCard({ steps, onChange }: HeldNotesCardProps): ReactEle
   const chord = describeChord(tuning, referencePitchHz, steps) ?? NO_CHORD;
   const isLimited = soundingCount < steps.length;
   const tallHeight = isTablet ? KEYBOARD_HEIGHTS.tablet : KEYBOARD_HEIGHTS.phone;
+  // It never wraps, since the keys would move between two taps.
+  const detail = (
+    <Text
+      variant="secondary"
+      color="textSecondary"
+      numberOfLines={1}
+      ellipsizeMode="middle"
+      testID="held-notes-detail"
+    >
+      {chord.detail}
+    </Text>
+  );
 
   return (
     <Card style={styles.card}>
@@ -44,9 +56,7 @@ export function HeldNotesCard({ steps, onChange }: HeldNotesCardProps): ReactEle
           <Text role="heading" variant="heading" numberOfLines={1} testID="held-notes-title">
             {chord.title}
           </Text>
-          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
-            {chord.detail}
-          </Text>
+          {isWide && detail}
         </View>
         {steps.length > 0 && (
           <IconButton
@@ -58,6 +68,7 @@ export function HeldNotesCard({ steps, onChange }: HeldNotesCardProps): ReactEle
         )}
         <OctaveStepper testID="export-octave" />
       </View>
+      {!isWide && <View style={styles.detailRow}>{detail}</View>}
       <Keyboard
         selection={{ steps, onTapStep: handleTapStep }}
         testID="export-keyboard"
@@ -76,5 +87,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
   titles: { flex: 1 },
+  detailRow: { marginTop: -spacing.sm },
   keyboard: { marginHorizontal: -spacing.xs },
 });
