@@ -13,6 +13,10 @@ const openSettings = (page: Page): Promise<void> => tap(page, 'header-menu', 'me
 
 export const SETTINGS_STATES: ScreenState[] = [
   {
+    name: 'settings-toast',
+    prepare: (page) => tap(page, 'header-menu', 'menu-settings', 'header-menu', 'menu-copy-slot'),
+  },
+  {
     name: 'settings-no-devices',
     beforeOpen: (page) => installFakeWebMidi(page, { permission: 'prompt' }),
     prepare: openSettings,

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { FACTORY_PRESETS } from '@/domain/presets/factoryPresets';
+import { getBuiltInTuning } from '@/domain/tuning/builtInTunings';
 
 import { PLUGIN_SIZES, type ScreenState } from './screenState';
 import { tap } from '../testing/previewDriver';
@@ -16,6 +17,13 @@ export const SHELL_STATES: ScreenState[] = [
     prepare: reduceVoiceLimit,
   },
   { name: 'plugin-live-safe', path: '/?plugin', sizes: PLUGIN_SIZES, prepare: reduceVoiceLimit },
+  {
+    name: 'header-long-tuning',
+    editSession: (actions) => {
+      actions.loadPreset(FACTORY_PRESETS[0]);
+      actions.setTuning(getBuiltInTuning('meantone'));
+    },
+  },
   {
     name: 'save-sheet',
     isFirstLaunch: true,

@@ -8,6 +8,7 @@ const FIXED_TEXT_SELECTOR = [
   '[data-testid="sound-name"]',
   '[data-testid="tuning-button"] *',
   '[data-testid="voice-badge"] *',
+  '[data-testid="compact-toast"] *',
   '[data-testid="toolbar-content"] *',
   '[aria-label="Keyboard"][role="group"] *',
 ].join();

@@ -1,8 +1,12 @@
 import { FACTORY_PRESETS } from '@/domain/presets/factoryPresets';
 import { getBuiltInTuning } from '@/domain/tuning/builtInTunings';
+import { saveTake } from '@/storage/takes';
 import { SCREEN_SIZES, setScreenSize } from '@dev/screens/screenState';
 import { enlargeText, showSoftwareKeyboard } from '@dev/testing/deviceSimulation';
+import { breakTakeRows, openExport, recordTake } from '@dev/testing/exportDriver';
+import { createFingers } from '@dev/testing/keyboardDriver';
 import { openApp, tap } from '@dev/testing/previewDriver';
+import { createTestRecording } from '@dev/testing/testTakes';
 import { reportVoiceLimit } from '@dev/testing/voiceLimit';
 
 import { expect, test } from './fixtures';
@@ -83,7 +87,7 @@ test("the Live Safe badge does not truncate the sound's name in the smallest plu
 }) => {
   await openAtSize(page, 'plugin-small', { path: '/?plugin' });
   await reportVoiceLimit(page, 6);
-  await expect(page.getByTestId('voice-badge')).toHaveText('6/16');
+  await expect(page.getByTestId('voice-badge')).toHaveText('Live Safe: 6/16');
   expect(await measureOverflow(page, 'sound-name')).toBe(0);
 });
 
@@ -129,6 +133,72 @@ for (const sizeName of ['small', 'landscape']) {
     await expectToastAbove(page, 'keyboard');
   });
 }
+
+async function expectToastBelow(page, testId) {
+  await expect(async () => {
+    const control = await page.getByTestId(testId).boundingBox();
+    expect((await page.getByTestId('toast').boundingBox()).y).toBeGreaterThanOrEqual(
+      control.y + control.height,
+    );
+  }).toPass({ timeout: 2000 });
+}
+
+for (const [screenName, sizeName, path, testIds] of [
+  ['Play', 'landscape', '/', []],
+  ['Play', 'plugin-strip', '/?plugin', []],
+  ['Export', 'phone', '/', ['header-menu', 'menu-export']],
+  ['Settings', 'landscape', '/', ['header-menu', 'menu-settings']],
+] as const) {
+  test(`a toast on ${screenName} is below the header at size ${sizeName}`, async ({ page }) => {
+    await openAtSize(page, sizeName, { path });
+    await tap(page, ...testIds, 'header-menu', 'menu-copy-slot');
+    await expectToastBelow(page, 'save');
+  });
+}
+
+test('the toast of a saved take does not cover the record button in landscape', async ({ page }) => {
+  await openAtSize(page, 'landscape', {});
+  await recordTake(page);
+  const record = await page.getByTestId('record').boundingBox();
+  expect((await page.getByTestId('toast').boundingBox()).x).toBeGreaterThan(record.x + record.width);
+});
+
+test('the Live Safe badge has its full text in landscape', async ({ page }) => {
+  await openAtSize(page, 'landscape', {});
+  await reportVoiceLimit(page, 6);
+  await expect(page.getByTestId('voice-badge')).toHaveText('Live Safe: 6/16');
+});
+
+test('the header shows the longest built-in tuning name on a small phone', async ({ page }) => {
+  await openAtSize(page, 'small', {
+    editSession: (actions) => actions.setTuning(getBuiltInTuning('meantone')),
+  });
+  expect(await measureOverflow(page, 'tuning-name')).toBe(0);
+});
+
+test("Export shows a chord's whole detail on a small phone at large text", async ({ page }) => {
+  await openAtSize(page, 'small', {
+    editSession: (actions) => actions.setTuning(getBuiltInTuning('31-edo')),
+  });
+  await openExport(page);
+  await tap(page, 'export-source-notes');
+  await (await createFingers(page, 'export-keyboard')).tap(10, 18);
+  await expect(page.getByTestId('held-notes-detail')).toContainText('within 6¢ of pure');
+  await enlargeText(page);
+  expect(await measureOverflow(page, 'held-notes-detail')).toBe(0);
+});
+
+test('Go back leaves a page that has thrown', async ({ page }) => {
+  await openApp(page, {
+    editLibrary: (database) => {
+      for (const id of ['first', 'second']) saveTake(database, createTestRecording([[0, 0, 1]], 1, { id }));
+    },
+  });
+  await breakTakeRows(page);
+  await openExport(page);
+  await tap(page, 'screen-error-back');
+  await expect(page.getByTestId('keyboard')).toBeVisible();
+});
 
 test('the Live Safe badge truncates no title at large text', async ({ page }) => {
   await openAtSize(page, 'small', {});

@@ -11,7 +11,7 @@ import { colors, radius, spacing } from './theme';
 interface VoiceBadgeProps {
   /** For a crowded row: renders nothing unless Live Safe has reduced the limit. */
   isWarningOnly?: boolean;
-  /** For a narrow row: omits the words "Live Safe". */
+  /** For a narrow row: the words "Live Safe" are above the numbers. */
   isCompact?: boolean;
 }
 
@@ -30,7 +30,10 @@ export function VoiceBadge({
   const label = isReduced
     ? `Live Safe allows ${voiceLimit} of ${maxVoices} voices`
     : `${voiceCount} of ${maxVoices} voices in use`;
-  const prefix = isReduced && !isCompact ? 'Live Safe: ' : '';
+  const isStacked = isReduced && isCompact;
+  const text = isReduced
+    ? `Live Safe:${isStacked ? '\n' : ' '}${voiceLimit}/${maxVoices}`
+    : `${voiceCount}/${maxVoices}`;
 
   return (
     <View
@@ -38,17 +41,17 @@ export function VoiceBadge({
       role="img"
       aria-label={label}
       testID="voice-badge"
-      style={[styles.badge, isReduced && styles.reduced]}
+      style={[styles.badge, isReduced && styles.reduced, isStacked && styles.stacked]}
     >
       <Text
-        variant="label"
+        variant={isStacked ? 'caption' : 'label'}
         color={isReduced ? 'accent' : 'textSecondary'}
         isNumeric
         // It shares a row with a title, which it would otherwise truncate.
         allowFontScaling={false}
-        numberOfLines={1}
+        style={styles.text}
       >
-        {`${prefix}${isReduced ? voiceLimit : voiceCount}/${maxVoices}`}
+        {text}
       </Text>
     </View>
   );
@@ -62,4 +65,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.control,
   },
   reduced: { backgroundColor: colors.accentSurface },
+  stacked: { paddingHorizontal: spacing.xs, borderRadius: radius.inset },
+  text: { textAlign: 'center' },
 });

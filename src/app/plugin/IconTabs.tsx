@@ -34,6 +34,6 @@ export function IconTabs({ activeTab, isRail, onSelect }: IconTabsProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', marginRight: -spacing.sm },
   rail: { justifyContent: 'center', marginLeft: spacing.xs, marginRight: -spacing.sm, zIndex: 1 },
 });

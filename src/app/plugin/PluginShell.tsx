@@ -48,10 +48,12 @@ export function PluginShell({ activeTab, onNavigate, children }: PluginShellProp
   // A host shows its own keyboard, so a short view spends no height on a second one.
   const hasMiniKeyboard = activeTab !== 'Play' && !layoutClass.isShort;
 
+  // A toast covers neither the header nor a key.
+  const [header, handleHeaderLayout] = useSize();
   const [miniKeyboard, handleKeyboardLayout] = useSize();
   useToastPosition(
     activeTab === 'Play'
-      ? { edge: 'top', offset: spacing.xs }
+      ? { edge: 'top', offset: header.height + 2, isCompact: layoutClass.isShort }
       : { edge: 'bottom', offset: (hasMiniKeyboard ? miniKeyboard.height : 0) + spacing.sm },
   );
 
@@ -59,35 +61,37 @@ export function PluginShell({ activeTab, onNavigate, children }: PluginShellProp
     <View style={styles.shell}>
       {tabPosition === 'rail' && iconTabs}
       <View style={styles.column}>
-        <View style={[styles.row, tabPosition === 'header' && styles.spaciousRow]}>
-          <SoundNameButton
-            variant={tabPosition === 'header' ? 'name' : 'heading'}
-            onPress={() => onNavigate('Library', { isPicker: activeTab !== 'Library' })}
-          />
-          <TuningButton onPress={() => onNavigate('Tuning')} />
-          {tabPosition !== 'secondRow' && voiceBadge}
-          <View style={styles.spacer} />
-          {tabPosition === 'header' && (
-            <Segmented
-              label="Screen"
-              options={TAB_OPTIONS}
-              value={activeTab.toLowerCase()}
-              testID="tab"
-              onChange={selectTabOption}
+        <View onLayout={handleHeaderLayout}>
+          <View style={[styles.row, tabPosition === 'header' && styles.spaciousRow]}>
+            <SoundNameButton
+              variant={tabPosition === 'header' ? 'name' : 'heading'}
+              onPress={() => onNavigate('Library', { isPicker: activeTab !== 'Library' })}
             />
-          )}
-          {hasUndoAndSave && <UndoButton />}
-          {tabPosition !== 'secondRow' && slotToggle}
-          {hasUndoAndSave && <SaveButton />}
-          <PluginMenu />
-        </View>
-        {tabPosition === 'secondRow' && (
-          <View style={styles.secondRow}>
-            {iconTabs}
-            {voiceBadge}
-            {slotToggle}
+            <TuningButton onPress={() => onNavigate('Tuning')} />
+            {tabPosition !== 'secondRow' && voiceBadge}
+            <View style={styles.spacer} />
+            {tabPosition === 'header' && (
+              <Segmented
+                label="Screen"
+                options={TAB_OPTIONS}
+                value={activeTab.toLowerCase()}
+                testID="tab"
+                onChange={selectTabOption}
+              />
+            )}
+            {hasUndoAndSave && <UndoButton />}
+            {tabPosition !== 'secondRow' && slotToggle}
+            {hasUndoAndSave && <SaveButton />}
+            <PluginMenu />
           </View>
-        )}
+          {tabPosition === 'secondRow' && (
+            <View style={styles.secondRow}>
+              {iconTabs}
+              {voiceBadge}
+              {slotToggle}
+            </View>
+          )}
+        </View>
         <View style={styles.column}>{children}</View>
         {hasMiniKeyboard && (
           <View onLayout={handleKeyboardLayout}>
@@ -105,7 +109,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
@@ -113,9 +117,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingLeft: spacing.xs,
-    paddingRight: spacing.lg,
+    paddingHorizontal: spacing.xs,
   },
-  spaciousRow: { paddingVertical: spacing.xs },
-  spacer: { flexGrow: 1, marginHorizontal: -spacing.sm },
+  spaciousRow: { gap: spacing.sm, paddingVertical: spacing.xs },
+  spacer: { flexGrow: 1, marginHorizontal: -spacing.xs },
 });

@@ -70,7 +70,7 @@ export function Header({ menuItems, onPressName, onPressTuning }: HeaderProps): 
 
 const styles = StyleSheet.create({
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.xs },
-  spacious: { paddingVertical: spacing.md },
+  spacious: { gap: spacing.sm, paddingVertical: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   tightRow: { gap: 0, paddingRight: spacing.xs },
   spacer: { flexGrow: 1 },

@@ -54,14 +54,18 @@ export function Shell({ activeScreen, navigation, children }: ShellProps): React
   const paddingBottom = hasRail || activeTab === null ? insets.bottom : 0;
   const hasMiniKeyboard = activeTab !== null && activeTab !== 'Play';
 
-  // A toast covers no key: it lies above the mini keyboard, on Play's monitor, or else on the header.
+  // A toast covers neither the header nor a key. Play and Export have keys, so there it is below the header.
   const [header, handleHeaderLayout] = useSize();
   const [footer, handleFooterLayout] = useSize();
   const hasMonitor = activeTab === 'Play' && !isShort;
   useToastPosition(
-    hasMiniKeyboard
-      ? { edge: 'bottom', offset: paddingBottom + footer.height + spacing.sm }
-      : { edge: 'top', offset: insets.top + (hasMonitor ? header.height : 0) + spacing.xs },
+    activeScreen === 'Play' || activeScreen === 'Export'
+      ? {
+          edge: 'top',
+          offset: insets.top + header.height + (hasMonitor ? spacing.xs : 2),
+          isCompact: !hasMonitor,
+        }
+      : { edge: 'bottom', offset: paddingBottom + footer.height + spacing.sm },
   );
 
   return (

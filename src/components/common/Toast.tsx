@@ -7,7 +7,7 @@ import ToastMessage, { type ToastConfig, type ToastConfigParams } from 'react-na
 import { colors, radius, spacing, TOUCH_TARGET_SIZE } from '../theme';
 import { Button } from './Button';
 import { Icon, type IconGlyph } from './Icon';
-import { useLayoutClass } from './LayoutRoot';
+import { FixedFontScale, useLayoutClass } from './LayoutRoot';
 import { Text } from './Text';
 
 const CONFIRMATION_DURATION_MS = 2500;
@@ -24,6 +24,8 @@ export interface ToastRequest {
 interface ToastPosition {
   edge: 'top' | 'bottom';
   offset: number;
+  /** For a toast on a row of buttons: it has the row's height and only the width of its content. */
+  isCompact?: boolean;
 }
 
 interface ToastControls {
@@ -44,33 +46,50 @@ export function useToast(): ToastControls['showToast'] {
 }
 
 /** For the shell, which knows where the keys are. A visible toast moves too. */
-export function useToastPosition({ edge, offset }: ToastPosition): void {
+export function useToastPosition({ edge, offset, isCompact }: ToastPosition): void {
   const { setPosition } = useToastControls();
-  useEffect(() => setPosition({ edge, offset }), [setPosition, edge, offset]);
+  useEffect(() => setPosition({ edge, offset, isCompact }), [setPosition, edge, offset, isCompact]);
 }
 
 function ToastCard({
-  props: { message, isError, icon, action },
+  props: { message, isError, icon, action, isCompact },
   hide,
   isVisible,
-}: ToastConfigParams<ToastRequest>): ReactElement | null {
+}: ToastConfigParams<ToastRequest & Pick<ToastPosition, 'isCompact'>>): ReactElement | null {
   const { isShort } = useLayoutClass();
   if (!isVisible) return null;
   const handleAction = (): void => {
     hide();
     action?.onPress();
   };
-  return (
+  const card = (
     <View
       testID="toast"
-      style={[styles.card, isShort && styles.shortCard, action === undefined && styles.passive]}
+      style={[
+        styles.card,
+        (isShort || isCompact) && styles.shortCard,
+        isCompact && styles.compactCard,
+        isCompact && action && styles.compactActionCard,
+        action === undefined && styles.passive,
+      ]}
     >
       <Icon
         glyph={icon ?? (isError ? TriangleAlert : CircleCheck)}
         color={isError ? 'danger' : 'textSecondary'}
       />
-      <Text style={styles.message}>{message}</Text>
+      <Text
+        variant={isCompact ? 'secondary' : 'body'}
+        style={isCompact ? styles.compactMessage : styles.message}
+      >
+        {message}
+      </Text>
       {action && <Button label={action.label} variant="link" testID="toast-action" onPress={handleAction} />}
+    </View>
+  );
+  if (!isCompact) return card;
+  return (
+    <View testID="compact-toast" style={styles.compactFrame}>
+      <FixedFontScale>{card}</FixedFontScale>
     </View>
   );
 }
@@ -91,7 +110,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => {
     if (request === null) return;
     ToastMessage.show({
-      props: request,
+      props: { ...request, isCompact: position.isCompact },
       position: position.edge,
       topOffset: position.offset,
       bottomOffset: position.offset,
@@ -105,7 +124,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   return (
     <ToastContext value={controls}>
       {children}
-      {request && <ToastMessage key={`${key}-${position.edge}-${position.offset}`} config={TOAST_CONFIG} />}
+      {request && <ToastMessage key={`${key}-${JSON.stringify(position)}`} config={TOAST_CONFIG} />}
     </ToastContext>
   );
 }
@@ -124,6 +143,11 @@ const styles = StyleSheet.create({
     boxShadow: `0 4px 16px ${colors.scrim}`,
   },
   shortCard: { minHeight: TOUCH_TARGET_SIZE, borderRadius: radius.button },
+  compactFrame: { width: '92%', flexDirection: 'row', justifyContent: 'center', pointerEvents: 'box-none' },
+  compactCard: { width: 'auto', flexShrink: 1, gap: spacing.sm, paddingHorizontal: spacing.md },
+  // A toast with an action takes touches, so it stays between the buttons at the ends of the row.
+  compactActionCard: { maxWidth: 320 },
+  compactMessage: { flexShrink: 1, paddingVertical: spacing.xs },
   passive: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: spacing.sm, fontSize: 14 },
 });

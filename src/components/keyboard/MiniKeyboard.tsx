@@ -52,7 +52,11 @@ export function MiniKeyboard(): ReactElement {
         <Keyboard
           isMini
           testID="mini-keyboard"
-          style={[styles.keyboard, { height: hasTabletKeys ? TABLET_HEIGHT : PHONE_HEIGHT }]}
+          style={[
+            styles.keyboard,
+            isTablet && styles.tabletKeyboard,
+            { height: hasTabletKeys ? TABLET_HEIGHT : PHONE_HEIGHT },
+          ]}
         />
       )}
     </View>
@@ -65,4 +69,5 @@ const styles = StyleSheet.create({
   handle: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   grip: { width: 36, height: 4, borderRadius: radius.pill, backgroundColor: colors.textDisabled },
   keyboard: { marginHorizontal: spacing.sm, marginBottom: spacing.xs },
+  tabletKeyboard: { marginHorizontal: spacing.lg },
 });
