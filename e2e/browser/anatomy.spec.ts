@@ -67,6 +67,12 @@ test('Hear without changes a held note only while it is pressed', async ({ page 
   await expect.poll(() => countPartials(page)).toBeGreaterThan(20);
 });
 
+test('Hear without does not dim while it is held', async ({ page }) => {
+  await openAnatomy(page);
+  await holdHearWithout(page, 'osc1');
+  await expect(page.getByTestId('hear-without-osc1')).toHaveCSS('opacity', '1');
+});
+
 test('Hear without sets neither the modified dot nor an undo step', async ({ page }) => {
   await openAnatomy(page);
   await holdHearWithout(page, 'osc1');

@@ -4,10 +4,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { DISABLED_OPACITY, PRESSED_OPACITY, TOUCH_TARGET_SIZE } from '../theme';
 import { MultitouchPressable, type MultitouchPressableProps } from './MultitouchPressable';
 
-export interface TouchableProps extends Omit<
-  MultitouchPressableProps,
-  'style' | 'pressedStyle' | 'children'
-> {
+export interface TouchableProps extends Omit<MultitouchPressableProps, 'style' | 'children'> {
   /** What a screen reader announces. */
   label: string;
   style?: StyleProp<ViewStyle>;

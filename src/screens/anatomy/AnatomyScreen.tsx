@@ -63,7 +63,8 @@ export function AnatomyScreen(): ReactElement {
 
   const gridWidth = width - 2 * spacing.lg + CARD_GAP;
   const columnCount = clamp(Math.floor(gridWidth / (MIN_CARD_WIDTH + CARD_GAP)), 1, MAX_COLUMN_COUNT);
-  const cardWidth = Math.floor(gridWidth / columnCount) - CARD_GAP;
+  const cardCount = diagnoses.length + cards.length;
+  const cardWidth = Math.floor(gridWidth / clamp(cardCount, 1, columnCount)) - CARD_GAP;
   const isHeaderRow = columnCount >= (isShort ? 2 : MAX_COLUMN_COUNT);
   const partCards = rankedCards.filter((card) => !card.isPerformanceControl);
   const controlCards = rankedCards.filter((card) => card.isPerformanceControl);
@@ -72,7 +73,8 @@ export function AnatomyScreen(): ReactElement {
       // A new key keeps REORDERING from sliding the cards across each other during a rotation.
       key={`${card.ruleId}-${cardWidth}`}
       ref={(view: View | null) => void cardViews.current.set(card.ruleId, view)}
-      layout={REORDERING}
+      // In a grid, sliding cards would cover each other.
+      layout={columnCount === 1 ? REORDERING : undefined}
       style={{ width: cardWidth }}
     >
       <CardView

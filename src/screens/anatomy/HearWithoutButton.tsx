@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Button } from '@/components/common/Button';
-import { spacing } from '@/components/theme';
+import { PRESSED_OPACITY, spacing } from '@/components/theme';
 import type { AnatomyCard } from '@/domain/anatomy/card';
 import type { AnatomyInput } from '@/domain/anatomy/describeSound';
 
@@ -49,7 +49,8 @@ export function HearWithoutButton({ input, card, phase, hearWithout }: HearWitho
           icon={phase === 'without' ? EarOff : Ear}
           variant={phase ? 'primary' : 'secondary'}
           testID={`hear-without-${card.ruleId}`}
-          style={[styles.button, phase !== undefined && styles.active]}
+          style={styles.button}
+          pressedStyle={phase === undefined && styles.pressed}
           delayLongPress={HOLD_DELAY_MS}
           onLongPress={suppressPress}
           onPress={() => (phase ? hearWithout.cancel() : hearWithout.start(input, card, 'timed'))}
@@ -61,6 +62,6 @@ export function HearWithoutButton({ input, card, phase, hearWithout }: HearWitho
 
 const styles = StyleSheet.create({
   button: { minWidth: MIN_WIDTH, justifyContent: 'flex-start', paddingHorizontal: spacing.md },
-  // The label is read during a hold, so it does not dim as a pressed button does.
-  active: { opacity: 1 },
+  // Not applied during a comparison, when the label is read under the finger.
+  pressed: { opacity: PRESSED_OPACITY },
 });
