@@ -3,8 +3,9 @@ import path from 'node:path';
 
 import { getOptionValue } from '@/domain/patch/parameterValue';
 import { getBuiltInTuning } from '@/domain/tuning/builtInTunings';
-import { SCREEN_SIZES } from '@dev/screens/screenState';
+import { SCREEN_SIZES, setScreenSize } from '@dev/screens/screenState';
 import { findPartialsHz, measurePitchHz } from '@dev/testing/audioAnalysis';
+import { showSoftwareKeyboard } from '@dev/testing/deviceSimulation';
 import { createFingers } from '@dev/testing/keyboardDriver';
 import { captureAudio, openApp, openFile, pickFiles, restartApp, tap } from '@dev/testing/previewDriver';
 
@@ -195,6 +196,12 @@ test('a guide plays an interval of a tuning that is not in use', async ({ page }
   expect([lowerHz, upperHz]).toEqual([expect.closeTo(C3_HZ, 1), expect.closeTo(C3_HZ * 2 ** (6 / 19), 1)]);
 });
 
+test('the guide to 12-TET does not compare it with itself', async ({ page }) => {
+  await openTuning(page);
+  await tap(page, 'tuning-guide-12-tet');
+  await expect(page.getByTestId('interval-card')).not.toContainText('12-TET');
+});
+
 test.describe('New tuning', () => {
   test('the keys play the draft, and saving selects it', async ({ page }) => {
     await openTuning(page);
@@ -205,12 +212,21 @@ test.describe('New tuning', () => {
     await expect(findRow(page, '5-ED 3/1')).toBeChecked();
   });
 
-  test('the error of a name that is too long scrolls into view', async ({ page }) => {
-    await openTuning(page);
-    await tap(page, 'new-tuning');
-    await page.getByTestId('draft-name').fill('x'.repeat(100));
-    await expect(page.getByTestId('draft-name-note')).toBeInViewport({ ratio: 0.9 });
-  });
+  for (const [sizeName, testId, text] of [
+    ['phone', 'draft-name', 'x'.repeat(100)],
+    ['landscape', 'draft-pitches', '9/8\n386\n2/1'],
+  ] as const) {
+    test(`at size ${sizeName}, the error of ${testId} stays above the software keyboard`, async ({
+      page,
+    }) => {
+      await setScreenSize(page, sizeName);
+      await openTuning(page);
+      await tap(page, 'new-tuning', 'draft-kind-typed');
+      await page.getByTestId(testId).fill(text);
+      await showSoftwareKeyboard(page, SCREEN_SIZES[sizeName].keyboardHeight);
+      await expect(page.getByTestId(`${testId}-note`)).toBeInViewport({ ratio: 0.9 });
+    });
+  }
 
   test('leaving asks before it discards typed text', async ({ page }) => {
     await openTuning(page);

@@ -18,6 +18,8 @@ type Page = { kind: 'guide'; tuningId: string } | { kind: 'divisions' } | { kind
 
 const NO_TUNINGS: Tuning[] = [];
 const MIN_SPLIT_WIDTH = 690;
+/** A page that the user opened needs a pane as wide as a small phone. */
+const MIN_SPLIT_WIDTH_WITH_OPEN_PAGE = 720;
 const LIST_PANE_WIDTH = 360;
 const MAX_PAGE_WIDTH = 760;
 
@@ -33,7 +35,7 @@ export function TuningScreen(): ReactElement {
   const [form, setForm] = useState(INITIAL_FORM);
 
   const isSplit = width >= MIN_SPLIT_WIDTH;
-  const isListCovered = page !== null && !isSplit;
+  const isListCovered = page !== null && width < MIN_SPLIT_WIDTH_WITH_OPEN_PAGE;
   const closePage = (): void => setPage(null);
   const openGuide = ({ id }: Tuning): void => setPage({ kind: 'guide', tuningId: id });
   const findTuning = (id: string): Tuning | undefined =>
@@ -77,7 +79,7 @@ export function TuningScreen(): ReactElement {
         />
       </View>
       {(isSplit || page !== null) && (
-        <View style={isSplit ? styles.pagePane : StyleSheet.absoluteFill}>{renderPage()}</View>
+        <View style={isListCovered ? StyleSheet.absoluteFill : styles.pagePane}>{renderPage()}</View>
       )}
     </View>
   );

@@ -35,6 +35,8 @@ export function IntervalCard({ tuning, ratios, onPlay }: IntervalCardProps): Rea
     version: 'tunedCents',
   });
 
+  const hasComparison = tuning.id !== '12-tet';
+
   const playVersion = (ratio: PureRatio, version: Version): void => {
     const interval = compareInterval(tuning, ratio);
     setSelection({ ratio, version });
@@ -49,17 +51,16 @@ export function IntervalCard({ tuning, ratios, onPlay }: IntervalCardProps): Rea
     tunedCents,
     equalTemperedCents,
   }: IntervalComparison): ReactElement => {
-    const values = [
-      formatCentsOffset(tunedCents - pureCents),
-      formatCentsOffset(equalTemperedCents - pureCents),
-    ] as const;
+    const tunedOffset = formatCentsOffset(tunedCents - pureCents);
+    const equalTemperedOffset = formatCentsOffset(equalTemperedCents - pureCents);
+    const label = `Play ${name} ${ratio}, ${tunedOffset} from pure`;
     return (
       <PlayableRow
         key={ratio}
         title={name}
         detail={ratio}
-        values={values}
-        label={`Play ${name} ${ratio}, ${values[0]} from pure, ${values[1]} in 12-TET`}
+        values={hasComparison ? [tunedOffset, equalTemperedOffset] : [tunedOffset]}
+        label={hasComparison ? `${label}, ${equalTemperedOffset} in 12-TET` : label}
         isActive={ratio === selection.ratio}
         testID={`interval-${ratio}`}
         onPress={() => playVersion(ratio, selection.version)}
@@ -67,20 +68,20 @@ export function IntervalCard({ tuning, ratios, onPlay }: IntervalCardProps): Rea
     );
   };
 
-  const isNameShort = tuning.name.length <= MAX_COLUMN_TITLE_LENGTH && tuning.name !== '12-TET';
+  const columnTitle = tuning.name.length <= MAX_COLUMN_TITLE_LENGTH ? tuning.name : 'Here';
   return (
     <Card testID="interval-card">
-      <TableHeader title="Distance from pure" columnTitles={[isNameShort ? tuning.name : 'Here', '12-TET']} />
+      <TableHeader title="Distance from pure" columnTitles={hasComparison ? [columnTitle, '12-TET'] : []} />
       {ratios.map((ratio) => renderRow(compareInterval(tuning, ratio)))}
       <Segmented
         label="Version to hear"
-        options={VERSIONS}
+        options={VERSIONS.filter(({ value }) => hasComparison || value !== 'equalTemperedCents')}
         value={selection.version}
         testID="interval-version"
         onChange={(version) => playVersion(selection.ratio ?? ratios[0], version)}
       />
       <Text variant="secondary" color="textTertiary" style={styles.note}>
-        Tap an interval, then compare the three. The further from pure, the faster it beats. A half step is
+        Tap an interval, then compare its versions. The further from pure, the faster it beats. A half step is
         100¢.
       </Text>
     </Card>

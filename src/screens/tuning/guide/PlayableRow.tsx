@@ -13,8 +13,8 @@ interface PlayableRowProps {
   title: string;
   /** Secondary text after the title. */
   detail?: string;
-  /** The row's own value and the one that it is compared with. */
-  values: readonly [string, string];
+  /** The row's own value and the one that it is compared with, if any. */
+  values: readonly string[];
   /** What a screen reader announces. */
   label: string;
   isActive: boolean;
@@ -34,9 +34,11 @@ export function PlayableRow({ title, detail, values, isActive, ...props }: Playa
       <Text variant="button" isNumeric style={styles.value}>
         {values[0]}
       </Text>
-      <Text variant="secondary" color="textTertiary" isNumeric style={styles.value}>
-        {values[1]}
-      </Text>
+      {values.length > 1 && (
+        <Text variant="secondary" color="textTertiary" isNumeric style={styles.value}>
+          {values[1]}
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RepeatButton } from '@/components/common/RepeatButton';
-import { Text } from '@/components/common/Text';
 import { TextField } from '@/components/common/TextField';
 import { spacing } from '@/components/theme';
 import { clamp } from '@/domain/math';
@@ -29,40 +28,32 @@ export function CountField({ label, value, max, error, testID, onChange }: Count
           label={label}
           value={value}
           error={error}
+          isNoteAbove
           inputMode="numeric"
           selectTextOnFocus
           testID={testID}
           onChangeText={onChange}
         />
       </View>
-      <View>
-        {/* An empty label aligns the buttons with the input at any text size. */}
-        <Text variant="label" aria-hidden>
-          {' '}
-        </Text>
-        <View style={[styles.row, styles.buttons]}>
-          <RepeatButton
-            label={`Decrease ${label}`}
-            icon={Minus}
-            hasBackground
-            testID={`${testID}-decrease`}
-            onStep={() => changeBy(-1)}
-          />
-          <RepeatButton
-            label={`Increase ${label}`}
-            icon={Plus}
-            hasBackground
-            testID={`${testID}-increase`}
-            onStep={() => changeBy(1)}
-          />
-        </View>
-      </View>
+      <RepeatButton
+        label={`Decrease ${label}`}
+        icon={Minus}
+        hasBackground
+        testID={`${testID}-decrease`}
+        onStep={() => changeBy(-1)}
+      />
+      <RepeatButton
+        label={`Increase ${label}`}
+        icon={Plus}
+        hasBackground
+        testID={`${testID}-increase`}
+        onStep={() => changeBy(1)}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   field: { flex: 1 },
-  buttons: { marginTop: spacing.xs },
 });

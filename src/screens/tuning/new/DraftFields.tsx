@@ -47,6 +47,7 @@ export function DraftFields({ draft, error, onChange }: DraftFieldsProps): React
           <View>
             <TextField
               label="Period to divide, as a ratio or in cents"
+              isNoteAbove
               onChangeText={(text) => onChange('period', text)}
               {...PITCH_INPUT_PROPS}
               {...getFieldProps('period')}
@@ -87,6 +88,7 @@ export function DraftFields({ draft, error, onChange }: DraftFieldsProps): React
         <TextField
           label="Pitches, one on each line"
           hint="Ratios (5/4), cents (386.3) or steps of an octave (7\12). The scale repeats at the last pitch."
+          isNoteAbove
           multiline
           style={[styles.pitches, isLowView && styles.lowPitches]}
           onChangeText={(text) => onChange('pitches', text)}
@@ -100,6 +102,6 @@ export function DraftFields({ draft, error, onChange }: DraftFieldsProps): React
 const styles = StyleSheet.create({
   periods: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginTop: spacing.xs },
   pitches: { height: 132, textAlignVertical: 'top' },
-  // Leaves room for the error between the field and the software keyboard.
-  lowPitches: { height: 80 },
+  // The field and its error fit above the software keyboard.
+  lowPitches: { height: 72 },
 });

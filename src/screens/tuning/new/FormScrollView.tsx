@@ -5,7 +5,7 @@ import { ScrollView } from 'react-native-gesture-handler';
 import { pageStyles } from '../pageStyles';
 
 interface FormScrollViewProps {
-  /** Scrolls to the end when the content changes size, which reveals an error below the last field. */
+  /** Scrolls to the end when the content changes size, so that an error does not push the last field out of view. */
   isEndPinned: boolean;
   children: ReactNode;
 }

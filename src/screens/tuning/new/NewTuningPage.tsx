@@ -121,6 +121,7 @@ export function NewTuningPage({ form, onChange, onClose }: NewTuningPageProps): 
           placeholder={tuning?.name}
           value={name}
           error={nameError}
+          isNoteAbove
           enterKeyHint="done"
           testID="draft-name"
           onChangeText={(text) => onChange({ name: text, draft })}
