@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
 
+import { getOptionValue } from '@/domain/patch/parameterValue';
 import { createPatch } from '@/domain/patch/patch';
 import { CARD_IDS, createRows, type CardId } from '@/screens/edit/cardLayout';
 import type { SessionActions } from '@/session/sessionStore';
 
 import { createPluginState } from './pluginState';
 import { APP_SIZES, PLUGIN_SIZES, type ScreenState, type SizeName } from './screenState';
+import { createFingers } from '../testing/keyboardDriver';
 import { tap } from '../testing/previewDriver';
 
 const COLUMN_COUNT_BY_SIZE: Partial<Record<SizeName, number>> = {
@@ -127,6 +129,16 @@ export const EDIT_STATES: ScreenState[] = [
     },
   },
   {
+    name: 'edit-random-lfo',
+    editSession: (actions) =>
+      actions.setParameter('lfo1Waveform', getOptionValue('lfo1Waveform', 'sampleAndHold')),
+    prepare: async (page) => {
+      await tap(page, 'tab-edit');
+      await scrollToCard(page, 'lfo');
+      await (await createFingers(page, 'mini-keyboard')).press(0);
+    },
+  },
+  {
     name: 'edit-no-macro-targets',
     prepare: async (page) => {
       await tap(page, 'tab-edit');
@@ -137,5 +149,10 @@ export const EDIT_STATES: ScreenState[] = [
   ...SHEET_STATES,
   GO_TO_CONTROL_STATE,
   ...CARD_IDS.map((cardId) => createPluginState(defineCardState(cardId, PLUGIN_SIZES))),
+  createPluginState(
+    defineState('unconnected', ['slot-0-destination', 'slot-remove', 'envelope-tab-env3'], (page) =>
+      scrollToCard(page, 'envelope'),
+    ),
+  ),
   ...[...SHEET_STATES, GO_TO_CONTROL_STATE].map(createPluginState),
 ];

@@ -18,6 +18,11 @@ function getScrollTop(page: Page): Promise<number> {
   return page.getByTestId('edit-scroll').evaluate((element) => element.scrollTop);
 }
 
+async function getDistanceFromTop(page: Page, cardId: string): Promise<number> {
+  const card = await page.getByTestId(`card-${cardId}`).boundingBox();
+  return Math.abs(card.y - (await page.getByTestId('edit-scroll').boundingBox()).y);
+}
+
 test('dragging a dial turns the knob and does not scroll', async ({ page }) => {
   await openEdit(page);
   await dragFrom(page, 'knob-osc1Pan-dial', { x: 0, y: -150 });
@@ -90,17 +95,44 @@ for (const sizeName of ['small', 'landscape'] as const) {
   });
 }
 
+for (const [chip, testId] of [
+  ['lfo', 'connect-lfo1'],
+  ['arp', 'tap-tempo'],
+]) {
+  test(`in landscape, ${testId} is in view with the top of its card`, async ({ page }) => {
+    await setScreenSize(page, 'landscape');
+    await openEdit(page);
+    await tap(page, `chip-${chip}`);
+    await expect.poll(() => getDistanceFromTop(page, chip)).toBeLessThan(2);
+    await expect(page.getByTestId(testId)).toBeInViewport({ ratio: 0.9 });
+  });
+}
+
+test.describe('on a tablet', () => {
+  test.beforeEach(async ({ page }) => {
+    await setScreenSize(page, 'tablet');
+    await openEdit(page);
+  });
+
+  test('the last chip shows its card, with the row above it filling the view', async ({ page }) => {
+    await tap(page, 'chip-macros');
+    await expect(page.getByTestId('card-macros')).toBeInViewport({ ratio: 1 });
+    await expect(page.getByTestId('card-voice')).toBeInViewport({ ratio: 1 });
+    await expect(page.getByTestId('chip-macros')).toBeChecked();
+  });
+
+  test('scrolling to the end selects the chip of the last row', async ({ page }) => {
+    await page.getByTestId('card-output').evaluate((card) => card.scrollIntoView());
+    await expect(page.getByTestId('chip-output')).toBeChecked();
+  });
+});
+
 test.describe('after a resize', () => {
   async function resizeView(page: Page, sizeName: SizeName): Promise<void> {
     const getCardWidth = () => page.getByTestId('card-osc1').evaluate((card) => card.clientWidth);
     const previousCardWidth = await getCardWidth();
     await setScreenSize(page, sizeName);
     await expect.poll(getCardWidth).not.toBe(previousCardWidth);
-  }
-
-  async function getDistanceFromTop(page: Page, cardId: string): Promise<number> {
-    const card = await page.getByTestId(`card-${cardId}`).boundingBox();
-    return Math.abs(card.y - (await page.getByTestId('edit-scroll').boundingBox()).y);
   }
 
   test('the card that was scrolled to is at the top, for every column count', async ({ page }) => {

@@ -38,6 +38,8 @@ export interface KnobAppearance {
   isHorizontal?: boolean;
   /** Shown instead of the value while another setting overrides it, which also dims the dial. */
   overrideText?: string;
+  /** The most lines that the label can take; 1 by default. */
+  labelLineCount?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -72,6 +74,7 @@ export function Knob({
   size = DEFAULT_DIAL_SIZE,
   isHorizontal = false,
   overrideText,
+  labelLineCount = 1,
   style,
 }: KnobProps): ReactElement {
   const { range, value, onChange } = control;
@@ -137,7 +140,7 @@ export function Knob({
       </GestureDetector>
       <GestureDetector gesture={textGesture} touchAction="pan-y">
         <View collapsable={false} style={isHorizontal ? styles.sideText : styles.bottomText}>
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={labelLineCount} style={!isHorizontal && styles.centeredLabel}>
             {precision === 'fine' ? 'Fine adjust' : label}
           </Text>
           <Text
@@ -173,6 +176,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
     marginBottom: -spacing.md,
   },
+  centeredLabel: { textAlign: 'center' },
   sideText: {
     flexShrink: 1,
     paddingLeft: 2,

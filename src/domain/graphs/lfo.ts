@@ -10,10 +10,14 @@ export interface LfoValues {
   depth: number;
 }
 
+export function isRandomWaveform(waveform: number): boolean {
+  const { id } = LFO_WAVEFORM_OPTIONS[waveform];
+  return id === 'sampleAndHold' || id === 'smoothRandom';
+}
+
 /** A random shape needs several cycles to be recognized. */
 export function getDisplayedCycleCount(waveform: number): number {
-  const { id } = LFO_WAVEFORM_OPTIONS[waveform];
-  return id === 'sampleAndHold' || id === 'smoothRandom' ? 8 : 2;
+  return isRandomWaveform(waveform) ? 8 : 2;
 }
 
 /** Returns the level in [-1, 1] after `elapsedCycles`. */

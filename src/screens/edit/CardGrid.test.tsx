@@ -130,6 +130,15 @@ test('unison 7 of 14 voices shows that two notes can sound', async () => {
   expect(screen.getByText('Up to 2 notes')).toBeOnTheScreen();
 });
 
+test.each([
+  ['sine', 'lfo-dot'],
+  ['sampleAndHold', 'lfo-output-line'],
+  ['smoothRandom', 'lfo-output-line'],
+])('the live marker of a %s LFO is %s', async (lfo1Waveform, expectedTestId) => {
+  await renderCards(['lfo'], { params: { lfo1Waveform } });
+  expect(screen.getByTestId(/^lfo-(dot|output-line)$/).props.testID).toBe(expectedTestId);
+});
+
 describe('the matrix', () => {
   test('fills a slot from a source and a destination', async () => {
     const { getPatch } = await renderCards(['matrix']);

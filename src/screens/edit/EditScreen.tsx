@@ -23,16 +23,8 @@ interface CardPageProps {
 
 function CardPage({ layout, target, onBack }: CardPageProps): ReactElement {
   const { rows, cardSize, pageMargin, hasChipColumn } = layout;
-  const {
-    topCardId,
-    scrollToCard,
-    setCardHeight,
-    bottomPadding,
-    scrollViewRef,
-    contentRef,
-    outlineRef,
-    scrollViewProps,
-  } = useCardScrolling(layout, target);
+  const { topCardId, scrollToCard, setCardHeight, scrollViewRef, contentRef, outlineRef, scrollViewProps } =
+    useCardScrolling(layout, target);
   const cardIds = useMountedCards(rows, topCardId);
   const highlight = useMemo(() => (target ? { target, outlineRef } : null), [target, outlineRef]);
   return (
@@ -52,7 +44,6 @@ function CardPage({ layout, target, onBack }: CardPageProps): ReactElement {
           style={{
             width: layout.gridWidth,
             marginLeft: hasChipColumn ? 0 : pageMargin,
-            paddingBottom: bottomPadding,
           }}
         >
           <CardSizeContext value={cardSize}>

@@ -10,13 +10,25 @@ import type { EditTarget } from '../navigation';
 /** The control that "Go to control" asked for, and the ref through which the screen measures its outline. */
 export const HighlightContext = createContext<{ target: EditTarget; outlineRef: Ref<View> } | null>(null);
 
+interface HighlightProps {
+  control: ParameterId | number;
+  /** Keeps the outline within the cell's width, clear of its neighbors. */
+  isInGrid?: boolean;
+}
+
 /** Outlines its parent while `control`, a parameter id or the index of a matrix slot, is the target. */
-export function Highlight({ control }: { control: ParameterId | number }): ReactElement | null {
+export function Highlight({ control, isInGrid = false }: HighlightProps): ReactElement | null {
   const highlight = use(HighlightContext);
   if (highlight === null) return null;
   const { target, outlineRef } = highlight;
   if (control !== ('slotIndex' in target ? target.slotIndex : target.parameterId)) return null;
-  return <View ref={outlineRef} testID={`highlight-${control}`} style={styles.outline} />;
+  return (
+    <View
+      ref={outlineRef}
+      testID={`highlight-${control}`}
+      style={[styles.outline, isInGrid && styles.gridOutline]}
+    />
+  );
 }
 
 /** The selected tab of a card that shows one of `sections`. A target in one of them selects it. */
@@ -45,4 +57,5 @@ const styles = StyleSheet.create({
     backgroundColor: `${colors.accent}14`,
     pointerEvents: 'none',
   },
+  gridOutline: { right: 0, left: 0 },
 });

@@ -20,6 +20,7 @@ export const CardSizeContext = createContext<CardSize>({
   maxGraphHeight: 0,
   isCompact: false,
   hasSideGraph: false,
+  isNoticeInHeader: false,
 });
 
 export function ColorDot({ color }: { color: ColorName }): ReactElement {
@@ -31,6 +32,8 @@ interface SectionCardProps {
   /** The color of a modulation source, shown before the title. */
   sourceColor?: ColorName;
   headerControls?: ReactNode;
+  /** Shown below `children`, or after the title in a short view. */
+  notice?: ReactNode;
   children: ReactNode;
 }
 
@@ -38,9 +41,10 @@ export function SectionCard({
   title,
   sourceColor,
   headerControls,
+  notice,
   children,
 }: SectionCardProps): ReactElement {
-  const { isCompact } = use(CardSizeContext);
+  const { isCompact, isNoticeInHeader } = use(CardSizeContext);
   return (
     <Card style={[styles.card, isCompact && styles.compactCard]}>
       <View style={styles.header}>
@@ -48,9 +52,11 @@ export function SectionCard({
         <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
           {title}
         </Text>
+        {isNoticeInHeader && notice}
         <View style={styles.headerControls}>{headerControls}</View>
       </View>
       {children}
+      {!isNoticeInHeader && notice}
     </Card>
   );
 }
@@ -75,7 +81,7 @@ export function GraphWithControls({
   return (
     <View style={hasSideGraph ? styles.sideBySide : [styles.stacked, isCompact && styles.compactStacked]}>
       {graph}
-      <View style={hasSideGraph && styles.sideControls}>
+      <View style={[styles.controls, hasSideGraph && styles.sideControls]}>
         <CardSizeContext value={controlsSize}>{children}</CardSizeContext>
       </View>
     </View>
@@ -131,7 +137,8 @@ const styles = StyleSheet.create({
   stacked: { flexGrow: 1, gap: spacing.sm },
   compactStacked: { gap: spacing.xs },
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  sideControls: { width: SIDE_CONTROLS_WIDTH },
+  controls: { gap: spacing.sm },
+  sideControls: { width: SIDE_CONTROLS_WIDTH, gap: spacing.xs },
   title: { flexGrow: 1 },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
   graph: { flexGrow: 1, borderRadius: radius.button, backgroundColor: colors.background },

@@ -100,6 +100,8 @@ export interface CardSize {
   isCompact: boolean;
   /** The graph is beside the knobs, since above them it would be wide and flat. */
   hasSideGraph: boolean;
+  /** A card's notice is in its header, since below the knobs it would be out of view. */
+  isNoticeInHeader: boolean;
 }
 
 export interface CardLayout {
@@ -119,7 +121,11 @@ export function createRows(columnCount: number): CardId[][] {
   );
 }
 
-function computeCardSize(cardWidth: number, viewportHeight: number, isCompact: boolean): CardSize {
+function computeCardSize(
+  cardWidth: number,
+  viewportHeight: number,
+  isCompact: boolean,
+): Omit<CardSize, 'isNoticeInHeader'> {
   const stackedHeight =
     viewportHeight - (isCompact ? COMPACT_CARD_HEIGHT_WITHOUT_GRAPH : CARD_HEIGHT_WITHOUT_GRAPH);
   const hasSideGraph = cardWidth >= MIN_CARD_WIDTH_FOR_SIDE_GRAPH && stackedHeight < PREFERRED_GRAPH_HEIGHT;
@@ -148,7 +154,7 @@ export function computeCardLayout({ width, height }: Size, isShort: boolean): Ca
   return {
     rows: createRows(columnCount),
     gridWidth,
-    cardSize: computeCardSize(cardWidth, viewportHeight, isCompact),
+    cardSize: { ...computeCardSize(cardWidth, viewportHeight, isCompact), isNoticeInHeader: hasChipColumn },
     pageMargin,
     viewportHeight,
     hasChipColumn,

@@ -8,7 +8,7 @@ import { spacing } from '@/components/theme';
 import type { EditTarget } from '../navigation';
 import { CARD_GAP, findRowIndex, getTargetCard, type CardId, type CardLayout } from './cardLayout';
 
-/** The card at the top of the view. */
+/** The card at the top of the view, or as near to it as the page can scroll. */
 interface Anchor {
   cardId: CardId;
   /** The view scrolls to a pinned card whenever that card moves. Scrolling by the user unpins it. */
@@ -28,8 +28,6 @@ export interface CardScrolling {
   topCardId: CardId;
   scrollToCard: (cardId: CardId) => void;
   setCardHeight: (cardId: CardId, height: number) => void;
-  /** Space after the last row, so that every row can reach the top. */
-  bottomPadding: number;
   scrollViewRef: RefObject<ScrollView | null>;
   contentRef: RefObject<View | null>;
   outlineRef: RefObject<View | null>;
@@ -79,12 +77,13 @@ export function useCardScrolling(layout: CardLayout, target: EditTarget | undefi
   const rowHeights = rows.map(([cardId]) => (cardHeights[cardId] ?? NaN) + CARD_GAP);
   const getRowY = (rowIndex: number): number =>
     rowHeights.slice(0, rowIndex).reduce((sum, height) => sum + height, 0);
-  const anchorY = getRowY(rows.findIndex((row) => row.includes(anchor.cardId)));
+  const contentHeight = getRowY(rows.length);
+  const maxOffsetY = Number.isNaN(contentHeight) ? Infinity : Math.max(0, contentHeight - viewportHeight);
+  const anchorY = Math.min(getRowY(rows.findIndex((row) => row.includes(anchor.cardId))), maxOffsetY);
   // The scroll view cannot reach a row until enough content lies below it.
   const isReachable =
     rows.some((_, rowIndex) => getRowY(rowIndex + 1) >= anchorY + viewportHeight) ||
-    !Number.isNaN(getRowY(rows.length));
-  const bottomPadding = Math.max(0, viewportHeight - (rowHeights[rows.length - 1] || viewportHeight));
+    !Number.isNaN(contentHeight);
 
   const getOffsetY = (): number => latestMetrics.current?.offsetY ?? 0;
   const scrollToAnchor = useEffectEvent(() => {
@@ -100,10 +99,12 @@ export function useCardScrolling(layout: CardLayout, target: EditTarget | undefi
       );
     }
   });
-  useEffect(() => scrollToAnchor(), [anchor, anchorY, isReachable, bottomPadding]);
+  useEffect(() => scrollToAnchor(), [anchor, anchorY, isReachable]);
 
   const followOffset = (): void => {
-    const row = rows[findRowIndex(rowHeights, getOffsetY() + viewportHeight / 4)];
+    // The last rows cannot reach the top, so the end of the page selects the last one.
+    const isAtEnd = getOffsetY() > maxOffsetY - 1;
+    const row = rows[isAtEnd ? rows.length - 1 : findRowIndex(rowHeights, getOffsetY() + viewportHeight / 4)];
     const cardId = row.includes(anchor.cardId) ? anchor.cardId : row[0];
     if (anchor.isPinned || cardId !== anchor.cardId) setAnchor({ cardId, isPinned: false });
   };
@@ -131,7 +132,6 @@ export function useCardScrolling(layout: CardLayout, target: EditTarget | undefi
       setCardHeights((previous) =>
         height === 0 || previous[cardId] === height ? previous : { ...previous, [cardId]: height },
       ),
-    bottomPadding,
     scrollViewRef,
     contentRef,
     outlineRef,

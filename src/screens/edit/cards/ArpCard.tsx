@@ -50,8 +50,8 @@ export function ArpCard(): ReactElement {
           <KnobCell id="arpGate" color={color} />
           <KnobCell id="arpSwing" color={color} />
         </ControlGrid>
+        <TempoRow />
       </GraphWithControls>
-      <TempoRow />
     </SectionCard>
   );
 }

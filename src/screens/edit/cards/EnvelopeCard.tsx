@@ -95,6 +95,7 @@ export function EnvelopeCard(): ReactElement {
     <SectionCard
       title={`Envelope ${ENVELOPE_IDS.indexOf(envelope) + 1}`}
       sourceColor="envelope"
+      notice={<ConnectRow source={envelope} />}
       headerControls={
         <Segmented
           label="Envelope"
@@ -113,7 +114,6 @@ export function EnvelopeCard(): ReactElement {
           <KnobCell id={`${envelope}ReleaseSeconds`} color="envelope" />
         </ControlGrid>
       </GraphWithControls>
-      <ConnectRow source={envelope} />
     </SectionCard>
   );
 }

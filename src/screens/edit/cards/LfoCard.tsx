@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { Segmented } from '@/components/common/Segmented';
 import { LfoGraph } from '@/components/graphs/LfoGraph';
@@ -8,7 +8,7 @@ import { useNoteTelemetry } from '@/components/knob/useNoteTelemetry';
 import { colors, radius } from '@/components/theme';
 import { TELEMETRY_OFFSETS } from '@/domain/engine/telemetry';
 import type { Size } from '@/domain/geometry';
-import { getDisplayedCycleCount } from '@/domain/graphs/lfo';
+import { getDisplayedCycleCount, isRandomWaveform } from '@/domain/graphs/lfo';
 import { getBipolarY } from '@/domain/graphs/path';
 import { SECTION_LABELS } from '@/domain/patch/labels';
 import { MODULATION_SOURCES } from '@/domain/patch/patch';
@@ -29,14 +29,28 @@ const DOT_SIZE = 8;
 
 type LfoId = (typeof LFO_IDS)[number];
 
+function useOutputY(lfo: LfoId, size: Size): SharedValue<number | null> {
+  return useNoteTelemetry((telemetry) =>
+    getBipolarY(telemetry[TELEMETRY_OFFSETS.sourceValues + MODULATION_SOURCES.indexOf(lfo)], size),
+  );
+}
+
+/** Marks the output of a random LFO, which has no position on the graph's example curve. */
+function LfoOutputLine({ lfo, size }: { lfo: LfoId; size: Size }): ReactElement {
+  const y = useOutputY(lfo, size);
+  const positionStyle = useAnimatedStyle(() => ({
+    opacity: y.get() === null ? 0 : 1,
+    transform: [{ translateY: y.get() ?? 0 }],
+  }));
+  return <Animated.View testID="lfo-output-line" style={[styles.outputLine, positionStyle]} />;
+}
+
 /** Marks the phase and the output of the newest note's LFO within the graph's first cycle. */
 function LfoDot({ lfo, cycleWidth, size }: { lfo: LfoId; cycleWidth: number; size: Size }): ReactElement {
   const x = useNoteTelemetry(
     (telemetry) => cycleWidth * telemetry[TELEMETRY_OFFSETS.lfoPhases + LFO_IDS.indexOf(lfo)],
   );
-  const y = useNoteTelemetry((telemetry) =>
-    getBipolarY(telemetry[TELEMETRY_OFFSETS.sourceValues + MODULATION_SOURCES.indexOf(lfo)], size),
-  );
+  const y = useOutputY(lfo, size);
   const positionStyle = useAnimatedStyle(() => ({
     opacity: x.get() === null ? 0 : 1,
     transform: [{ translateX: x.get() ?? 0 }, { translateY: y.get() ?? 0 }],
@@ -52,7 +66,11 @@ function LiveLfoGraph({ lfo }: { lfo: LfoId }): ReactElement {
       {(size) => (
         <>
           <LfoGraph values={{ waveform, depth }} {...size} />
-          <LfoDot lfo={lfo} cycleWidth={size.width / getDisplayedCycleCount(waveform)} size={size} />
+          {isRandomWaveform(waveform) ? (
+            <LfoOutputLine lfo={lfo} size={size} />
+          ) : (
+            <LfoDot lfo={lfo} cycleWidth={size.width / getDisplayedCycleCount(waveform)} size={size} />
+          )}
         </>
       )}
     </GraphFrame>
@@ -72,7 +90,12 @@ export function LfoCard(): ReactElement {
     </>
   );
   return (
-    <SectionCard title="LFO" sourceColor="lfo" headerControls={headerControls}>
+    <SectionCard
+      title="LFO"
+      sourceColor="lfo"
+      headerControls={headerControls}
+      notice={<ConnectRow source={lfo} />}
+    >
       <GraphWithControls graph={<LiveLfoGraph lfo={lfo} />}>
         <ControlGrid key={lfo}>
           <FreeTimeCell id={`${lfo}RateHz`} divisionId={`${lfo}Division`} color="lfo" />
@@ -82,12 +105,12 @@ export function LfoCard(): ReactElement {
           <ToggleCell id={`${lfo}Retrigger`} />
         </ControlGrid>
       </GraphWithControls>
-      <ConnectRow source={lfo} />
     </SectionCard>
   );
 }
 
 const styles = StyleSheet.create({
+  outputLine: { position: 'absolute', top: 0, left: 0, right: 0, height: 1, backgroundColor: colors.text },
   dot: {
     position: 'absolute',
     top: -DOT_SIZE / 2,

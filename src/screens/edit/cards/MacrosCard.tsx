@@ -12,12 +12,17 @@ import { Segmented } from '@/components/common/Segmented';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { MacroAssignmentSheet } from '@/components/knob/MacroAssignmentSheet';
-import { colors, radius, spacing } from '@/components/theme';
+import { colors, radius, spacing, TOUCH_TARGET_SIZE } from '@/components/theme';
 import { findNameError, normalizeName } from '@/domain/name';
 import { formatValue } from '@/domain/patch/formatValue';
 import { addMacroTarget, applyOffset, isMacroFull, removeMacroTarget } from '@/domain/patch/macroTargets';
 import { PARAMETER_BY_ID, type ParameterId } from '@/domain/patch/parameters';
-import { MACRO_IDS, MAX_MACRO_NAME_LENGTH, type MacroTarget } from '@/domain/patch/patch';
+import {
+  MACRO_IDS,
+  MAX_MACRO_NAME_LENGTH,
+  MAX_MACRO_TARGET_COUNT,
+  type MacroTarget,
+} from '@/domain/patch/patch';
 import { selectPatch } from '@/session/sessionState';
 import { useParameter, useSession, useSessionActions } from '@/session/useSession';
 
@@ -154,7 +159,7 @@ export function MacrosCard(): ReactElement {
     <SectionCard title="Macros" sourceColor="macro">
       <ControlGrid>
         {MACRO_IDS.map((id) => (
-          <KnobCell key={id} id={id} color="macro" />
+          <KnobCell key={id} id={id} color="macro" labelLineCount={2} />
         ))}
       </ControlGrid>
       <Segmented
@@ -172,6 +177,8 @@ export function MacrosCard(): ReactElement {
 const styles = StyleSheet.create({
   editor: {
     flexGrow: 1,
+    // Fits the name and every target, so that the end of the page stays still when another macro is shown.
+    minHeight: (1 + MAX_MACRO_TARGET_COUNT) * TOUCH_TARGET_SIZE,
     paddingLeft: spacing.md,
     borderRadius: radius.button,
     backgroundColor: colors.background,

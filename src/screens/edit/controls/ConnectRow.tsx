@@ -1,8 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { useOpenSheet } from '@/components/common/Overlay';
 import { Text } from '@/components/common/Text';
 import { useToast } from '@/components/common/Toast';
 import { spacing } from '@/components/theme';
@@ -14,6 +15,7 @@ import { useSession } from '@/session/useSession';
 
 import { DestinationSheet } from './DestinationSheet';
 import { NEW_SLOT_AMOUNT, useFirstEmptySlotIndex, useSlotUpdate } from '../modulationSlots';
+import { CardSizeContext } from '../SectionCard';
 
 /** Envelope 1 always controls the amplifier, and envelope 2 has its own amount in the filter. */
 function isSourceConnected({ modSlots, params }: Patch, source: ModulationSource): boolean {
@@ -32,37 +34,44 @@ export function ConnectRow({ source }: { source: ModulationSource }): ReactEleme
   const slotIndex = useFirstEmptySlotIndex();
   const updateSlot = useSlotUpdate(slotIndex);
   const showToast = useToast();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const openSheet = useOpenSheet();
+  const { isNoticeInHeader } = use(CardSizeContext);
   if (isConnected) return null;
 
   const { label } = SOURCE_DESCRIPTIONS[source];
   const isMatrixFull = slotIndex < 0;
   const connectSource = (destination: ParameterId): void => {
-    setIsSheetOpen(false);
     updateSlot({ source, destination, amount: NEW_SLOT_AMOUNT });
     showToast({ message: `${label} now moves ${PARAMETER_BY_ID[destination].name}. Set how far in Matrix.` });
   };
+  const openDestinationSheet = (): void =>
+    openSheet((close) => (
+      <DestinationSheet
+        source={source}
+        selectedIds={[]}
+        onSelect={(destination) => {
+          close();
+          connectSource(destination);
+        }}
+        onClose={close}
+      />
+    ));
   return (
     <View testID={`unconnected-${source}`} style={styles.row}>
-      <Text variant="secondary" color="textSecondary" style={styles.hint}>
-        {getHint(source, isMatrixFull)}
-      </Text>
+      {!isNoticeInHeader && (
+        <Text variant="secondary" color="textSecondary" style={styles.hint}>
+          {getHint(source, isMatrixFull)}
+        </Text>
+      )}
       <Button
-        label="Connect"
+        label={isNoticeInHeader && isMatrixFull ? 'Matrix full' : 'Connect'}
         aria-label={`Connect ${label}`}
         icon={Plus}
+        variant={isNoticeInHeader ? 'link' : 'secondary'}
         disabled={isMatrixFull}
         testID={`connect-${source}`}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={openDestinationSheet}
       />
-      {isSheetOpen && !isMatrixFull && (
-        <DestinationSheet
-          source={source}
-          selectedIds={[]}
-          onSelect={connectSource}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
     </View>
   );
 }

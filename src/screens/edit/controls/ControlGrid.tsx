@@ -46,7 +46,7 @@ export function KnobCell(props: ParameterKnobProps): ReactElement {
   const compactSize = hasSideGraph ? SIDE_DIAL_SIZE : TOUCH_TARGET_SIZE;
   return (
     <>
-      <Highlight control={props.id} />
+      <Highlight control={props.id} isInGrid />
       <ParameterKnob isHorizontal={isCompact} size={isCompact ? compactSize : undefined} {...props} />
     </>
   );

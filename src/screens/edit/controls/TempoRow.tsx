@@ -72,5 +72,5 @@ export function TempoRow(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  tapButton: { flex: 1, paddingHorizontal: spacing.sm },
+  tapButton: { flex: 1, paddingHorizontal: 0 },
 });
