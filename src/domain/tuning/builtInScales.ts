@@ -1,9 +1,12 @@
 import { convertRatioToCents } from './cents';
 import { generateEqualDivision, generateHarmonicSegment, OCTAVE } from './scaleGenerators';
 
-interface BuiltInScale {
+export interface BuiltInScale {
   name: string;
+  /** Part of the .scl text that stored presets are compared by, so it must not change. */
   description: string;
+  /** Shown instead of a `description` that is too long for a row of the list. */
+  summary?: string;
   /** Degrees 1..N in Scala notation. */
   pitches: readonly string[];
   /** Degrees 0..N-1, separated by spaces. */
@@ -34,7 +37,8 @@ export const BUILT_IN_SCALES = {
   },
   meantone: {
     name: 'Quarter-comma meantone',
-    description: 'Pure Renaissance thirds',
+    description: 'Pure thirds of the Renaissance',
+    summary: 'Pure Renaissance thirds',
     pitches:
       '76.048999 193.156857 310.264715 386.313714 503.421572 579.470571 696.578428 772.627428 889.735285 1006.843143 1082.892142 2/1'.split(
         ' ',
@@ -64,31 +68,36 @@ export const BUILT_IN_SCALES = {
   },
   ritsu: {
     name: 'Ritsu',
-    description: 'Five notes of court music',
+    description: 'Five open notes of court music',
+    summary: 'Five notes of court music',
     pitches: '9/8 4/3 3/2 27/16 2/1'.split(' '),
     labels: 'C D F G A',
   },
   ryukyu: {
     name: 'Ryūkyū',
-    description: 'Five notes from Okinawa',
+    description: 'Five bright notes from Okinawa',
+    summary: 'Five notes from Okinawa',
     pitches: '5/4 4/3 3/2 15/8 2/1'.split(' '),
     labels: 'C E F G B',
   },
   '19-edo': {
     name: '19-EDO',
-    description: 'Sweet minor thirds, few keys',
+    description: 'Sweet minor thirds, few extra keys',
+    summary: 'Sweet minor thirds, few keys',
     pitches: generateEqualDivision(19, OCTAVE),
     labels: 'C C♯ D♭ D D♯ E♭ E E♯ F F♯ G♭ G G♯ A♭ A A♯ B♭ B B♯',
   },
   '22-edo': {
     name: '22-EDO',
-    description: 'Bright fifths, strange chords',
+    description: 'Bright fifths, unfamiliar chords',
+    summary: 'Bright fifths, strange chords',
     pitches: generateEqualDivision(22, OCTAVE),
     labels: 'C D♭ D♭↑ D↓ D E♭ E♭↑ E↓ E F G♭ G♭↑ G↓ G A♭ A♭↑ A↓ A B♭ B♭↑ B↓ B',
   },
   '24-edo': {
     name: '24-EDO',
-    description: 'The piano plus quarter tones',
+    description: 'Quarter tones between the usual notes',
+    summary: 'The piano plus quarter tones',
     pitches: generateEqualDivision(24, OCTAVE),
     labels: 'C C↑ C♯ D↓ D D↑ E♭ E↓ E E↑ F F↑ F♯ G↓ G G↑ G♯ A↓ A A↑ B♭ B↓ B B↑',
   },
@@ -106,13 +115,15 @@ export const BUILT_IN_SCALES = {
   },
   'harmonics-8-16': {
     name: 'Harmonics 8–16',
-    description: 'The overtones of one note',
+    description: 'The overtones of a single note',
+    summary: 'The overtones of one note',
     pitches: generateHarmonicSegment(8, 16),
     labels: '8 9 10 11 12 13 14 15',
   },
   slendro: {
     name: 'Slendro',
-    description: 'Five notes of the gamelan',
+    description: 'Five near-equal steps of the gamelan',
+    summary: 'Five notes of the gamelan',
     pitches: '228.0 484.0 728.0 960.0 2/1'.split(' '),
     labels: '1 2 3 5 6',
   },

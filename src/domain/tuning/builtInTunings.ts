@@ -1,17 +1,17 @@
-import { BUILT_IN_SCALES, type BuiltInTuningId } from './builtInScales';
+import { BUILT_IN_SCALES, type BuiltInScale, type BuiltInTuningId } from './builtInScales';
 import { formatScale } from './scala/formatScale';
 import { parseScale } from './scala/parseScale';
 import type { Tuning } from './tuningType';
 
 function createBuiltInTuning(id: BuiltInTuningId): Tuning {
-  const { name, description, pitches, labels } = BUILT_IN_SCALES[id];
+  const { name, description, summary = description, pitches, labels }: BuiltInScale = BUILT_IN_SCALES[id];
   const sclText = formatScale(description, pitches);
   const scaleFile = parseScale(sclText);
   if ('code' in scaleFile) throw new Error(`Built-in tuning id=${id} is invalid: code=${scaleFile.code}`);
   return {
     id,
     name,
-    description,
+    description: summary,
     isBuiltIn: true,
     sclText,
     kbmText: null,
