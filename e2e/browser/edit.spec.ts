@@ -154,3 +154,20 @@ test.describe('after a resize', () => {
     await expect(page.getByTestId('picker-lfo2Waveform')).toHaveText('Square');
   });
 });
+
+for (const [buttonId, choiceId] of [
+  ['slot-0-source', 'menu-macro4'],
+  ['slot-0-destination', 'destination-compressorThresholdDb'],
+]) {
+  test(`the sheet of ${buttonId} opens scrolled to its selection`, async ({ page }) => {
+    await setScreenSize(page, 'small');
+    await openApp(page, {
+      editSession: (actions) =>
+        actions.editPatch((patch) => {
+          patch.modSlots[0] = { source: 'macro4', destination: 'compressorThresholdDb', amount: 0.5 };
+        }),
+    });
+    await tap(page, 'tab-edit', buttonId);
+    await expect(page.getByTestId(choiceId)).toBeInViewport({ ratio: 1 });
+  });
+}

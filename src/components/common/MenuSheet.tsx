@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { Icon, type IconGlyph } from './Icon';
 import { Sheet, type SheetProps } from './Sheet';
+import { SheetChoice } from './SheetContent';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -44,9 +45,13 @@ export function MenuSheet({
       {children}
       <View style={styles.items}>
         {items.map((item) => (
-          <View key={item.id} style={hasTwoColumns ? styles.halfWidth : styles.fullWidth}>
+          <SheetChoice
+            key={item.id}
+            isSelected={item.isSelected === true}
+            style={hasTwoColumns ? styles.halfWidth : styles.fullWidth}
+          >
             <MenuRow {...item} isInColumn={hasTwoColumns} onPress={() => handlePress(item)} />
-          </View>
+          </SheetChoice>
         ))}
       </View>
     </Sheet>

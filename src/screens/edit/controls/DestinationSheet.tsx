@@ -3,10 +3,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
 import { Sheet } from '@/components/common/Sheet';
+import { SheetChoice } from '@/components/common/SheetContent';
 import { Text } from '@/components/common/Text';
 import { spacing } from '@/components/theme';
 import { getSourceLabel, SECTION_LABELS } from '@/domain/patch/labels';
-import { isModulationDestination, PARAMETERS, type ParameterId } from '@/domain/patch/parameters';
+import {
+  isModulationDestination,
+  PARAMETER_BY_ID,
+  PARAMETERS,
+  type ParameterId,
+} from '@/domain/patch/parameters';
 import type { ModulationSource } from '@/domain/patch/patch';
 import { selectPatch } from '@/session/sessionState';
 import { useSession } from '@/session/useSession';
@@ -33,7 +39,12 @@ export function DestinationSheet({
   return (
     <Sheet title={`What should ${sourceLabel} move?`} testID="destination-sheet" {...sheetProps}>
       {SECTIONS.map((section) => (
-        <View key={section} role="radiogroup" aria-label={SECTION_LABELS[section]}>
+        <SheetChoice
+          key={section}
+          isSelected={selectedIds.some((id) => PARAMETER_BY_ID[id].section === section)}
+          role="radiogroup"
+          aria-label={SECTION_LABELS[section]}
+        >
           <Text variant="overline" color="textTertiary">
             {SECTION_LABELS[section]}
           </Text>
@@ -49,7 +60,7 @@ export function DestinationSheet({
               />
             ))}
           </View>
-        </View>
+        </SheetChoice>
       ))}
     </Sheet>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MenuRow } from '@/components/common/MenuSheet';
 import { Sheet } from '@/components/common/Sheet';
+import { SheetChoice } from '@/components/common/SheetContent';
 import { spacing } from '@/components/theme';
 import { getSourceLabel, SOURCE_DESCRIPTIONS } from '@/domain/patch/labels';
 import { MODULATION_SOURCES, type ModulationSource } from '@/domain/patch/patch';
@@ -39,7 +40,7 @@ export function SourceSheet({ selectedSource, onSelect, onClose }: SourceSheetPr
     <Sheet title="Modulation source" testID="source-sheet" onClose={onClose}>
       <View role="radiogroup" aria-label="Modulation source">
         {MODULATION_SOURCES.map((source) => (
-          <View key={source} style={styles.row}>
+          <SheetChoice key={source} isSelected={source === selectedSource} style={styles.row}>
             <ColorDot color={SOURCE_DESCRIPTIONS[source].kind} />
             <View style={styles.item}>
               <MenuRow
@@ -50,7 +51,7 @@ export function SourceSheet({ selectedSource, onSelect, onClose }: SourceSheetPr
                 onPress={() => onSelect(source)}
               />
             </View>
-          </View>
+          </SheetChoice>
         ))}
       </View>
     </Sheet>
