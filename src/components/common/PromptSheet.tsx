@@ -4,7 +4,7 @@ import { Sheet, type SheetProps } from './Sheet';
 import { SheetActions } from './SheetActions';
 import { TextField, type TextFieldProps } from './TextField';
 
-interface PromptSheetProps
+export interface PromptSheetProps
   extends
     Pick<SheetProps, 'title' | 'onClose' | 'testID'>,
     Pick<

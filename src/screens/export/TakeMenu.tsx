@@ -6,9 +6,8 @@ import { useState, type ReactElement } from 'react';
 import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { IconButton } from '@/components/common/IconButton';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
-import { PromptSheet } from '@/components/common/PromptSheet';
+import { RenameSheet } from '@/components/common/RenameSheet';
 import { useToast } from '@/components/common/Toast';
-import { normalizeName } from '@/domain/name';
 import { getTakeNameError, type Take } from '@/domain/take/take';
 import { useLibrary } from '@/session/useLibrary';
 import { useRecorderState, useTakeControllers } from '@/session/useTakes';
@@ -25,8 +24,7 @@ export function TakeMenu({ take: { id, name } }: { take: Take }): ReactElement {
   const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | 'delete' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
-  const submitName = (text: string): string | null => {
-    const newName = normalizeName(text);
+  const submitName = (newName: string): string | null => {
     const error = getTakeNameError(newName);
     if (error !== null) return error;
     return library.write((database) => renameTake(database, id, newName))
@@ -68,14 +66,7 @@ export function TakeMenu({ take: { id, name } }: { take: Take }): ReactElement {
       />
       {openSheet === 'menu' && <MenuSheet title={name} items={items} onClose={closeSheet} />}
       {openSheet === 'rename' && (
-        <PromptSheet
-          title="Rename take"
-          label="Name"
-          initialValue={name}
-          confirmLabel="Rename"
-          onSubmit={submitName}
-          onClose={closeSheet}
-        />
+        <RenameSheet title="Rename take" name={name} onRename={submitName} onClose={closeSheet} />
       )}
       {openSheet === 'delete' && (
         <ConfirmSheet

@@ -10,7 +10,7 @@ import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { useLayoutClass } from '@/components/common/LayoutRoot';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 import { PromptSheet } from '@/components/common/PromptSheet';
-import { normalizeName } from '@/domain/name';
+import { RenameSheet } from '@/components/common/RenameSheet';
 import { getNameError, getTagsError, parseTags, type LibraryPreset } from '@/domain/presets/preset';
 import { useLibrary } from '@/session/useLibrary';
 import { useSessionActions } from '@/session/useSession';
@@ -79,8 +79,7 @@ export function PresetSheets(props: PresetSheetsProps): ReactElement {
       ? null
       : 'Not saved. Try again.';
   }
-  function submitName(text: string): string | null {
-    const name = normalizeName(text);
+  function submitName(name: string): string | null {
     const error = getNameError(name) ?? saveChanges({ name });
     if (error === null) renamePreset(preset.id, name);
     return error;
@@ -94,16 +93,7 @@ export function PresetSheets(props: PresetSheetsProps): ReactElement {
     case 'menu':
       return <MenuSheet hasTwoColumns={isShort} title={preset.name} items={menuItems} onClose={close} />;
     case 'rename':
-      return (
-        <PromptSheet
-          title="Rename sound"
-          label="Name"
-          initialValue={preset.name}
-          confirmLabel="Rename"
-          onSubmit={submitName}
-          onClose={close}
-        />
-      );
+      return <RenameSheet title="Rename sound" name={preset.name} onRename={submitName} onClose={close} />;
     case 'tags':
       return (
         <PromptSheet

@@ -7,13 +7,13 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { useOpenSheet } from '@/components/common/Overlay';
-import { PromptSheet } from '@/components/common/PromptSheet';
+import { RenameSheet } from '@/components/common/RenameSheet';
 import { Segmented } from '@/components/common/Segmented';
 import { Text } from '@/components/common/Text';
 import { Touchable } from '@/components/common/Touchable';
 import { MacroAssignmentSheet } from '@/components/knob/MacroAssignmentSheet';
 import { colors, radius, spacing, TOUCH_TARGET_SIZE } from '@/components/theme';
-import { findNameError, normalizeName } from '@/domain/name';
+import { findNameError } from '@/domain/name';
 import { formatValue } from '@/domain/patch/formatValue';
 import { addMacroTarget, applyOffset, isMacroFull, removeMacroTarget } from '@/domain/patch/macroTargets';
 import { PARAMETER_BY_ID, type ParameterId } from '@/domain/patch/parameters';
@@ -75,8 +75,7 @@ function MacroEditor({ macroIndex }: { macroIndex: number }): ReactElement {
   const macro = useSession((state) => selectPatch(state).macros[macroIndex]);
   const openSheet = useOpenSheet();
 
-  const submitName = (text: string): string | null => {
-    const name = normalizeName(text);
+  const submitName = (name: string): string | null => {
     const error = findNameError(name, 'macro', MAX_MACRO_NAME_LENGTH);
     if (error === null) {
       editPatch(({ macros }) => {
@@ -87,13 +86,11 @@ function MacroEditor({ macroIndex }: { macroIndex: number }): ReactElement {
   };
   const openNameSheet = (): void =>
     openSheet((close) => (
-      <PromptSheet
+      <RenameSheet
         title={`Rename macro ${macroIndex + 1}`}
-        label="Name"
         hint={`Up to ${MAX_MACRO_NAME_LENGTH} characters`}
-        initialValue={macro.name}
-        confirmLabel="Rename"
-        onSubmit={submitName}
+        name={macro.name}
+        onRename={submitName}
         onClose={close}
       />
     ));

@@ -8,9 +8,8 @@ import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { IconButton } from '@/components/common/IconButton';
 import { MenuSheet, type MenuItem } from '@/components/common/MenuSheet';
 import { useOpenSheet } from '@/components/common/Overlay';
-import { PromptSheet } from '@/components/common/PromptSheet';
+import { RenameSheet } from '@/components/common/RenameSheet';
 import { useToast } from '@/components/common/Toast';
-import { normalizeName } from '@/domain/name';
 import { exportMapping, exportScale, type ExportedFile } from '@/domain/tuning/exportTuning';
 import type { Tuning } from '@/domain/tuning/tuning';
 import { validateTuningName } from '@/domain/tuning/tuningName';
@@ -32,8 +31,7 @@ export function TuningMenu({ tuning, onDeleted }: TuningMenuProps): ReactElement
   const showToast = useToast();
   const openSheet = useOpenSheet();
 
-  const submitName = (text: string): string | null => {
-    const name = normalizeName(text);
+  const submitName = (name: string): string | null => {
     const error = validateTuningName(name);
     if (error !== null) return error;
     if (!library.write((database) => updateTuning(database, { ...tuning, name })))
@@ -44,14 +42,7 @@ export function TuningMenu({ tuning, onDeleted }: TuningMenuProps): ReactElement
 
   const openRenameSheet = (): void =>
     openSheet((close) => (
-      <PromptSheet
-        title="Rename tuning"
-        label="Name"
-        initialValue={tuning.name}
-        confirmLabel="Rename"
-        onSubmit={submitName}
-        onClose={close}
-      />
+      <RenameSheet title="Rename tuning" name={tuning.name} onRename={submitName} onClose={close} />
     ));
 
   const shareFile = ({ fileName, text }: ExportedFile): void => {
