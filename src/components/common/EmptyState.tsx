@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 
-import { findBuiltInTuning } from '@/domain/tuning/builtInTunings';
+import { getBuiltInTuning } from '@/domain/tuning/builtInTunings';
 
 import { PitchWheel } from '../pitch/PitchWheel';
 import { spacing } from '../theme';
@@ -18,7 +18,7 @@ const TEXT_HEIGHT = 188;
 /** From this width, a view that is too low for the picture above the text has it beside the text. */
 const MIN_ROW_WIDTH = 500;
 const ICON_SIZE_RATIO = 0.3;
-const PICTURE_TUNING = findBuiltInTuning('19-edo')!;
+const PICTURE_TUNING = getBuiltInTuning('19-edo');
 
 interface EmptyStateProps {
   icon: IconGlyph;

@@ -14,7 +14,7 @@ export const DRIVE_RANGE_DB = 36;
 type Values<Prefix extends string> = Pick<ParameterValues, Extract<ParameterId, `${Prefix}${string}`>>;
 
 /** The peak level of one voice, −18 dBFS. */
-const VOICE_LEVEL = 0.125;
+export const VOICE_LEVEL = 0.125;
 const DRIVE_UNITY_LEVEL = 0.1;
 const PHASER_CENTER_HZ = 800;
 const PHASER_MAX_SWEEP_OCTAVES = 2.5;

@@ -71,3 +71,8 @@ export function createPatch({ params = {}, modSlots = [], macros = [] }: PatchDe
     macros: MACRO_IDS.map((_, index) => macros[index] ?? { name: `Macro ${index + 1}`, targets: [] }),
   };
 }
+
+/** Returns -1 if every slot has a destination. */
+export function findEmptySlotIndex({ modSlots }: Patch): number {
+  return modSlots.findIndex(({ destination }) => destination === null);
+}

@@ -1,4 +1,4 @@
-import type { ModSlot } from '@/domain/patch/patch';
+import { findEmptySlotIndex, type ModSlot } from '@/domain/patch/patch';
 import { selectPatch } from '@/session/sessionState';
 import { useSession, useSessionActions } from '@/session/useSession';
 
@@ -14,7 +14,5 @@ export function useSlotUpdate(slotIndex: number): (changes: Partial<ModSlot>) =>
 
 /** Returns -1 if every slot has a destination. */
 export function useFirstEmptySlotIndex(): number {
-  return useSession((state) =>
-    selectPatch(state).modSlots.findIndex(({ destination }) => destination === null),
-  );
+  return useSession((state) => findEmptySlotIndex(selectPatch(state)));
 }

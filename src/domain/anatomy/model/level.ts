@@ -7,7 +7,7 @@ import { applyDriveTone } from './tone';
 import { findBest } from '../../arrays';
 import { computeKWeightingPowerGain, convertPowerToLufs } from '../../audio/loudness';
 import { DEFAULT_VELOCITY } from '../../engine/script';
-import { computeCompressorOutputDb, computeDriveOutput } from '../../graphs/effects';
+import { computeCompressorOutputDb, computeDriveOutput, VOICE_LEVEL } from '../../graphs/effects';
 import type { ParameterId } from '../../patch/parameters';
 import type { ParameterValues } from '../../patch/patch';
 
@@ -29,7 +29,6 @@ export interface LevelEstimate {
   loudnessLufs: number;
 }
 
-const VOICE_GAIN = 0.125;
 const CHANNEL_COUNT = 2;
 const SAWTOOTH_POWER = 1 / 3;
 const LOUDNESS_WINDOW_SECONDS = 0.4;
@@ -132,7 +131,7 @@ export function estimateLevel(model: SoundModel): LevelEstimate {
     (bands) => convertPowerToDb(sumWeightedPower(bands) / SAWTOOTH_POWER),
   );
   const velocityGain = 1 - params.ampVelocityAmount * (1 - DEFAULT_VELOCITY ** 2);
-  const voiceLevel = VOICE_GAIN * velocityGain * Math.sqrt(sumPower(filtered));
+  const voiceLevel = VOICE_LEVEL * velocityGain * Math.sqrt(sumPower(filtered));
   const drivenDb = convertPowerToDb(
     (params.driveEnabled ? computeDriveOutput(params, voiceLevel) : voiceLevel) ** 2,
   );

@@ -1,8 +1,8 @@
 // The values that parameters take under modulation, as the engine's matrix computes them.
 import { DEFAULT_VELOCITY } from '../../engine/script';
 import { computeRemainingLevel, getEnvelopeValues, type EnvelopeId } from '../../graphs/envelope';
-import { PARAMETER_BY_ID, type ParameterId } from '../../patch/parameters';
-import { denormalizeValue, normalizeValue } from '../../patch/parameterValue';
+import { applyOffset } from '../../patch/macroTargets';
+import type { ParameterId } from '../../patch/parameters';
 import type { ModulationSource, ParameterValues } from '../../patch/patch';
 import type { Route } from '../../patch/routes';
 import type { LfoId } from '../card';
@@ -47,12 +47,10 @@ export function computeRange(
     minOffset += offset + Math.min(amount * min, amount * max);
     maxOffset += offset + Math.max(amount * min, amount * max);
   }
-  const parameter = PARAMETER_BY_ID[id];
-  const applyOffset = (offset: number): number =>
-    offset === 0
-      ? storedParams[id]
-      : denormalizeValue(parameter, normalizeValue(parameter, storedParams[id]) + offset);
-  return { min: applyOffset(minOffset), max: applyOffset(maxOffset) };
+  // A round trip through the normalized range would move a stored value by its rounding error.
+  const getValue = (offset: number): number =>
+    offset === 0 ? storedParams[id] : applyOffset(id, storedParams[id], offset);
+  return { min: getValue(minOffset), max: getValue(maxOffset) };
 }
 
 /** Returns the value of `id` for the given sources. A source that is left out is 0. */

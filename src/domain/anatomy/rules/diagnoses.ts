@@ -1,7 +1,9 @@
 // Why the patch is silent or very quiet, and which of its settings do nothing.
+import { nameSource } from './destinations';
 import { formatDecibels } from '../../patch/formatValue';
 import { getSourceLabel, SECTION_LABELS } from '../../patch/labels';
 import { PARAMETER_BY_ID, PARAMETERS, type Parameter } from '../../patch/parameters';
+import { findEmptySlotIndex } from '../../patch/patch';
 import { compareWith, type AnatomyCard, type Variant } from '../card';
 import { findParameterObstacle, findRouteObstacle, type Obstacle } from '../model/inactivity';
 import {
@@ -31,7 +33,6 @@ import {
   joinList,
   joinSentences,
 } from '../wording';
-import { nameSource } from './destinations';
 
 /** About 22 LU below a note of the init patch. */
 const QUIET_LUFS = -47;
@@ -227,10 +228,7 @@ function describeIdleGroup(model: SoundModel, settings: IdleSetting[]): AnatomyC
     names.length > MAX_LISTED_NAME_COUNT
       ? [...names.slice(0, MAX_LISTED_NAME_COUNT - 1), `${names.length - MAX_LISTED_NAME_COUNT + 1} more`]
       : names;
-  const freeSlotIndex = Math.max(
-    0,
-    model.patch.modSlots.findIndex(({ destination }) => destination === null),
-  );
+  const freeSlotIndex = Math.max(0, findEmptySlotIndex(model.patch));
   return {
     ruleId: `idle-${reason.toLowerCase().replace(/\W+/g, '-')}`,
     partName: 'No effect',
