@@ -4,7 +4,8 @@ import type { BuiltInTuningId } from '@/domain/tuning/builtInScales';
 import { getBuiltInTuning } from '@/domain/tuning/builtInTunings';
 import type { KeyboardPreferences } from '@/session/sessionState';
 
-import { PLUGIN_SIZES, type ScreenState } from './screenState';
+import { createPluginState } from './pluginState';
+import type { ScreenState } from './screenState';
 import { createEqualTuning, createFingers } from '../testing/keyboardDriver';
 import { pickFiles, tap } from '../testing/previewDriver';
 
@@ -32,7 +33,7 @@ function holdSteps(...steps: number[]): (page: Page) => Promise<void> {
 }
 
 /** A plug-in does not read the app's session, so its tuning is imported. */
-function createPluginState(stepCount: number): ScreenState {
+function createPluginTuningState(stepCount: number): ScreenState {
   const { name, sclText } = createEqualTuning(stepCount);
   const prepare = async (page: Page): Promise<void> => {
     await tap(page, 'tab-tuning');
@@ -42,11 +43,11 @@ function createPluginState(stepCount: number): ScreenState {
     await holdSteps(0, 2)(page);
     await page.getByTestId('toast').waitFor({ state: 'hidden' });
   };
-  return { name: `plugin-play-${stepCount}`, path: '/?plugin', sizes: PLUGIN_SIZES, prepare };
+  return createPluginState({ name: `play-${stepCount}`, prepare });
 }
 
 export const PLAY_STATES: ScreenState[] = [
-  ...[5, 12, 13, 31, 72, 256].map(createPluginState),
+  ...[5, 12, 13, 31, 72, 256].map(createPluginTuningState),
   { name: 'play-first-launch', isFirstLaunch: true },
   { name: 'play-5', editSession: setUpKeyboard('hirajoshi'), prepare: holdSteps(0, 3) },
   { name: 'play-12', editSession: setUpKeyboard('12-tet'), prepare: holdSteps(3) },

@@ -1,13 +1,12 @@
-import { PLUGIN_SIZES, type ScreenState } from './screenState';
+import { createPluginState } from './pluginState';
+import type { ScreenState } from './screenState';
 import { tap } from '../testing/previewDriver';
 
 function defineState(name: string, testIds: string[]): ScreenState {
-  return {
-    name: `plugin-${name}`,
-    path: '/?plugin',
-    sizes: PLUGIN_SIZES,
+  return createPluginState({
+    name,
     prepare: (page) => tap(page, 'header-menu', 'next-preset', 'sheet-close', ...testIds),
-  };
+  });
 }
 
 export const PLUGIN_STATES: ScreenState[] = [

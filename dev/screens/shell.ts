@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { FACTORY_PRESETS } from '@/domain/presets/factoryPresets';
 import { getBuiltInTuning } from '@/domain/tuning/builtInTunings';
 
-import { PLUGIN_SIZES, type ScreenState } from './screenState';
+import { createPluginState } from './pluginState';
+import type { ScreenState } from './screenState';
 import { tap } from '../testing/previewDriver';
 import { reportVoiceLimit } from '../testing/voiceLimit';
 
@@ -16,7 +17,7 @@ export const SHELL_STATES: ScreenState[] = [
     editSession: (actions) => actions.loadPreset(FACTORY_PRESETS[0]),
     prepare: reduceVoiceLimit,
   },
-  { name: 'plugin-live-safe', path: '/?plugin', sizes: PLUGIN_SIZES, prepare: reduceVoiceLimit },
+  createPluginState({ name: 'live-safe', prepare: reduceVoiceLimit }),
   {
     name: 'header-long-tuning',
     editSession: (actions) => {
